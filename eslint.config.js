@@ -1,0 +1,47 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+// A layer may import only the layers listed after it.
+const LAYERS = ['app', 'screens', 'components', 'context', 'presentation', 'services', 'domain'];
+const SHIPPED_PATHS = ['./src', './modules', './App.tsx', './index.ts'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((upperLayer) => `./src/${upperLayer}`),
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'build', 'ios', 'android', 'test-results', '**/.expo'] },
+  expoConfig,
+  {
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...['date-fns', 'lucide-react-native', '@expo-google-fonts/figtree'].map((name) => ({
+          name,
+          allowTypeImports: true,
+          message: 'Import by subpath: Metro bundles the whole barrel.',
+        })),
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            { target: SHIPPED_PATHS, from: ['./dev', './test'] },
+            { target: './src', from: './modules' },
+          ],
+        },
+      ],
+    },
+  },
+]);
