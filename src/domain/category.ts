@@ -1,0 +1,34 @@
+import type { Timing } from './reading';
+import { toWholeMgdl } from './units';
+
+export const CATEGORIES = ['Normal', 'PreDiabetic', 'Diabetic'] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+/** Values below this limit carry the Low label. Their category stays Normal. */
+export const LOW_LIMIT_MGDL = 70;
+
+/** The lowest whole mg/dL value of each raised category. */
+export interface Thresholds {
+  preDiabetic: number;
+  diabetic: number;
+}
+
+const PREPRANDIAL: Thresholds = { preDiabetic: 100, diabetic: 126 };
+const POSTPRANDIAL: Thresholds = { preDiabetic: 140, diabetic: 200 };
+
+export const THRESHOLDS: Record<Timing, Thresholds> = {
+  Fasting: PREPRANDIAL,
+  BeforeMeal: PREPRANDIAL,
+  AfterMeal: POSTPRANDIAL,
+  Bedtime: POSTPRANDIAL,
+};
+
+export function getCategory(valueMgdl: number, timing: Timing): Category {
+  const wholeMgdl = toWholeMgdl(valueMgdl);
+  if (wholeMgdl >= THRESHOLDS[timing].diabetic) return 'Diabetic';
+  return wholeMgdl >= THRESHOLDS[timing].preDiabetic ? 'PreDiabetic' : 'Normal';
+}
+
+export function isLow(valueMgdl: number): boolean {
+  return toWholeMgdl(valueMgdl) < LOW_LIMIT_MGDL;
+}
