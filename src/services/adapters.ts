@@ -1,0 +1,22 @@
+import type { KeyValueStorage } from './storage';
+
+export type Unsubscribe = () => void;
+
+/** The outside dependencies of the data layer. */
+export interface CoreAdapters {
+  storage: KeyValueStorage;
+  getNowMs: () => number;
+  createId: () => string;
+}
+
+export interface LifecycleAdapters {
+  subscribeToForeground: (listener: () => void) => Unsubscribe;
+  subscribeToReconnect: (listener: () => void) => Unsubscribe;
+}
+
+export interface RegionSettings {
+  regionCode: string | null;
+  decimalSeparator: string;
+  uses24HourClock: boolean;
+  timeZone: string | null;
+}

@@ -1,0 +1,164 @@
+import { Mutex } from 'async-mutex';
+import { millisecondsInDay } from 'date-fns/constants';
+import * as v from 'valibot';
+import { createStore } from 'zustand/vanilla';
+import { logRecordSchema, type LogRecord } from '../../domain/reading';
+import type { Timeline } from '../../domain/timeline';
+import type { CoreAdapters, Unsubscribe } from '../adapters';
+import { STORAGE_KEYS, StorageError } from '../storage';
+import { getMonthKey } from './partitionFormat';
+import { PartitionRepository, type LoadFailure } from './partitionRepository';
+import { Quarantine } from './quarantine';
+
+// Covers Home's 7 local days in any time zone.
+const RECENT_WINDOW_MS = 8 * millisecondsInDay;
+const PARTITIONS_PER_BATCH = 12;
+
+export interface LogbookState {
+  /** In the `recent` phase, `timeline` holds at least the newest reading and the last 7 days. */
+  loadPhase: 'pending' | 'recent' | 'complete';
+  timeline: Timeline;
+  /** Set when stored readings are missing from `timeline` because they could not be loaded. */
+  loadFailure: LoadFailure | undefined;
+  hasDamagedData: boolean;
+  isDamageNoticePending: boolean;
+}
+
+type CommitListener = (records: readonly LogRecord[]) => void;
+
+/** The single owner of stored readings. Every read and write passes through one queue. */
+export class Logbook {
+  readonly store = createStore<LogbookState>(() => ({
+    loadPhase: 'pending',
+    timeline: [],
+    loadFailure: undefined,
+    hasDamagedData: false,
+    isDamageNoticePending: false,
+  }));
+
+  private readonly mutex = new Mutex();
+  private readonly commitListeners = new Set<CommitListener>();
+  private readonly quarantine: Quarantine;
+  private readonly repository: PartitionRepository;
+  private activeLoad: Promise<void> | undefined;
+  private hasKeyListingFailed = false;
+
+  constructor(private readonly adapters: CoreAdapters) {
+    this.quarantine = new Quarantine(adapters.storage, adapters.createId);
+    this.repository = new PartitionRepository(adapters.storage, this.quarantine);
+  }
+
+  /** Loads whatever is not loaded yet. Failures are published in `store`; it never rejects. */
+  async loadRecords(): Promise<void> {
+    const { loadPhase, loadFailure } = this.store.getState();
+    if (loadPhase === 'complete' && !loadFailure) return;
+    this.activeLoad ??= this.loadNewestFirst().finally(() => {
+      this.activeLoad = undefined;
+    });
+    await this.activeLoad;
+  }
+
+  /** Resolves once `getRecord` knows every stored id. Rejects if a partition cannot be loaded. */
+  async requireAllRecords(): Promise<void> {
+    await this.loadRecords();
+    const { loadFailure } = this.store.getState();
+    if (loadFailure) throw new StorageError(loadFailure, `Logbook is incomplete: ${loadFailure}`);
+  }
+
+  getRecord(id: string): LogRecord | undefined {
+    return this.repository.index.getRecord(id);
+  }
+
+  /** Returns the loaded records in no particular order, tombstones and purged records included. */
+  getAllRecords(): LogRecord[] {
+    return this.repository.index.getAllRecords();
+  }
+
+  /**
+   * The one commit path. `buildRecords` runs inside the queue, so the records that it reads cannot
+   * change before its result is stored. On rejection, a subset of the months may be stored.
+   */
+  async commitRecords(buildRecords: () => readonly LogRecord[]): Promise<void> {
+    await this.runAndPublish(async () => {
+      const records = buildRecords().map((record) => v.parse(logRecordSchema, record));
+      if (records.length === 0) return;
+      await this.repository.writeRecords(records);
+      this.commitListeners.forEach((listener) => listener(records));
+    });
+  }
+
+  subscribeToCommits(listener: CommitListener): Unsubscribe {
+    this.commitListeners.add(listener);
+    return () => this.commitListeners.delete(listener);
+  }
+
+  dismissDamageNotice(): Promise<void> {
+    return this.runAndPublish(() => this.quarantine.dismissNotice());
+  }
+
+  /** Deletes quarantined copies and partitions that cannot be loaded. */
+  async discardUnreadableData(): Promise<void> {
+    await this.loadRecords();
+    await this.runAndPublish(async () => {
+      await this.quarantine.removeCopies();
+      await this.repository.discardUnreadableData();
+    });
+  }
+
+  private async loadNewestFirst(): Promise<void> {
+    const olderKeys = await this.mutex.runExclusive(() => this.loadRecentPartitions());
+    if (olderKeys.length > 0 && this.store.getState().loadPhase === 'pending') {
+      this.publishState('recent');
+    }
+    while (olderKeys.length > 0) {
+      // Lets rendering, input and queued commits run between batches.
+      await new Promise((resolve) => setTimeout(resolve));
+      for (const key of olderKeys.splice(0, PARTITIONS_PER_BATCH)) {
+        await this.mutex.runExclusive(() => this.repository.loadPartition(key));
+      }
+    }
+    await this.mutex.runExclusive(() => this.repository.tryFlushDirtyPartitions());
+    this.publishState('complete');
+  }
+
+  /** Loads the partitions that Home needs, and returns the remaining keys, newest first. */
+  private async loadRecentPartitions(): Promise<string[]> {
+    const keys = await this.listUnloadedKeys();
+    const oldestRecentKey = getMonthKey(this.adapters.getNowMs() - RECENT_WINDOW_MS);
+    for (const [keyIndex, key] of keys.entries()) {
+      const hasReading = this.repository.index.getTimeline().length > 0;
+      if (key < oldestRecentKey && hasReading) return keys.slice(keyIndex);
+      await this.repository.loadPartition(key);
+    }
+    return [];
+  }
+
+  private async listUnloadedKeys(): Promise<string[]> {
+    const storedKeys = await this.adapters.storage.getAllKeys().catch(() => undefined);
+    this.hasKeyListingFailed = !storedKeys;
+    if (!storedKeys) return [];
+    this.quarantine.restoreState(storedKeys);
+    // A commit can fail to read a month that has no stored key yet.
+    return Array.from(new Set([...storedKeys, ...this.repository.loadFailures.keys()]))
+      .filter((key) => key.startsWith(STORAGE_KEYS.partitionPrefix))
+      .filter((key) => !this.repository.isLoaded(key))
+      .sort()
+      .reverse();
+  }
+
+  private runAndPublish(task: () => Promise<void>): Promise<void> {
+    return this.mutex.runExclusive(() => task().finally(() => this.publishState()));
+  }
+
+  private publishState(loadPhase = this.store.getState().loadPhase): void {
+    const [partitionFailure] = this.repository.loadFailures.values();
+    const hasUncopiedDamage = this.repository.damagedJsonByKey.size > 0;
+    this.store.setState({
+      loadPhase,
+      timeline: this.repository.index.getTimeline(),
+      loadFailure: this.hasKeyListingFailed ? 'unreadable' : partitionFailure,
+      hasDamagedData: hasUncopiedDamage || this.quarantine.hasCopies,
+      isDamageNoticePending: hasUncopiedDamage || this.quarantine.isNoticePending,
+    });
+  }
+}

@@ -1,0 +1,56 @@
+import { isLive, type LogRecord, type Reading } from '../../domain/reading';
+import { sortNewestFirst, type Timeline } from '../../domain/timeline';
+
+/** The in-memory copy of the loaded partitions. Each id is in exactly one partition. */
+export class RecordIndex {
+  private readonly recordsByKey = new Map<string, Map<string, LogRecord>>();
+  private readonly keyById = new Map<string, string>();
+  private readonly timelineByKey = new Map<string, Timeline>();
+  private timeline: Timeline | undefined;
+
+  getKey(id: string): string | undefined {
+    return this.keyById.get(id);
+  }
+
+  getRecord(id: string): LogRecord | undefined {
+    const key = this.keyById.get(id);
+    return key === undefined ? undefined : this.recordsByKey.get(key)?.get(id);
+  }
+
+  getPartitionRecords(key: string): LogRecord[] {
+    return Array.from(this.recordsByKey.get(key)?.values() ?? []);
+  }
+
+  getAllRecords(): LogRecord[] {
+    return Array.from(this.recordsByKey.keys()).flatMap((key) => this.getPartitionRecords(key));
+  }
+
+  putRecord(key: string, record: LogRecord): void {
+    const previousKey = this.keyById.get(record.id);
+    if (previousKey !== undefined && previousKey !== key) {
+      this.recordsByKey.get(previousKey)?.delete(record.id);
+      this.timelineByKey.delete(previousKey);
+    }
+    const records = this.recordsByKey.get(key) ?? new Map<string, LogRecord>();
+    this.recordsByKey.set(key, records.set(record.id, record));
+    this.keyById.set(record.id, key);
+    this.timelineByKey.delete(key);
+    this.timeline = undefined;
+  }
+
+  /** Months never overlap, so only a changed month is sorted again. */
+  getTimeline(): Timeline {
+    if (!this.timeline) {
+      const keys = Array.from(this.recordsByKey.keys()).sort().reverse();
+      this.timeline = new Array<Reading>().concat(...keys.map((key) => this.getMonthTimeline(key)));
+    }
+    return this.timeline;
+  }
+
+  private getMonthTimeline(key: string): Timeline {
+    const timeline =
+      this.timelineByKey.get(key) ?? sortNewestFirst(this.getPartitionRecords(key).filter(isLive));
+    this.timelineByKey.set(key, timeline);
+    return timeline;
+  }
+}

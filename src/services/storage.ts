@@ -1,0 +1,61 @@
+import * as v from 'valibot';
+
+/** The subset of AsyncStorage that the app uses. Only single-key writes are atomic on iOS. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export const FORMAT_VERSION = 1;
+
+export const STORAGE_KEYS = {
+  partitionPrefix: 'tallydrop:readings:',
+  quarantinePrefix: 'tallydrop:quarantine:',
+  damageNotice: 'tallydrop:damage-notice',
+  settings: 'tallydrop:settings',
+  /** Removed whenever local records are dropped, so that the next pull restores them. */
+  syncCursor: 'tallydrop:sync:cursor',
+} as const;
+
+export type StorageErrorCode = 'unreadable' | 'newerVersion' | 'capacityExceeded';
+
+export class StorageError extends Error {
+  constructor(
+    readonly code: StorageErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+const versionedJsonSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.looseObject({ version: v.pipe(v.number(), v.integer(), v.minValue(1)) }),
+);
+
+export type VersionedDocument =
+  | { status: 'current'; content: Record<string, unknown> }
+  | { status: 'newerVersion' }
+  | { status: 'malformed' };
+
+export function parseVersionedJson(json: string): VersionedDocument {
+  const result = v.safeParse(versionedJsonSchema, json);
+  if (!result.success) return { status: 'malformed' };
+  if (result.output.version > FORMAT_VERSION) return { status: 'newerVersion' };
+  return { status: 'current', content: result.output };
+}
+
+export function serializeVersionedJson(content: object): string {
+  return JSON.stringify({ version: FORMAT_VERSION, ...content });
+}
+
+export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+export async function removeKeys(storage: KeyValueStorage, prefix: string): Promise<void> {
+  for (const key of await listKeys(storage, prefix)) await storage.removeItem(key);
+}
