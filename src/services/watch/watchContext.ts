@@ -18,7 +18,6 @@ interface ValueScale {
 }
 
 interface LastReading {
-  id: string;
   value: number;
   timing: Timing;
   takenAt: string;
@@ -46,7 +45,6 @@ interface WatchContextInput {
 
 function toLastReading(reading: Reading, unit: Unit): LastReading {
   return {
-    id: reading.id,
     value: fromMgdl(reading.valueMgdl, unit),
     timing: reading.timing,
     // The watch parses one ISO 8601 variant: UTC with milliseconds.
