@@ -1,0 +1,145 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { MemoryDirectory } from '../../../dev/cloud/memoryDirectory';
+import { buildReading } from '../../../test/support/buildReading';
+import { buildReadings, createDevice, joinValues, START_MS } from '../../../test/sync/testDevice';
+import { STORAGE_KEYS } from '../storage';
+
+const reading = buildReading({ note: 'original' });
+
+let nowMs;
+let directory;
+let phone;
+let tablet;
+
+beforeEach(async () => {
+  nowMs = START_MS;
+  directory = new MemoryDirectory();
+  phone = createDevice(directory, { getNowMs: () => nowMs });
+  tablet = createDevice(directory, { getNowMs: () => nowMs });
+  await phone.commitAndSync([reading]);
+  await tablet.syncEngine.syncNow();
+});
+
+async function syncInOrder(...devices) {
+  for (const device of devices) await device.syncEngine.syncNow();
+}
+
+function runBeforeNextCall(method, action) {
+  jest.spyOn(directory, method).mockImplementationOnce(async (argument) => {
+    await action();
+    return directory[method](argument);
+  });
+}
+
+describe('merging', () => {
+  test('delivers a reading that is uploaded after the other device last synced', async () => {
+    await phone.commands.addReading(buildReading());
+    nowMs += millisecondsInDay;
+    await syncInOrder(tablet, phone, tablet);
+    expect(tablet.getTimeline()).toHaveLength(2);
+  });
+
+  test('keeps the later of two concurrent edits on both devices', async () => {
+    await phone.commands.editReading(reading, { note: 'earlier' });
+    nowMs += 1;
+    await tablet.commands.editReading(reading, { note: 'later' });
+    await syncInOrder(phone, tablet, phone);
+    expect(phone.getTimeline()).toMatchObject([{ note: 'later', syncState: 'synced' }]);
+    expect(tablet.getTimeline()).toEqual(phone.getTimeline());
+  });
+
+  test('marks the local version as a conflict when a pulled version loses', async () => {
+    const olderVersion = { ...reading, updatedAt: '2020-01-01T00:00:00.000Z' };
+    await directory.createFile(JSON.stringify({ version: 1, records: [olderVersion] }));
+    directory.isFull = true;
+    await syncInOrder(phone);
+    expect(phone.getTimeline()).toEqual([{ ...reading, syncState: 'conflict' }]);
+  });
+
+  test('keeps an edit made during a push queued', async () => {
+    await phone.commands.editReading(reading, { note: 'sent' });
+    runBeforeNextCall('createFile', () => phone.commands.editReading(reading, { note: 'unsent' }));
+    await syncInOrder(phone);
+    expect(phone.getTimeline()).toMatchObject([{ note: 'unsent' }]);
+    expect(phone.getSyncState().pendingCount).toBe(1);
+  });
+});
+
+describe('cursor', () => {
+  test('does not advance when pulled records cannot be stored', async () => {
+    await phone.commitAndSync([buildReading()]);
+    jest.spyOn(tablet.storage, 'setItem').mockRejectedValueOnce(new Error('Disk is full'));
+    await syncInOrder(tablet);
+    expect(tablet.getSyncState().status).toBe('storageFailed');
+    await syncInOrder(tablet);
+    expect(tablet.getTimeline()).toHaveLength(2);
+  });
+
+  test('causes a full pull when it is removed during a pull', async () => {
+    await phone.commitAndSync([buildReading()]);
+    const [firstFileId] = directory.files.keys();
+    const readFile = jest.spyOn(directory, 'readFile');
+    runBeforeNextCall('listFileIds', () => tablet.storage.removeItem(STORAGE_KEYS.syncCursor));
+    await syncInOrder(tablet);
+    expect(readFile).toHaveBeenCalledWith(firstFileId);
+  });
+
+  test('lets the cloud restore a damaged month', async () => {
+    await phone.storage.setItem(`${STORAGE_KEYS.partitionPrefix}2027-01`, '{');
+    const restartedPhone = createDevice(directory, { storage: phone.storage });
+    await syncInOrder(restartedPhone);
+    expect(restartedPhone.getTimeline()).toMatchObject([{ id: reading.id }]);
+  });
+});
+
+describe('full pull', () => {
+  test('uploads what an erased and refilled cloud lacks', async () => {
+    directory.eraseFiles();
+    await createDevice(directory).commitAndSync([buildReading()]);
+    await syncInOrder(phone);
+    expect(joinValues(directory.files)).toContain(reading.id);
+  });
+
+  test('uploads nothing when later pages hold the remaining records', async () => {
+    await phone.commitAndSync(buildReadings(4400));
+    await phone.storage.removeItem(STORAGE_KEYS.syncCursor);
+    const createFile = jest.spyOn(directory, 'createFile');
+    await syncInOrder(phone);
+    expect(phone.getSyncState()).toMatchObject({ status: 'upToDate', pendingCount: 0 });
+    expect(createFile).not.toHaveBeenCalled();
+  });
+});
+
+describe('tombstones', () => {
+  beforeEach(async () => {
+    await phone.commands.deleteReading(reading.id);
+    await syncInOrder(phone);
+    nowMs += 30 * millisecondsInDay;
+  });
+
+  test('leave no value on the device or in the cloud after 30 days', async () => {
+    await syncInOrder(phone);
+    expect(joinValues(phone.storage.values)).not.toContain('valueMgdl');
+    expect(joinValues(directory.files)).not.toMatch(/valueMgdl|original/);
+  });
+
+  test('are erased from the cloud after a restart that follows a failed compaction', async () => {
+    jest.spyOn(directory, 'removeFile').mockRejectedValueOnce(new Error('Connection reset'));
+    await syncInOrder(phone);
+    expect(joinValues(directory.files)).toContain('valueMgdl');
+    await syncInOrder(createDevice(directory, { storage: phone.storage }));
+    expect(joinValues(directory.files)).not.toContain('valueMgdl');
+  });
+
+  test('are erased without rewriting unrelated files', async () => {
+    await directory.createFile(JSON.stringify({ version: 1, records: buildReadings(200) }));
+    const unrelatedFileId = [...directory.files.keys()].at(-1);
+    await syncInOrder(phone);
+    expect(directory.files.has(unrelatedFileId)).toBe(true);
+  });
+
+  test('still delete the reading on a device that returns after the purge', async () => {
+    await syncInOrder(phone, tablet, phone);
+    expect([...phone.getTimeline(), ...tablet.getTimeline()]).toEqual([]);
+  });
+});

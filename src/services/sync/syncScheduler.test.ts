@@ -1,0 +1,82 @@
+import { pairs } from 'd3-array';
+import { MemoryDirectory } from '../../../dev/cloud/memoryDirectory';
+import { buildReading } from '../../../test/support/buildReading';
+import { createDevice } from '../../../test/sync/testDevice';
+import { CloudError } from './syncStore';
+
+let phone;
+let stopEngine;
+/** Called once by each run. */
+let getAccountStatus;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  const directory = new MemoryDirectory();
+  getAccountStatus = jest.spyOn(directory, 'getAccountStatus');
+  phone = createDevice(directory);
+  stopEngine = phone.syncEngine.start();
+});
+afterEach(() => {
+  stopEngine();
+  jest.useRealTimers();
+});
+
+async function countRunsDuring(durationMs) {
+  getAccountStatus.mockClear();
+  await jest.advanceTimersByTimeAsync(durationMs);
+  return getAccountStatus.mock.calls.length;
+}
+
+test('syncs one second after launch', async () => {
+  expect(await countRunsDuring(999)).toBe(0);
+  expect(await countRunsDuring(1)).toBe(1);
+});
+
+test('doubles the retry delay up to five minutes', async () => {
+  const attemptSeconds = [];
+  getAccountStatus.mockImplementation(async () => {
+    attemptSeconds.push(Math.floor(Date.now() / 1000));
+    throw new Error('Network is unavailable');
+  });
+  await jest.advanceTimersByTimeAsync(1_000_000);
+  const delays = pairs(attemptSeconds, (previous, next) => next - previous);
+  expect(delays).toEqual([5, 10, 20, 40, 80, 160, 300, 300]);
+});
+
+test('retries on reconnect without waiting for the backoff', async () => {
+  getAccountStatus.mockRejectedValueOnce(new Error('Network is unavailable'));
+  await jest.advanceTimersByTimeAsync(1000);
+  phone.reconnect.emit();
+  expect(await countRunsDuring(1)).toBe(1);
+});
+
+test('waits for retryAfterMs despite a new trigger', async () => {
+  getAccountStatus.mockRejectedValueOnce(new CloudError('unreachable', 'Throttled', 60_000));
+  await jest.advanceTimersByTimeAsync(1000);
+  phone.foreground.emit();
+  expect(await countRunsDuring(59_999)).toBe(0);
+  expect(await countRunsDuring(1)).toBe(1);
+});
+
+describe('after the launch sync', () => {
+  beforeEach(() => jest.advanceTimersByTimeAsync(1000));
+
+  test.each(['foreground', 'reconnect'])('syncs on %s', async (eventName) => {
+    phone[eventName].emit();
+    expect(await countRunsDuring(1)).toBe(1);
+  });
+
+  test('syncs once, one second after consecutive changes', async () => {
+    await phone.commands.addReading(buildReading());
+    await phone.commands.addReading(buildReading());
+    expect(await countRunsDuring(999)).toBe(0);
+    expect(await countRunsDuring(600_000)).toBe(1);
+  });
+
+  test('does not sync after it is stopped', async () => {
+    await phone.commands.addReading(buildReading());
+    stopEngine();
+    phone.foreground.emit();
+    expect(await countRunsDuring(600_000)).toBe(0);
+  });
+});

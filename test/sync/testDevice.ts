@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { createFileSyncStore } from '../../modules/personal-cloud/src/fileSyncStore';
+import { Logbook } from '../../src/services/logbook/logbook';
+import { ReadingCommands } from '../../src/services/logbook/readingCommands';
+import { SettingsRepository } from '../../src/services/settings';
+import { SyncEngine } from '../../src/services/sync/syncEngine';
+import { WatchInbox } from '../../src/services/watch/watchInbox';
+import { buildReading } from '../support/buildReading';
+import { createMemoryStorage } from '../support/memoryStorage';
+
+export const START_MS = Date.parse('2027-01-08T12:00:00.000Z');
+const READING_INTERVAL_MS = 6 * 3_600_000;
+
+function createEmitter() {
+  const listeners = new Set();
+  return {
+    emit: () => listeners.forEach((listener) => listener()),
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/** The real services of one device. Pass an earlier device's `storage` to simulate a restart. */
+export function createDevice(directory, options = {}) {
+  const {
+    storage = createMemoryStorage(),
+    getNowMs = () => START_MS,
+    syncStore = createFileSyncStore(directory),
+    watchLink = null,
+  } = options;
+  const foreground = createEmitter();
+  const reconnect = createEmitter();
+  const adapters = {
+    storage,
+    getNowMs,
+    createId: randomUUID,
+    subscribeToForeground: foreground.subscribe,
+    subscribeToReconnect: reconnect.subscribe,
+    getRegionSettings: () => ({ regionCode: 'US', decimalSeparator: '.' }),
+  };
+  const logbook = new Logbook(adapters);
+  const commands = new ReadingCommands(logbook, getNowMs);
+  const settings = new SettingsRepository(storage);
+  const syncEngine = new SyncEngine({ syncStore, logbook, commands, settings, adapters });
+  return {
+    storage,
+    foreground,
+    reconnect,
+    logbook,
+    commands,
+    syncEngine,
+    watchInbox: new WatchInbox({ watchLink, logbook, settings, adapters }),
+    removeReportFiles: () => undefined,
+    getTimeline: () => logbook.store.getState().timeline,
+    getSyncState: () => syncEngine.store.getState(),
+    async commitAndSync(records) {
+      await logbook.commitRecords(() => records);
+      await syncEngine.syncNow();
+    },
+  };
+}
+
+/** Four readings a day, ending at START_MS. */
+export function buildReadings(count) {
+  return Array.from({ length: count }, (_, index) =>
+    buildReading({ takenAt: new Date(START_MS - index * READING_INTERVAL_MS).toISOString() }),
+  );
+}
+
+/** Concatenates the raw values of a storage or directory map. */
+export function joinValues(map) {
+  return [...map.values()].join('\n');
+}
+
+export function createPendingPromise() {
+  return new Promise(() => undefined);
+}
