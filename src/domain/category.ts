@@ -4,6 +4,10 @@ import { toWholeMgdl } from './units';
 export const CATEGORIES = ['Normal', 'PreDiabetic', 'Diabetic'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
+export const LEVELS = ['Low', ...CATEGORIES] as const;
+/** A category, with Low split out of Normal. */
+export type Level = (typeof LEVELS)[number];
+
 /** Values below this limit carry the Low label. Their category stays Normal. */
 export const LOW_LIMIT_MGDL = 70;
 
@@ -31,4 +35,8 @@ export function getCategory(valueMgdl: number, timing: Timing): Category {
 
 export function isLow(valueMgdl: number): boolean {
   return toWholeMgdl(valueMgdl) < LOW_LIMIT_MGDL;
+}
+
+export function getLevel(valueMgdl: number, timing: Timing): Level {
+  return isLow(valueMgdl) ? 'Low' : getCategory(valueMgdl, timing);
 }
