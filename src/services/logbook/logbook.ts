@@ -48,6 +48,12 @@ export class Logbook {
     this.repository = new PartitionRepository(adapters.storage, this.quarantine);
   }
 
+  /** Loads only what Home needs. Failures are published in `store`; it never rejects. */
+  async loadRecentRecords(): Promise<void> {
+    await this.mutex.runExclusive(() => this.loadRecentPartitions());
+    if (this.store.getState().loadPhase === 'pending') this.publishState('recent');
+  }
+
   /** Loads whatever is not loaded yet. Failures are published in `store`; it never rejects. */
   async loadRecords(): Promise<void> {
     const { loadPhase, loadFailure } = this.store.getState();
@@ -107,9 +113,6 @@ export class Logbook {
 
   private async loadNewestFirst(): Promise<void> {
     const olderKeys = await this.mutex.runExclusive(() => this.loadRecentPartitions());
-    if (olderKeys.length > 0 && this.store.getState().loadPhase === 'pending') {
-      this.publishState('recent');
-    }
     while (olderKeys.length > 0) {
       // Lets rendering, input and queued commits run between batches.
       await new Promise((resolve) => setTimeout(resolve));

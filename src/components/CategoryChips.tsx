@@ -1,0 +1,49 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppearance } from '../context/appearance';
+import { getCategory, isLow, type Level } from '../domain/category';
+import type { Measurement } from '../presentation/readingDescriptions';
+import { BORDER_WIDTH, RADIUS, SPACE } from '../presentation/tokens';
+import { wording } from '../presentation/wording';
+import { AppText } from './AppText';
+import { Glyph } from './Glyph';
+
+export function LevelChip({ level }: { level: Level }): ReactElement {
+  const { palette } = useAppearance();
+  const { ink, fill, border } =
+    level === 'Low'
+      ? { ink: palette.onLow, fill: palette.low, border: palette.low }
+      : palette.categories[level];
+  return (
+    <View style={[styles.chip, { backgroundColor: fill, borderColor: border }]}>
+      {level === 'Low' && <Glyph icon={ArrowDown} color={ink} size={18} />}
+      <AppText variant="label" color={ink}>
+        {wording.levels[level]}
+      </AppText>
+    </View>
+  );
+}
+
+/** Shows the category, preceded by the Low label where it applies. */
+export function CategoryChips({ valueMgdl, timing }: Measurement): ReactElement {
+  return (
+    <View style={styles.chips}>
+      {isLow(valueMgdl) && <LevelChip level="Low" />}
+      <LevelChip level={getCategory(valueMgdl, timing)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, flexShrink: 1, maxWidth: '100%' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 2,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: RADIUS.hero,
+  },
+});

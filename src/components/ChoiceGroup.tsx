@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppearance } from '../context/appearance';
+import { ActionButton } from './ActionButton';
+import { ControlGrid } from './ControlGrid';
+import { layout } from './layoutStyles';
+
+interface ChoiceGroupProps<T> {
+  spokenLabel: string;
+  options: readonly T[];
+  selectedOption: T | undefined;
+  onSelect: (option: T) => void;
+  getLabel: (option: T) => string;
+  getIcon?: (option: T) => LucideIcon;
+  columnCount?: number;
+}
+
+export function ChoiceGroup<T extends string | number>(props: ChoiceGroupProps<T>): ReactElement {
+  const { isNarrow } = useAppearance();
+  return (
+    <View role="radiogroup" aria-label={props.spokenLabel}>
+      <ControlGrid columnCount={props.columnCount}>
+        {props.options.map((option) => {
+          const isSelected = option === props.selectedOption;
+          const decorativeIcon = isNarrow ? undefined : props.getIcon?.(option);
+          return (
+            <ActionButton
+              key={option}
+              role="radio"
+              isChecked={isSelected}
+              isRepeatable
+              kind={isSelected ? 'selected' : 'outlined'}
+              icon={isSelected ? Check : decorativeIcon}
+              label={props.getLabel(option)}
+              onPress={() => props.onSelect(option)}
+              style={layout.grow}
+            />
+          );
+        })}
+      </ControlGrid>
+    </View>
+  );
+}

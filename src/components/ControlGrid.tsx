@@ -1,0 +1,35 @@
+import { range } from 'd3-array';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppearance } from '../context/appearance';
+
+interface ControlGridProps {
+  children: ReactNode;
+  /** Becomes 1 when large text stacks the layout. */
+  columnCount?: number;
+}
+
+/** Lays out children in rows of equal cells. A child with `flexGrow` fills its row's height. */
+export function ControlGrid({ children, columnCount = 2 }: ControlGridProps): ReactElement {
+  const { gap, isStacked } = useAppearance();
+  const cells = Children.toArray(children);
+  const cellsPerRow = isStacked ? 1 : columnCount;
+  return (
+    <View style={{ gap }}>
+      {range(0, cells.length, cellsPerRow).map((startIndex) => (
+        <View key={startIndex} style={[styles.row, { gap }]}>
+          {cells.slice(startIndex, startIndex + cellsPerRow).map((cell, columnIndex) => (
+            <View key={columnIndex} style={styles.cell}>
+              {cell}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppearance } from '../context/appearance';
+import { RADIUS, SPACE } from '../presentation/tokens';
+
+// Icons grow less than text, which needs the width more.
+const MAX_ICON_SCALE = 1.5;
+
+interface GlyphProps {
+  icon: LucideIcon;
+  color: string;
+  size?: number;
+  testID?: string;
+}
+
+/** A decorative icon, hidden from screen readers. */
+export const Glyph = memo(function Glyph({
+  icon: Icon,
+  color,
+  size = 22,
+  testID,
+}: GlyphProps): ReactElement {
+  const { textScale } = useAppearance();
+  return (
+    <View aria-hidden testID={testID}>
+      <Icon color={color} size={size * Math.min(textScale, MAX_ICON_SCALE)} strokeWidth={2.25} />
+    </View>
+  );
+});
+
+export function GlyphTile({ icon, size = 28 }: Omit<GlyphProps, 'color'>): ReactElement {
+  const { palette } = useAppearance();
+  return (
+    <View style={[styles.tile, { backgroundColor: palette.tint }]}>
+      <Glyph icon={icon} size={size} color={palette.link} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { padding: SPACE.sm, borderRadius: RADIUS.tile },
+});

@@ -1,0 +1,25 @@
+import { useServices } from '../context/services';
+import type { Digit, KeypadKey } from '../domain/valueInput';
+
+interface HardwareKeyListenerProps {
+  onKey: (key: KeypadKey) => void;
+  onEnter: () => void;
+  onEscape: () => void;
+}
+
+function isDigit(key: string): key is Digit {
+  return /^\d$/.test(key);
+}
+
+/** Maps a hardware keyboard to the keypad. Mount at most one at a time. */
+export function HardwareKeyListener({ onKey, onEnter, onEscape }: HardwareKeyListenerProps): null {
+  const { useHardwareKeys } = useServices().adapters;
+  useHardwareKeys((key) => {
+    if (isDigit(key)) onKey(key);
+    else if (key === '.' || key === ',') onKey('decimal');
+    else if (key === 'Backspace') onKey('erase');
+    else if (key === 'Enter') onEnter();
+    else if (key === 'Escape') onEscape();
+  });
+  return null;
+}

@@ -1,0 +1,55 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useAppearance } from '../context/appearance';
+import { getCategory, isLow } from '../domain/category';
+import type { Measurement } from '../presentation/readingDescriptions';
+import { RADIUS, SPACE } from '../presentation/tokens';
+import { wording } from '../presentation/wording';
+import { AppText } from './AppText';
+import { Glyph } from './Glyph';
+import { GradientFill } from './GradientFill';
+import { layout } from './layoutStyles';
+
+interface HeroSurfaceProps {
+  measurement: Measurement;
+  role?: 'status';
+  contentStyle: ViewStyle;
+  children: ReactNode;
+}
+
+export function useHeroInk({ valueMgdl, timing }: Measurement): string {
+  return useAppearance().palette.categories[getCategory(valueMgdl, timing)].heroInk;
+}
+
+/** A card in the category's colour. A low reading is green, so it also gets a warning band. */
+export function HeroSurface({
+  measurement,
+  role,
+  contentStyle,
+  children,
+}: HeroSurfaceProps): ReactElement {
+  const { palette, gutter } = useAppearance();
+  const { hero } = palette.categories[getCategory(measurement.valueMgdl, measurement.timing)];
+  return (
+    <View role={role} style={[styles.surface, { boxShadow: palette.shadow }]}>
+      {isLow(measurement.valueMgdl) && (
+        <View style={[layout.row, styles.band, { backgroundColor: palette.low }]}>
+          <Glyph icon={TriangleAlert} color={palette.onLow} size={28} />
+          <AppText variant="title" color={palette.onLow}>
+            {wording.home.lowReading}
+          </AppText>
+        </View>
+      )}
+      <GradientFill colors={hero} style={[styles.content, { padding: gutter }, contentStyle]}>
+        {children}
+      </GradientFill>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flexGrow: 1, borderRadius: RADIUS.hero, overflow: 'hidden' },
+  band: { justifyContent: 'center', padding: SPACE.md },
+  content: { flexGrow: 1, gap: SPACE.sm },
+});

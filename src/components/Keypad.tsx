@@ -1,0 +1,79 @@
+import Delete from 'lucide-react-native/icons/delete';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppearance } from '../context/appearance';
+import { useFormatter } from '../context/formatter';
+import { useServices } from '../context/services';
+import type { KeypadKey } from '../domain/valueInput';
+import { BORDER_WIDTH, RADIUS } from '../presentation/tokens';
+import { wording } from '../presentation/wording';
+import { AppText } from './AppText';
+import { Glyph } from './Glyph';
+import { layout } from './layoutStyles';
+import { PressTarget } from './PressTarget';
+
+const KEY_ROWS: KeypadKey[][] = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['decimal', '0', 'erase'],
+];
+const SPOKEN_LABELS: Partial<Record<KeypadKey, string>> = {
+  decimal: wording.form.decimalKey,
+  erase: wording.form.eraseKey,
+};
+const MAX_ROW_HEIGHT = 112;
+
+interface KeypadProps {
+  hasDecimalKey: boolean;
+  onKey: (key: KeypadKey) => void;
+}
+
+export function Keypad({ hasDecimalKey, onKey }: KeypadProps): ReactElement {
+  const { palette, gap, textScale } = useAppearance();
+  const { playKeyHaptic } = useServices().adapters;
+  const { decimalSeparator } = useFormatter().region;
+
+  const renderKey = (key: KeypadKey): ReactElement => (
+    <PressTarget
+      spokenLabel={SPOKEN_LABELS[key] ?? key}
+      isRepeatable
+      onPress={() => {
+        playKeyHaptic();
+        onKey(key);
+      }}
+      style={[styles.key, { backgroundColor: palette.card, borderColor: palette.controlBorder }]}
+    >
+      {key === 'erase' ? (
+        <Glyph icon={Delete} color={palette.text} size={32} />
+      ) : (
+        <AppText variant="key">{key === 'decimal' ? decimalSeparator : key}</AppText>
+      )}
+    </PressTarget>
+  );
+
+  return (
+    <View style={[layout.grow, { gap }]}>
+      {KEY_ROWS.map((keys, rowIndex) => (
+        <View key={rowIndex} style={[styles.row, { gap, maxHeight: MAX_ROW_HEIGHT * textScale }]}>
+          {keys.map((key) => (
+            <View key={key} style={layout.fill}>
+              {(key !== 'decimal' || hasDecimalKey) && renderKey(key)}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexDirection: 'row' },
+  key: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: BORDER_WIDTH,
+    borderRadius: RADIUS.control,
+  },
+});

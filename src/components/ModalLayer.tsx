@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { DoubleTapGuard } from './DoubleTapGuard';
+
+interface ModalLayerProps {
+  title: string;
+  /** Also called by Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function ModalLayer({ title, onClose, children }: ModalLayerProps): ReactElement {
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {children}
+      <DoubleTapGuard />
+    </Modal>
+  );
+}

@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppearance } from '../context/appearance';
+import { SPACE } from '../presentation/tokens';
+import { AppText, Heading } from './AppText';
+import { GlyphTile } from './Glyph';
+import { Panel } from './Panel';
+
+export interface PageMessageProps {
+  icon: LucideIcon;
+  title: string;
+  hint: string;
+}
+
+/** Explains why a screen has nothing to show, and what to do next. */
+export function PageMessage({ icon, title, hint }: PageMessageProps): ReactElement {
+  const { palette } = useAppearance();
+  return (
+    <Panel style={styles.panel}>
+      <GlyphTile icon={icon} size={40} />
+      <Heading variant="title" isCentered>
+        {title}
+      </Heading>
+      <AppText color={palette.secondaryText} isCentered>
+        {hint}
+      </AppText>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { alignItems: 'center', justifyContent: 'center', minHeight: 220, gap: SPACE.md },
+});

@@ -1,0 +1,64 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useAppearance } from '../context/appearance';
+import { expandUnitSymbols } from '../presentation/spokenText';
+import { MIN_TARGET_SIZE } from '../presentation/tokens';
+import { guardAgainstDoubleTap } from './DoubleTapGuard';
+
+export interface PressTargetProps {
+  spokenLabel: string;
+  onPress: () => void;
+  children: ReactNode;
+  role?: 'button' | 'radio' | 'switch';
+  isChecked?: boolean;
+  isDisabled?: boolean;
+  /** Set where a quick second tap is intended, as on a keypad. */
+  isRepeatable?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+/** The base of every control: minimum size, spoken label, pressed state and focus ring. */
+export function PressTarget(props: PressTargetProps): ReactElement {
+  const { spokenLabel, onPress, role = 'button', isDisabled, isRepeatable, style } = props;
+  const { palette } = useAppearance();
+  const expandedLabel = expandUnitSymbols(spokenLabel);
+  const [isFocused, setIsFocused] = useState(false);
+  // iOS draws its own keyboard focus ring; Android's default highlight is too faint.
+  const focusHandlers = Platform.OS === 'android' && {
+    onFocus: () => setIsFocused(true),
+    onBlur: () => setIsFocused(false),
+  };
+  return (
+    <Pressable
+      {...focusHandlers}
+      role={role}
+      // The name matches the visible text, for voice control; the hint spells out a unit symbol.
+      aria-label={spokenLabel}
+      accessibilityHint={expandedLabel === spokenLabel ? undefined : expandedLabel}
+      aria-checked={props.isChecked}
+      disabled={isDisabled}
+      testID={props.testID}
+      onPress={(event) => {
+        if (!isRepeatable) guardAgainstDoubleTap(event);
+        onPress();
+      }}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+        isFocused && [styles.focused, { outlineColor: palette.text }],
+      ]}
+    >
+      {props.children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE, maxWidth: '100%' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+  focused: { outlineWidth: 3, outlineStyle: 'solid' },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useAppearance } from '../context/appearance';
+import { useFormatter } from '../context/formatter';
+import { fitValueSize } from '../presentation/metrics';
+import { FONT_FAMILY, SPACE } from '../presentation/tokens';
+import { wording } from '../presentation/wording';
+import { AppText } from './AppText';
+
+interface LargeNumberProps {
+  text: string;
+  /** The size after text scaling. It shrinks to fit `maxWidth`, but never below 48. */
+  preferredSize: number;
+  maxWidth: number;
+  color?: string;
+  testID?: string;
+}
+
+export function LargeNumber({
+  text,
+  preferredSize,
+  maxWidth,
+  color,
+  testID,
+}: LargeNumberProps): ReactElement {
+  const { palette } = useAppearance();
+  const fontSize = fitValueSize(text, preferredSize, maxWidth);
+  return (
+    <Text
+      testID={testID}
+      allowFontScaling={false}
+      style={[styles.number, { fontSize, color: color ?? palette.text }]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** A large number followed by the current unit. */
+export function ReadingValue(props: LargeNumberProps): ReactElement {
+  const { palette } = useAppearance();
+  const { unit } = useFormatter();
+  return (
+    <View accessible style={styles.row}>
+      <LargeNumber {...props} />
+      <AppText variant="label" color={props.color ?? palette.secondaryText}>
+        {wording.units[unit]}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { fontFamily: FONT_FAMILY.extraBold, fontVariant: ['tabular-nums'] },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.xs,
+    maxWidth: '100%',
+  },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppearance } from '../context/appearance';
+import { layout } from './layoutStyles';
+
+const SPACIOUS_MIN_HEIGHT = 480;
+
+interface TwoColumnsProps {
+  first: ReactNode;
+  second: ReactNode;
+}
+
+/** Side by side on a wide window; otherwise `second` fills the height left below `first`. */
+export function TwoColumns({ first, second }: TwoColumnsProps): ReactElement {
+  const { isWide, isSpacious, gap, gutter } = useAppearance();
+  return (
+    <View
+      style={[
+        isWide ? [styles.row, { gap: gutter }] : { gap },
+        isSpacious ? styles.spacious : layout.grow,
+      ]}
+    >
+      <View style={[{ gap }, isWide && layout.fill]}>{first}</View>
+      <View style={[{ gap }, isWide ? layout.fill : layout.grow]}>{second}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  spacious: { minHeight: SPACIOUS_MIN_HEIGHT },
+});

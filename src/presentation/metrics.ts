@@ -1,0 +1,97 @@
+import { MIN_TEXT_SIZE, MIN_VALUE_SIZE, SPACE } from './tokens';
+
+const LARGE_TEXT_FACTOR = 1.2;
+// Screen widths, in points per unit of text scale.
+const WIDTH_FOR_SYSTEM_SCALE = 190;
+const WIDTH_FOR_LONGEST_WORD = 150;
+const WIDTH_FOR_TWO_COLUMNS = 640;
+const MAX_ONE_COLUMN_WIDTH = 680;
+const MAX_TWO_COLUMN_WIDTH = 1040;
+// Column widths, in points per unit of text scale.
+const WIDTH_FOR_ROWS = 280;
+const WIDTH_FOR_ICONS = 330;
+const SHORT_WINDOW_HEIGHT = 760;
+
+export interface MetricsInput {
+  width: number;
+  height: number;
+  systemTextScale: number;
+  largeText: boolean;
+}
+
+export interface Metrics {
+  textScale: number;
+  windowHeight: number;
+  /** Horizontal margin of a screen, and padding of a card. */
+  gutter: number;
+  /** Distance between adjacent controls. */
+  gap: number;
+  /** Two columns fit side by side. */
+  isWide: boolean;
+  /** The window is tall as well as wide. */
+  isSpacious: boolean;
+  /** Controls that share a row drop their decorative icons. */
+  isNarrow: boolean;
+  /** Rows become columns. */
+  isStacked: boolean;
+  /** Content width of a one-column screen. */
+  readableWidth: number;
+  /** Content width of a screen that has two columns when `isWide`. */
+  fullWidth: number;
+  /** Width of one column of such a screen. */
+  columnWidth: number;
+}
+
+/** Follows the system up to 2x on any screen, and further while the longest word fits a line. */
+function getTextScale({ width, height, systemTextScale, largeText }: MetricsInput): number {
+  const shortSide = Math.min(width, height);
+  const maxSystemScale = Math.max(2, shortSide / WIDTH_FOR_SYSTEM_SCALE);
+  const systemScale = Math.max(1, Math.min(systemTextScale, maxSystemScale));
+  if (!largeText) return systemScale;
+  const maxLargeScale = Math.max(systemScale, shortSide / WIDTH_FOR_LONGEST_WORD);
+  return Math.min(systemScale * LARGE_TEXT_FACTOR, maxLargeScale);
+}
+
+export function computeMetrics(input: MetricsInput): Metrics {
+  const { width, height } = input;
+  const textScale = getTextScale(input);
+  const isShort = height < SHORT_WINDOW_HEIGHT;
+  const isWide = width / textScale >= WIDTH_FOR_TWO_COLUMNS;
+  const isSpacious = isWide && !isShort;
+  const tallGutter = isSpacious ? SPACE.xl : SPACE.lg;
+  const gutter = isShort ? SPACE.md : tallGutter;
+  const readableWidth = Math.min(width - 2 * gutter, MAX_ONE_COLUMN_WIDTH * textScale);
+  const fullWidth = isWide
+    ? Math.min(width - 2 * gutter, MAX_TWO_COLUMN_WIDTH * textScale)
+    : readableWidth;
+  const columnWidth = isWide ? (fullWidth - gutter) / 2 : fullWidth;
+  return {
+    textScale,
+    windowHeight: height,
+    gutter,
+    gap: isShort ? 5 : gutter / 2,
+    isWide,
+    isSpacious,
+    isNarrow: columnWidth / textScale < WIDTH_FOR_ICONS,
+    isStacked: columnWidth / textScale < WIDTH_FOR_ROWS,
+    readableWidth,
+    fullWidth,
+    columnWidth,
+  };
+}
+
+/** Every variant gains the points that body text gains, so headings stay within the screen. */
+export function scaleTextSize(baseSize: number, textScale: number): number {
+  return Math.round(baseSize + MIN_TEXT_SIZE * (textScale - 1));
+}
+
+/** Returns the width of `text` in extra-bold tabular figures, as a multiple of the font size. */
+export function getValueWidthInEm(text: string): number {
+  const separatorCount = text.match(/[.,:]/g)?.length ?? 0;
+  return (text.length - separatorCount) * 0.65 + separatorCount * 0.3;
+}
+
+export function fitValueSize(text: string, preferredSize: number, maxWidth: number): number {
+  const fittingSize = Math.min(preferredSize, maxWidth / getValueWidthInEm(text));
+  return Math.max(MIN_VALUE_SIZE, Math.floor(fittingSize));
+}

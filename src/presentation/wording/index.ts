@@ -1,0 +1,22 @@
+import { about, privacy } from './about';
+import { common } from './common';
+import { form, reading, timeEditor } from './form';
+import { history, home } from './logbook';
+import { problems } from './problems';
+import { settings } from './settings';
+import { sync } from './sync';
+
+/** Every string that the user sees or hears. */
+export const wording = {
+  ...common,
+  home,
+  form,
+  timeEditor,
+  reading,
+  history,
+  problems,
+  settings,
+  sync,
+  about,
+  privacy,
+};
