@@ -1,0 +1,2 @@
+export { AboutPage as default } from '../screens/about/AboutPage';
+export { ErrorBoundary } from '../screens/recovery/RecoveryPage';

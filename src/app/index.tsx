@@ -1,0 +1,2 @@
+export { HomePage as default } from '../screens/home/HomePage';
+export { ErrorBoundary } from '../screens/recovery/RecoveryPage';

@@ -1,0 +1,2 @@
+export { LogPage as default } from '../screens/log/LogPage';
+export { ErrorBoundary } from '../screens/recovery/RecoveryPage';

@@ -1,0 +1,76 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Heading } from '../../components/AppText';
+import { CategoryChips } from '../../components/CategoryChips';
+import { Glyph } from '../../components/Glyph';
+import { HeroSurface, useHeroInk } from '../../components/HeroSurface';
+import { ReadingValue } from '../../components/ReadingValue';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useAppearance } from '../../context/appearance';
+import { useFormatter } from '../../context/formatter';
+import { getTakenAtMs, type ReadingFields } from '../../domain/reading';
+import { describeMeasurement } from '../../presentation/readingDescriptions';
+import { wording } from '../../presentation/wording';
+
+const DISPLAY_DURATION_MS = 1100;
+const VALUE_SIZE = 88;
+
+interface SavedConfirmationProps {
+  fields: ReadingFields;
+  showsDate: boolean;
+  /** Must be stable: a new function restarts the timer. */
+  onFinish: () => void;
+}
+
+export function SavedConfirmation({
+  fields,
+  showsDate,
+  onFinish,
+}: SavedConfirmationProps): ReactElement {
+  const { textScale, readableWidth, gutter, isStacked } = useAppearance();
+  const formatter = useFormatter();
+  const ink = useHeroInk(fields);
+  const takenAtMs = getTakenAtMs(fields);
+  const date =
+    showsDate && `${formatter.formatDay(takenAtMs)}, ${formatter.formatClockTime(takenAtMs)}`;
+
+  useAnnouncement(
+    [wording.form.saved, describeMeasurement(fields, formatter), date].filter(Boolean).join('. '),
+  );
+  useEffect(() => {
+    const timer = setTimeout(onFinish, DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [onFinish]);
+
+  return (
+    <ScreenFrame>
+      <HeroSurface role="status" measurement={fields} contentStyle={styles.content}>
+        {!isStacked && <Glyph icon={CircleCheck} color={ink} size={56} />}
+        <Heading variant="display" color={ink}>
+          {wording.form.saved}
+        </Heading>
+        <ReadingValue
+          text={formatter.formatValue(fields.valueMgdl)}
+          preferredSize={VALUE_SIZE * Math.sqrt(textScale)}
+          maxWidth={readableWidth - 2 * gutter}
+          color={ink}
+        />
+        <CategoryChips {...fields} />
+        <AppText variant="heading" color={ink} isCentered>
+          {wording.timings[fields.timing]}
+        </AppText>
+        {date && (
+          <AppText variant="label" color={ink} isCentered>
+            {date}
+          </AppText>
+        )}
+      </HeroSurface>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', justifyContent: 'center' },
+});

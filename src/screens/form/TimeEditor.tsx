@@ -1,0 +1,104 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { FooterButton } from '../../components/FooterButton';
+import { FullScreenDialog } from '../../components/FullScreenDialog';
+import { HardwareKeyListener } from '../../components/HardwareKeyListener';
+import { Keypad } from '../../components/Keypad';
+import { Notice } from '../../components/Notice';
+import { TwoColumns } from '../../components/TwoColumns';
+import { useAppearance } from '../../context/appearance';
+import { useFormatter } from '../../context/formatter';
+import { useServices } from '../../context/services';
+import {
+  createTimeDraft,
+  getDraftTimeOfDay,
+  isRepeatedTime,
+  resolveTimeDraft,
+  selectMeridiem,
+  OCCURRENCES,
+  type TimeDraft,
+  type TimeError,
+} from '../../domain/timeDraft';
+import { applyTimeKey, getMeridiem, MERIDIEMS } from '../../domain/timeInput';
+import { getDayStartMs } from '../../domain/timeline';
+import type { KeypadKey } from '../../domain/valueInput';
+import { wording } from '../../presentation/wording';
+import { DayField } from './DayField';
+import { TimeDisplay } from './TimeDisplay';
+import { useScrollToError } from './useScrollToError';
+
+interface TimeEditorProps {
+  initialMs: number;
+  /** Not called when the user leaves the time as it was. */
+  onChange: (takenAtMs: number) => void;
+  onClose: () => void;
+}
+
+export function TimeEditor({ initialMs, onChange, onClose }: TimeEditorProps): ReactElement {
+  const { getNowMs } = useServices().adapters;
+  const { uses24HourClock } = useFormatter().region;
+  const { gap } = useAppearance();
+  const [draft, setDraft] = useState(() => createTimeDraft(initialMs, uses24HourClock));
+  const [failure, setFailure] = useState<{ draft: TimeDraft; error: TimeError }>();
+  const scrollRef = useScrollToError(failure);
+  const error = failure?.draft === draft ? failure.error : undefined;
+  const time = getDraftTimeOfDay(draft);
+  const text = wording.timeEditor;
+
+  const changeDay = useCallback(
+    (dayMs: number) => setDraft((current) => ({ ...current, dayStartMs: getDayStartMs(dayMs) })),
+    [],
+  );
+  const pressKey = (key: KeypadKey): void =>
+    setDraft((current) => ({ ...current, digits: applyTimeKey(current.digits ?? '', key) }));
+
+  const submitDraft = (): void => {
+    const resolution = resolveTimeDraft(draft, getNowMs());
+    if ('error' in resolution) return setFailure({ draft, ...resolution });
+    if (resolution.takenAtMs !== draft.initialMs) onChange(resolution.takenAtMs);
+    onClose();
+  };
+
+  return (
+    <FullScreenDialog
+      title={text.title}
+      onCancel={onClose}
+      pinnedContent={<TimeDisplay draft={draft} hasError={error !== undefined} />}
+      footer={<FooterButton label={wording.done} onPress={submitDraft} />}
+      hasTwoColumns
+      contentGap={gap}
+      scrollRef={scrollRef}
+    >
+      {error && <Notice message={text.errors[error]} />}
+      {isRepeatedTime(draft) && (
+        <Notice role="status" message={text.repeatedTime}>
+          <ChoiceGroup
+            spokenLabel={text.repeatedTime}
+            options={OCCURRENCES}
+            selectedOption={draft.occurrence}
+            onSelect={(occurrence) => setDraft({ ...draft, occurrence })}
+            getLabel={(occurrence) => text.occurrences[occurrence]}
+          />
+        </Notice>
+      )}
+      <TwoColumns
+        first={<DayField dayStartMs={draft.dayStartMs} onChange={changeDay} />}
+        second={
+          <>
+            <Keypad hasDecimalKey={false} onKey={pressKey} />
+            {draft.meridiem && (
+              <ChoiceGroup
+                spokenLabel={text.meridiemGroup}
+                options={MERIDIEMS}
+                selectedOption={time ? getMeridiem(time) : draft.meridiem}
+                onSelect={(meridiem) => setDraft(selectMeridiem(draft, meridiem))}
+                getLabel={(meridiem) => wording.meridiems[meridiem]}
+              />
+            )}
+          </>
+        }
+      />
+      <HardwareKeyListener onKey={pressKey} onEnter={submitDraft} onEscape={onClose} />
+    </FullScreenDialog>
+  );
+}

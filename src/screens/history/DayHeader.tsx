@@ -1,0 +1,53 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { layout } from '../../components/layoutStyles';
+import { useAppearance } from '../../context/appearance';
+import { useFormatter } from '../../context/formatter';
+import { useLogbookState } from '../../context/services';
+import { getAverageMgdl } from '../../domain/statistics';
+import { getRecentDaysRange, selectRange } from '../../domain/timeline';
+import { SPACE } from '../../presentation/tokens';
+import { wording } from '../../presentation/wording';
+
+interface DayHeaderProps {
+  dayStartMs: number;
+  isFiltered: boolean;
+  /** The sticky copy repeats a header that is also in the list, so screen readers skip it. */
+  isStickyCopy: boolean;
+}
+
+export const DayHeader = memo(function DayHeader({
+  dayStartMs,
+  isFiltered,
+  isStickyCopy,
+}: DayHeaderProps): ReactElement {
+  const { palette } = useAppearance();
+  const formatter = useFormatter();
+  // Reads the unfiltered timeline, so that a filter never changes a day's average.
+  const averageMgdl = useLogbookState(({ timeline }) =>
+    getAverageMgdl(selectRange(timeline, getRecentDaysRange(1, dayStartMs))),
+  );
+  const day = formatter.formatDay(dayStartMs);
+  const label = isFiltered ? wording.history.wholeDayAverage : wording.history.average;
+  const average = averageMgdl === undefined ? '' : `${label} ${formatter.formatValue(averageMgdl)}`;
+  return (
+    <View
+      accessible={!isStickyCopy}
+      aria-hidden={isStickyCopy}
+      role="heading"
+      aria-label={`${day}. ${average} ${wording.spokenUnits[formatter.unit]}`}
+      testID={isStickyCopy ? 'sticky-day' : 'day-header'}
+      style={[layout.wrappingRow, styles.header, { backgroundColor: palette.page }]}
+    >
+      <AppText variant="label" color={palette.heading}>
+        {day}
+      </AppText>
+      <AppText color={palette.secondaryText}>{average}</AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm, rowGap: 0 },
+});

@@ -1,0 +1,132 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { BackButton } from '../../components/BackButton';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
+import { PageMessage } from '../../components/PageMessage';
+import { ScreenFrame, ScrollingTitle } from '../../components/ScreenFrame';
+import { isLogbookEmpty, StorageNotice } from '../../components/StorageNotice';
+import { useAppearance } from '../../context/appearance';
+import { useFormatter } from '../../context/formatter';
+import { useLogbookState } from '../../context/services';
+import { clearUndo, useUndoStore } from '../../context/undoStore';
+import { applyFilter, EMPTY_FILTER, isFilterActive } from '../../domain/readingFilter';
+import { buildHistoryItems, type HistoryItem } from '../../presentation/historyItems';
+import { wording } from '../../presentation/wording';
+import { LogReadingButton } from '../LogReadingButton';
+import { FilterBanner } from './FilterBanner';
+import { FindDialog } from './FindDialog';
+import { HistoryList } from './HistoryList';
+import { HistoryToolbar } from './HistoryToolbar';
+import { MonthDialog } from './MonthDialog';
+import { UndoBanner } from './UndoBanner';
+
+export function HistoryPage(): ReactElement {
+  const { isStacked, gap } = useAppearance();
+  const { timeZone } = useFormatter().region;
+  // Deferred, so that regrouping a covered History never delays the "Saved" screen.
+  const timeline = useDeferredValue(useLogbookState((state) => state.timeline));
+  const isLoaded = useLogbookState((state) => state.loadPhase === 'complete');
+  const isEmpty = useLogbookState(isLogbookEmpty);
+  const deletedReading = useUndoStore((state) => state.deletedReading);
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [openDialog, setOpenDialog] = useState<'find' | 'month'>();
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  useEffect(() => clearUndo, []);
+
+  const matches = useMemo(() => applyFilter(timeline, filter), [timeline, filter]);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- grouping reads the zone through Date
+  const historyItems = useMemo(() => buildHistoryItems(matches), [matches, timeZone]);
+  const isFiltered = isFilterActive(filter);
+  const text = wording.history;
+
+  const closeDialog = (): void => setOpenDialog(undefined);
+  const filterBanner = isFiltered && (
+    <FilterBanner
+      filter={filter}
+      matchCount={matches.length}
+      onClear={() => setFilter(EMPTY_FILTER)}
+    />
+  );
+  const toolbar = matches.length > 0 && (
+    <HistoryToolbar
+      onChooseMonth={() => setOpenDialog('month')}
+      onGoToToday={() => listRef.current?.scrollToTop()}
+    />
+  );
+
+  return (
+    <ScreenFrame
+      title={text.title}
+      contentType="list"
+      leadingAction={<BackButton />}
+      trailingAction={
+        timeline.length > 0 && (
+          <ActionButton
+            kind="link"
+            icon={Search}
+            label={text.find}
+            onPress={() => setOpenDialog('find')}
+          />
+        )
+      }
+      pinnedContent={
+        <>
+          {deletedReading && <UndoBanner key={deletedReading.id} deletedReading={deletedReading} />}
+          {!isStacked && filterBanner}
+          {openDialog && !isLoaded && <LoadingIndicator />}
+        </>
+      }
+      footer={timeline.length === 0 ? <LogReadingButton /> : toolbar}
+    >
+      <HistoryList
+        // A new filter starts at the top of its results.
+        key={JSON.stringify(filter)}
+        {...historyItems}
+        isFiltered={isFiltered}
+        listRef={listRef}
+        header={
+          <View style={{ gap }}>
+            <ScrollingTitle title={text.title} />
+            <StorageNotice />
+            {isStacked && filterBanner}
+            {isEmpty && (
+              <PageMessage
+                icon={ClipboardList}
+                title={wording.home.emptyTitle}
+                hint={wording.home.emptyHint}
+              />
+            )}
+            {timeline.length > 0 && matches.length === 0 && (
+              <PageMessage icon={SearchX} title={text.noMatchesTitle} hint={text.noMatchesHint} />
+            )}
+          </View>
+        }
+      />
+      {isLoaded && openDialog === 'find' && (
+        <FindDialog
+          initialFilter={filter}
+          onApply={(chosenFilter) => {
+            setFilter(chosenFilter);
+            closeDialog();
+          }}
+          onCancel={closeDialog}
+        />
+      )}
+      {isLoaded && openDialog === 'month' && (
+        <MonthDialog
+          items={historyItems.items}
+          onSelect={(index) => {
+            void listRef.current?.scrollToIndex({ index, animated: false });
+            closeDialog();
+          }}
+          onCancel={closeDialog}
+        />
+      )}
+    </ScreenFrame>
+  );
+}

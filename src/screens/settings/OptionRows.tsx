@@ -1,0 +1,88 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Glyph, GlyphTile } from '../../components/Glyph';
+import { layout } from '../../components/layoutStyles';
+import { PressTarget } from '../../components/PressTarget';
+import { useAppearance } from '../../context/appearance';
+import { RADIUS } from '../../presentation/tokens';
+import { wording } from '../../presentation/wording';
+
+const THUMB_SIZE = 26;
+
+interface RowLabelProps {
+  icon: LucideIcon;
+  label: string;
+}
+
+function RowLabel({ icon, label }: RowLabelProps): ReactElement {
+  const { isStacked } = useAppearance();
+  return (
+    <View style={layout.row}>
+      {!isStacked && <GlyphTile icon={icon} size={24} />}
+      <AppText variant="label">{label}</AppText>
+    </View>
+  );
+}
+
+export function LinkRow({
+  onPress,
+  ...labelProps
+}: RowLabelProps & { onPress: () => void }): ReactElement {
+  const { palette } = useAppearance();
+  return (
+    <PressTarget
+      spokenLabel={labelProps.label}
+      onPress={onPress}
+      style={[layout.wrappingRow, styles.row]}
+    >
+      <RowLabel {...labelProps} />
+      <Glyph icon={ChevronRight} color={palette.secondaryText} />
+    </PressTarget>
+  );
+}
+
+interface SwitchRowProps extends RowLabelProps {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+/** The whole row is the target: the platform switch is smaller than the minimum size. */
+export function SwitchRow({ isOn, onChange, ...labelProps }: SwitchRowProps): ReactElement {
+  const { palette } = useAppearance();
+  const trackStyle = {
+    alignItems: isOn ? 'flex-end' : 'flex-start',
+    backgroundColor: isOn ? palette.selected : palette.card,
+    borderColor: isOn ? palette.selected : palette.controlBorder,
+  } as const;
+  return (
+    <PressTarget
+      role="switch"
+      spokenLabel={labelProps.label}
+      isChecked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={[layout.wrappingRow, styles.row]}
+    >
+      <RowLabel {...labelProps} />
+      <View style={layout.row}>
+        <AppText>{isOn ? wording.on : wording.off}</AppText>
+        <View style={[styles.track, trackStyle]}>
+          <View
+            style={[
+              styles.thumb,
+              { backgroundColor: isOn ? palette.onSelected : palette.controlBorder },
+            ]}
+          />
+        </View>
+      </View>
+    </PressTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignContent: 'center', borderRadius: RADIUS.tile },
+  track: { width: 60, padding: 3, borderWidth: 2, borderRadius: THUMB_SIZE },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: THUMB_SIZE / 2 },
+});
