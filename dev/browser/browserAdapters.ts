@@ -1,0 +1,27 @@
+import { Dimensions } from 'react-native';
+import { create } from 'zustand';
+import { commonAdapters } from '../../src/services/device/commonAdapters';
+import type { PlatformAdapters } from '../../src/services/platformAdapters';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserReportExporter } from './browserReportExporter';
+import { useHardwareKeys } from './keyboard';
+
+export const launchParameters = new URLSearchParams(location.search);
+
+/** A browser reports no system text scale, so the URL or the drawer sets one. */
+export const useSystemTextScale = create(() => Number(launchParameters.get('fontScale')) || 1);
+
+const uses24HourClock = !new Intl.DateTimeFormat(navigator.language, {
+  hour: 'numeric',
+}).resolvedOptions().hour12;
+
+export const browserAdapters = {
+  ...commonAdapters,
+  getRegionSettings: () => ({ ...commonAdapters.getRegionSettings(), uses24HourClock }),
+  getScreenSize: () => Dimensions.get('window'),
+  useSystemTextScale,
+  useHardwareKeys,
+  playKeyHaptic: () => undefined,
+  reportExporter: browserReportExporter,
+  DatePicker: BrowserDatePicker,
+} satisfies Partial<PlatformAdapters>;

@@ -1,0 +1,21 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { useEffect, type ReactElement } from 'react';
+import { App } from '../App';
+import { enableSpaceActivation } from './browser/keyboard';
+import { DevDrawer } from './drawer/DevDrawer';
+import { services } from './devServices';
+import { testApi } from './testApi';
+
+function DevRoot(): ReactElement {
+  useEffect(() => void Object.assign(globalThis, { tallydropDev: testApi }), []);
+  return (
+    <>
+      <App services={services} />
+      <DevDrawer />
+    </>
+  );
+}
+
+enableSpaceActivation();
+registerRootComponent(DevRoot);
