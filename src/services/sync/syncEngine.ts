@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { toTimestamp } from '../../domain/reading';
 import { getDayStartMs } from '../../domain/timeline';
+import { isExpiredTombstone } from '../../domain/versioning';
 import type { CoreAdapters, LifecycleAdapters, Unsubscribe } from '../adapters';
 import type { Logbook } from '../logbook/logbook';
 import type { ReadingCommands } from '../logbook/readingCommands';
@@ -45,10 +46,17 @@ export class SyncEngine {
   private maintenanceDayMs: number | undefined;
 
   constructor(private readonly dependencies: SyncDependencies) {
-    this.metadata = new SyncMetadata(dependencies.adapters.storage);
-    this.pendingChanges = new PendingChanges(dependencies.logbook, () => this.publishState());
+    const { logbook, settings, adapters } = dependencies;
+    this.metadata = new SyncMetadata(adapters.storage);
+    this.pendingChanges = new PendingChanges(logbook, () => this.publishState());
     this.store = createStore<SyncState>(() => this.buildState());
-    dependencies.settings.store.subscribe(() => this.publishState());
+    settings.store.subscribe(() => this.publishState());
+    logbook.subscribeToCommits((records) => {
+      // A device that was offline for 30 days uploads tombstones that have already expired.
+      if (records.some((record) => isExpiredTombstone(record, adapters.getNowMs()))) {
+        this.maintenanceDayMs = undefined;
+      }
+    });
   }
 
   /** Also needed without a SyncStore, because each run purges expired tombstones. */

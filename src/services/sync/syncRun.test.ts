@@ -131,6 +131,13 @@ describe('tombstones', () => {
     expect(joinValues(directory.files)).not.toContain('valueMgdl');
   });
 
+  test('are purged by the next sync when they arrive already expired', async () => {
+    const records = [buildReading({ deleted: true })];
+    await directory.createFile(JSON.stringify({ version: 1, records }));
+    await syncInOrder(phone, phone);
+    expect(joinValues(directory.files)).not.toContain('valueMgdl');
+  });
+
   test('are erased without rewriting unrelated files', async () => {
     await directory.createFile(JSON.stringify({ version: 1, records: buildReadings(200) }));
     const unrelatedFileId = [...directory.files.keys()].at(-1);
