@@ -1,8 +1,13 @@
+/** In points, at 72 to the inch. expo-print takes integers on Android. */
+export interface PageSize {
+  width: number;
+  height: number;
+}
+
 export interface ReportDocument {
   html: string;
   fileName: string;
-  /** In points, at 72 to the inch. */
-  pageSize: { width: number; height: number };
+  pageSize: PageSize;
 }
 
 export interface ReportExporter {
