@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileText from 'lucide-react-native/icons/file-text';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,6 +15,8 @@ import { wording } from '../../presentation/wording';
 
 const DESTINATIONS = [
   { href: '/history', label: wording.history.title, icon: ClipboardList },
+  { href: '/trends', label: wording.trends.title, icon: ChartLine },
+  { href: '/report', label: wording.report.title, icon: FileText },
   { href: '/settings', label: wording.settings.title, icon: Settings },
 ];
 

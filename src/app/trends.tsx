@@ -1,0 +1,2 @@
+export { TrendsPage as default } from '../screens/trends/TrendsPage';
+export { ErrorBoundary } from '../screens/recovery/RecoveryPage';

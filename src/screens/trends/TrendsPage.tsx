@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { BackButton } from '../../components/BackButton';
+import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { usePeriod } from '../../components/statistics/usePeriod';
+import { StorageNotice } from '../../components/StorageNotice';
+import { hasTrend } from '../../domain/period';
+import { wording } from '../../presentation/wording';
+import { LogReadingButton } from '../LogReadingButton';
+import { TooFewReadingsMessage } from './TooFewReadingsMessage';
+import { TrendDetails } from './TrendDetails';
+
+const DAY_COUNTS = [7, 30, 90];
+const DEFAULT_DAY_COUNT = 30;
+
+export function TrendsPage(): ReactElement {
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const period = usePeriod(dayCount);
+  const hasTooFewReadings = period !== undefined && !hasTrend(period);
+  return (
+    <ScreenFrame
+      title={wording.trends.title}
+      leadingAction={<BackButton />}
+      hasTwoColumns
+      footer={hasTooFewReadings && <LogReadingButton />}
+    >
+      <StorageNotice />
+      <ChoiceGroup
+        spokenLabel={wording.statistics.rangeGroup}
+        options={DAY_COUNTS}
+        selectedOption={dayCount}
+        onSelect={setDayCount}
+        getLabel={wording.statistics.formatDayCount}
+        columnCount={DAY_COUNTS.length}
+      />
+      {!period && <LoadingIndicator />}
+      {hasTooFewReadings && <TooFewReadingsMessage period={period} />}
+      {period && hasTrend(period) && <TrendDetails period={period} />}
+    </ScreenFrame>
+  );
+}
