@@ -2,7 +2,7 @@ import { mean } from 'd3-array';
 import { getCategory, isLow, type Category } from './category';
 import type { Reading } from './reading';
 
-export interface CategoryCounts {
+interface CategoryCounts {
   byCategory: Record<Category, number>;
   /** Low readings are also counted as Normal. */
   lowCount: number;

@@ -3,12 +3,16 @@ import { sum } from 'd3-array';
 // With more paragraphs than this, a row could be taller than a page.
 const MAX_PARAGRAPH_COUNT = 12;
 
-// Upper bounds, in em, for the sans-serif fonts that a device may print with.
+// Widths in em, rounded up to cover the sans-serif fonts that a device may print with.
 const CHARACTER_WIDTHS: [pattern: RegExp, widthInEm: number][] = [
   [/[ !'(),./:;Ifijlrt-]/, 0.42],
   [/[0-9a-ln-vx-z]/, 0.64],
-  // The rest of Latin, Greek and Cyrillic.
-  [/[!-\u045f]/, 1.1],
+  // Greek and Cyrillic lower case, without the wide letters.
+  [/[α-χа-ез-лн-ух-чьэя]/, 0.7],
+  // Hebrew, Arabic, Devanagari and Thai.
+  [/[\u0590-\u06ff]|[\u0900-\u097f]|[\u0e00-\u0e7f]/, 0.85],
+  // The rest of Latin, Greek and Cyrillic, then Chinese, Japanese and Korean.
+  [/[!-\u045f\u3000-\ud7a3]/, 1.1],
 ];
 const DEFAULT_WIDTH_IN_EM = 1.5;
 

@@ -12,7 +12,7 @@ export const FOOTER_HEIGHT = 24;
 /** The header, summary and chart on the first page. */
 export const OVERVIEW_HEIGHT = 470;
 /** The note column takes the remaining width. */
-export const COLUMN_WIDTHS = { date: 78, time: 56, timing: 70, value: 46, category: 80 };
+export const COLUMN_WIDTHS = { date: 78, time: 56, timing: 70, value: 46, category: 88 };
 
 const LETTER: PageSize = { width: 612, height: 792 };
 const A4: PageSize = { width: 595, height: 842 };

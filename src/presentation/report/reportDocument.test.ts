@@ -28,6 +28,10 @@ test('markup in a note is escaped', () => {
   );
 });
 
+test('a low reading is labelled Low before its category', () => {
+  expect(buildDocument([{ valueMgdl: 45 }]).html).toContain('Low</b> (Normal)');
+});
+
 test('a line break in a note is kept', () => {
   expect(buildDocument([{ note: 'Toast\r\nTea' }]).html).toContain('Toast<br>Tea');
 });

@@ -12,15 +12,20 @@ export function renderLevel(level: Level): string {
   return level === 'Low' ? `<b class="low">${wording.levels.Low}</b>` : wording.levels[level];
 }
 
+/** Without the parentheses, a doctor would read "low normal", which means within range. */
+function renderCategory({ valueMgdl, timing }: Reading): string {
+  const category = renderLevel(getCategory(valueMgdl, timing));
+  return isLow(valueMgdl) ? `${renderLevel('Low')} (${category})` : category;
+}
+
 function renderRow(reading: Reading, date: string, formatter: Formatter): string {
   const { valueMgdl, timing, note = '' } = reading;
-  const lowLabel = isLow(valueMgdl) ? `${renderLevel('Low')} ` : '';
   return `<tr>
     <td>${date}</td>
     <td>${formatter.formatClockTime(getTakenAtMs(reading))}</td>
     <td>${wording.timings[timing]}</td>
     <td class="number"><b>${formatter.formatValue(valueMgdl)}</b></td>
-    <td>${lowLabel}${renderLevel(getCategory(valueMgdl, timing))}</td>
+    <td>${renderCategory(reading)}</td>
     <td class="note" dir="auto">${splitParagraphs(note).map(escape).join('<br>')}</td>
   </tr>`;
 }
@@ -31,7 +36,7 @@ export function renderReadingTable(readings: Timeline, formatter: Formatter): st
     const date = formatter.formatDate(day.dayStartMs, 'monthDayYear');
     return day.readings.map((reading) => renderRow(reading, date, formatter));
   });
-  return `<table class="readings">
+  return `<table>
     <thead><tr>
       <th style="width: ${COLUMN_WIDTHS.date}pt">${columns.date}</th>
       <th style="width: ${COLUMN_WIDTHS.time}pt">${columns.time}</th>

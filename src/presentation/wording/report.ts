@@ -15,7 +15,7 @@ export const report = {
     tooLarge: `Too many days. Type ${VALID_DAY_COUNTS}.`,
   } satisfies Record<DayCountError, string>,
   emptyTitle: 'No readings in these days',
-  emptyHint: 'There is nothing to share yet. Choose more days, or log a reading first.',
+  emptyHint: 'Choose more days, or log a reading first.',
   share: 'Share PDF',
   sharing: 'Making PDF…',
   shareFailed: 'The PDF could not be shared. Please try again.',
