@@ -12,6 +12,7 @@ export const FORMAT_VERSION = 1;
 
 export const STORAGE_KEYS = {
   partitionPrefix: 'tallydrop:readings:',
+  partitionMarkerPrefix: 'tallydrop:exists:',
   quarantinePrefix: 'tallydrop:quarantine:',
   damageNotice: 'tallydrop:damage-notice',
   settings: 'tallydrop:settings',

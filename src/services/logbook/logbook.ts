@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { logRecordSchema, type LogRecord } from '../../domain/reading';
 import type { Timeline } from '../../domain/timeline';
 import type { CoreAdapters, Unsubscribe } from '../adapters';
-import { STORAGE_KEYS, StorageError } from '../storage';
+import { StorageError } from '../storage';
 import { getMonthKey } from './partitionFormat';
 import { PartitionRepository, type LoadFailure } from './partitionRepository';
 import { Quarantine } from './quarantine';
@@ -141,12 +141,7 @@ export class Logbook {
     this.hasKeyListingFailed = !storedKeys;
     if (!storedKeys) return [];
     this.quarantine.restoreState(storedKeys);
-    // A commit can fail to read a month that has no stored key yet.
-    return Array.from(new Set([...storedKeys, ...this.repository.loadFailures.keys()]))
-      .filter((key) => key.startsWith(STORAGE_KEYS.partitionPrefix))
-      .filter((key) => !this.repository.isLoaded(key))
-      .sort()
-      .reverse();
+    return this.repository.selectUnloadedKeys(storedKeys);
   }
 
   private runAndPublish(task: () => Promise<void>): Promise<void> {

@@ -3,6 +3,7 @@ import type { LogRecord } from '../../domain/reading';
 import { compareVersions } from '../../domain/versioning';
 import { STORAGE_KEYS, StorageError, type KeyValueStorage } from '../storage';
 import { getPartitionKey, parsePartition, serializePartition } from './partitionFormat';
+import { PartitionStorage } from './partitionStorage';
 import type { Quarantine } from './quarantine';
 import { RecordIndex } from './recordIndex';
 
@@ -18,14 +19,26 @@ export class PartitionRepository {
   private readonly loadedKeys = new Set<string>();
   /** Partitions whose stored value may hold more than the index does. */
   private readonly dirtyKeys = new Set<string>();
+  private readonly partitions: PartitionStorage;
 
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly quarantine: Quarantine,
-  ) {}
+  ) {
+    this.partitions = new PartitionStorage(storage);
+  }
 
-  isLoaded(key: string): boolean {
-    return this.loadedKeys.has(key);
+  /** Returns the keys of the partitions that still have to be loaded, newest first. */
+  selectUnloadedKeys(storedKeys: readonly string[]): string[] {
+    // A commit can fail to read a month that has no stored key yet.
+    const keys = new Set([
+      ...this.partitions.registerKeys(storedKeys),
+      ...this.loadFailures.keys(),
+    ]);
+    return Array.from(keys)
+      .filter((key) => !this.loadedKeys.has(key))
+      .sort()
+      .reverse();
   }
 
   /** Records a failure in `loadFailures` instead of rejecting. */
@@ -33,7 +46,7 @@ export class PartitionRepository {
     if (this.loadedKeys.has(key)) return;
     let json: string;
     try {
-      json = (await this.storage.getItem(key)) ?? serializePartition([]);
+      json = await this.partitions.readJson(key);
     } catch {
       this.loadFailures.set(key, 'unreadable');
       return;
@@ -90,7 +103,7 @@ export class PartitionRepository {
       await this.storage.removeItem(STORAGE_KEYS.syncCursor);
     }
     for (const key of Array.from(this.loadFailures.keys())) {
-      await this.storage.removeItem(key);
+      await this.partitions.removePartition(key);
       this.loadFailures.delete(key);
     }
     this.damagedJsonByKey.clear();
@@ -109,7 +122,7 @@ export class PartitionRepository {
     }
     // A write that rejects may still have reached the disk, so the key is dirty until it resolves.
     this.dirtyKeys.add(key);
-    await this.storage.setItem(key, json);
+    await this.partitions.writeJson(key, json);
     this.dirtyKeys.delete(key);
     for (const record of incomingRecords) this.indexRecord(key, record);
   }
