@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { useEffect, type ReactElement } from 'react';
 import { App } from '../App';
 import { enableSpaceActivation } from './browser/keyboard';
+import { keepHistoryInVisualOrder } from './browser/listOrder';
 import { DevDrawer } from './drawer/DevDrawer';
 import { services } from './devServices';
 import { testApi } from './testApi';
@@ -18,4 +19,5 @@ function DevRoot(): ReactElement {
 }
 
 enableSpaceActivation();
+keepHistoryInVisualOrder();
 registerRootComponent(DevRoot);

@@ -18,6 +18,12 @@
       #root {
         display: flex;
       }
+      /* Phones keep the layout of a covered screen. With display: none, FlashList measures every row as 0 px. */
+      [aria-hidden='true']:has([data-testid='history-list']) {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
       :focus-visible {
         outline: 3px solid CanvasText;
         outline-offset: -3px;

@@ -50,7 +50,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
     style,
     ...targetProps
   } = props;
-  const { palette } = useAppearance();
+  const { palette, isSpacious } = useAppearance();
   const { ink, fill, border } = getButtonColors(kind, palette);
   const isPrimary = kind === 'primary';
   const content = (
@@ -71,6 +71,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       spokenLabel={spokenLabel}
       style={[
         styles.button,
+        isSpacious && styles.spacious,
         border !== undefined && {
           borderWidth: BORDER_WIDTH,
           borderColor: border,
@@ -103,15 +104,21 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS.control },
+  spacious: { minHeight: 72 },
   content: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    padding: SPACE.xs,
+    paddingHorizontal: 3,
   },
   primary: { borderRadius: RADIUS.control, borderWidth: BORDER_WIDTH },
-  leftAligned: { justifyContent: 'flex-start', gap: SPACE.sm, padding: SPACE.md },
+  leftAligned: {
+    justifyContent: 'flex-start',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
   link: { paddingHorizontal: 0, gap: SPACE.xs },
 });

@@ -6,7 +6,6 @@ import { BORDER_WIDTH, RADIUS, SPACE } from '../presentation/tokens';
 import { Heading } from './AppText';
 import { Glyph } from './Glyph';
 import { GradientFill } from './GradientFill';
-import { layout } from './layoutStyles';
 
 export function Panel({ style, ...viewProps }: ViewProps): ReactElement {
   const { palette, gutter } = useAppearance();
@@ -25,7 +24,7 @@ export function TitledPanel({ title, icon, children }: TitledPanelProps): ReactE
   const edgeToEdge = { marginTop: -gutter, marginHorizontal: -gutter, paddingHorizontal: gutter };
   return (
     <Panel style={styles.clipped}>
-      <GradientFill colors={palette.action} style={[layout.row, styles.titleBar, edgeToEdge]}>
+      <GradientFill colors={palette.action} style={[styles.titleBar, edgeToEdge]}>
         <Glyph icon={icon} color={palette.onAction} />
         <Heading color={palette.onAction}>{title}</Heading>
       </GradientFill>
@@ -37,5 +36,11 @@ export function TitledPanel({ title, icon, children }: TitledPanelProps): ReactE
 const styles = StyleSheet.create({
   panel: { borderRadius: RADIUS.card, borderWidth: BORDER_WIDTH, gap: SPACE.sm },
   clipped: { overflow: 'hidden' },
-  titleBar: { paddingVertical: SPACE.sm, marginBottom: SPACE.xs },
+  titleBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.sm,
+    marginBottom: SPACE.xs,
+  },
 });

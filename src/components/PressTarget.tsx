@@ -1,9 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { expandUnitSymbols } from '../presentation/spokenText';
 import { MIN_TARGET_SIZE } from '../presentation/tokens';
 import { guardAgainstDoubleTap } from './DoubleTapGuard';
+import { layout } from './layoutStyles';
 
 export interface PressTargetProps {
   spokenLabel: string;
@@ -14,13 +22,23 @@ export interface PressTargetProps {
   isDisabled?: boolean;
   /** Set where a quick second tap is intended, as on a keypad. */
   isRepeatable?: boolean;
+  /** The label rewords a whole card, so it goes on the content, which then names the control. */
+  isSummary?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
 /** The base of every control: minimum size, spoken label, pressed state and focus ring. */
 export function PressTarget(props: PressTargetProps): ReactElement {
-  const { spokenLabel, onPress, role = 'button', isDisabled, isRepeatable, style } = props;
+  const {
+    spokenLabel,
+    onPress,
+    role = 'button',
+    isDisabled,
+    isRepeatable,
+    isSummary,
+    style,
+  } = props;
   const { palette } = useAppearance();
   const expandedLabel = expandUnitSymbols(spokenLabel);
   const [isFocused, setIsFocused] = useState(false);
@@ -34,8 +52,8 @@ export function PressTarget(props: PressTargetProps): ReactElement {
       {...focusHandlers}
       role={role}
       // The name matches the visible text, for voice control; the hint spells out a unit symbol.
-      aria-label={spokenLabel}
-      accessibilityHint={expandedLabel === spokenLabel ? undefined : expandedLabel}
+      aria-label={isSummary ? undefined : spokenLabel}
+      accessibilityHint={isSummary || expandedLabel === spokenLabel ? undefined : expandedLabel}
       aria-checked={props.isChecked}
       disabled={isDisabled}
       testID={props.testID}
@@ -45,13 +63,19 @@ export function PressTarget(props: PressTargetProps): ReactElement {
       }}
       style={({ pressed }) => [
         styles.target,
-        style,
+        isSummary ? layout.grow : style,
         pressed && styles.pressed,
         isDisabled && styles.disabled,
         isFocused && [styles.focused, { outlineColor: palette.text }],
       ]}
     >
-      {props.children}
+      {isSummary ? (
+        <View role="group" aria-label={expandedLabel} collapsable={false} style={style}>
+          {props.children}
+        </View>
+      ) : (
+        props.children
+      )}
     </Pressable>
   );
 }

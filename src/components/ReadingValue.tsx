@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { useFormatter } from '../context/formatter';
-import { fitValueSize } from '../presentation/metrics';
+import { fitValueSize, VALUE_TRACKING_IN_EM } from '../presentation/metrics';
 import { FONT_FAMILY, SPACE } from '../presentation/tokens';
 import { wording } from '../presentation/wording';
 import { AppText } from './AppText';
@@ -29,7 +29,10 @@ export function LargeNumber({
     <Text
       testID={testID}
       allowFontScaling={false}
-      style={[styles.number, { fontSize, color: color ?? palette.text }]}
+      style={[
+        styles.number,
+        { fontSize, letterSpacing: fontSize * VALUE_TRACKING_IN_EM, color: color ?? palette.text },
+      ]}
     >
       {text}
     </Text>
@@ -56,7 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: SPACE.xs,
+    columnGap: SPACE.sm,
     maxWidth: '100%',
   },
 });

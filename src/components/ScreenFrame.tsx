@@ -21,6 +21,8 @@ export interface ScreenFrameProps {
    */
   contentType?: 'controls' | 'text' | 'list';
   hasTwoColumns?: boolean;
+  /** On a tablet, keeps the content and footer together in the middle of the window. */
+  isCompact?: boolean;
   contentGap?: number;
   isModal?: boolean;
   scrollRef?: Ref<ScrollView>;
@@ -33,10 +35,11 @@ export function ScrollingTitle({ title }: { title: string }): ReactElement | nul
 
 export function ScreenFrame({ scrollRef, ...props }: ScreenFrameProps): ReactElement {
   const { title, pinnedContent, footer, children, contentType = 'controls' } = props;
-  const { palette, gutter, gap, isStacked, fullWidth, readableWidth } = useAppearance();
+  const { palette, gutter, gap, isStacked, isSpacious, fullWidth, readableWidth } = useAppearance();
   const insets = useSafeAreaInsets();
   const contentWidth = props.hasTwoColumns ? fullWidth : readableWidth;
   const column = [styles.column, { width: contentWidth + 2 * gutter, paddingHorizontal: gutter }];
+  const isCentered = isSpacious && props.isCompact;
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -62,22 +65,25 @@ export function ScreenFrame({ scrollRef, ...props }: ScreenFrameProps): ReactEle
             <View style={[styles.trailing, !isStacked && layout.fill]}>{props.trailingAction}</View>
           </View>
         )}
-        {pinnedContent && <View style={[column, { gap }]}>{pinnedContent}</View>}
-        {contentType === 'list' ? (
-          <View style={[column, layout.fill]}>{children}</View>
-        ) : (
-          <ScrollView
-            ref={props.scrollRef}
-            tabIndex={contentType === 'text' ? 0 : undefined}
-            keyboardShouldPersistTaps="handled"
-            persistentScrollbar
-            contentContainerStyle={[column, layout.grow, contentSpacing]}
-          >
-            {title !== undefined && <ScrollingTitle title={title} />}
-            {children}
-          </ScrollView>
-        )}
-        {footer && <View style={[column, { gap }]}>{footer}</View>}
+        <View style={styles.body}>
+          {pinnedContent && <View style={[column, { gap }]}>{pinnedContent}</View>}
+          {contentType === 'list' ? (
+            <View style={[column, layout.fill]}>{children}</View>
+          ) : (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={contentType === 'text' ? 0 : undefined}
+              keyboardShouldPersistTaps="handled"
+              persistentScrollbar
+              style={isCentered && styles.contentSized}
+              contentContainerStyle={[column, layout.grow, contentSpacing]}
+            >
+              {title !== undefined && <ScrollingTitle title={title} />}
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={[column, { gap }]}>{footer}</View>}
+        </View>
       </View>
     </KeyboardAvoidingView>
   );
@@ -86,6 +92,8 @@ export function ScreenFrame({ scrollRef, ...props }: ScreenFrameProps): ReactEle
 const styles = StyleSheet.create({
   column: { alignSelf: 'center', maxWidth: '100%' },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  body: { flex: 1, justifyContent: 'center' },
+  contentSized: { flexGrow: 0 },
   leading: { alignItems: 'flex-start' },
   trailing: { alignItems: 'flex-end' },
 });

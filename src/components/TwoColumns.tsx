@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { layout } from './layoutStyles';
 
-const SPACIOUS_MIN_HEIGHT = 480;
-
 interface TwoColumnsProps {
   first: ReactNode;
   second: ReactNode;
@@ -12,14 +10,9 @@ interface TwoColumnsProps {
 
 /** Side by side on a wide window; otherwise `second` fills the height left below `first`. */
 export function TwoColumns({ first, second }: TwoColumnsProps): ReactElement {
-  const { isWide, isSpacious, gap, gutter } = useAppearance();
+  const { isWide, gap, gutter } = useAppearance();
   return (
-    <View
-      style={[
-        isWide ? [styles.row, { gap: gutter }] : { gap },
-        isSpacious ? styles.spacious : layout.grow,
-      ]}
-    >
+    <View style={[isWide ? [styles.row, { gap: gutter }] : { gap }, layout.grow]}>
       <View style={[{ gap }, isWide && layout.fill]}>{first}</View>
       <View style={[{ gap }, isWide ? layout.fill : layout.grow]}>{second}</View>
     </View>
@@ -28,5 +21,4 @@ export function TwoColumns({ first, second }: TwoColumnsProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  spacious: { minHeight: SPACIOUS_MIN_HEIGHT },
 });

@@ -3,7 +3,7 @@ import { fitValueSize, getValueWidthInEm, type Metrics } from './metrics';
 import { BORDER_WIDTH, MIN_VALUE_SIZE } from './tokens';
 
 // Rendered sizes at text scale 1, margins included.
-const UNIT_WIDTHS: Record<Unit, number> = { mgdl: 68, mmol: 78 };
+const UNIT_WIDTHS: Record<Unit, number> = { mgdl: 72, mmol: 82 };
 const WIDEST_CHIP_WIDTH = 138;
 const CHIP_ROW_HEIGHT = 33;
 const HORIZONTAL_PADDING = 10;

@@ -26,6 +26,7 @@ export interface Metrics {
   gutter: number;
   /** Distance between adjacent controls. */
   gap: number;
+  isShort: boolean;
   /** Two columns fit side by side. */
   isWide: boolean;
   /** The window is tall as well as wide. */
@@ -70,6 +71,7 @@ export function computeMetrics(input: MetricsInput): Metrics {
     windowHeight: height,
     gutter,
     gap: isShort ? 5 : gutter / 2,
+    isShort,
     isWide,
     isSpacious,
     isNarrow: columnWidth / textScale < WIDTH_FOR_ICONS,
@@ -85,10 +87,16 @@ export function scaleTextSize(baseSize: number, textScale: number): number {
   return Math.round(baseSize + MIN_TEXT_SIZE * (textScale - 1));
 }
 
+export const VALUE_TRACKING_IN_EM = -0.03;
+
 /** Returns the width of `text` in extra-bold tabular figures, as a multiple of the font size. */
 export function getValueWidthInEm(text: string): number {
   const separatorCount = text.match(/[.,:]/g)?.length ?? 0;
-  return (text.length - separatorCount) * 0.65 + separatorCount * 0.3;
+  return (
+    (text.length - separatorCount) * 0.65 +
+    separatorCount * 0.3 +
+    (text.length - 1) * VALUE_TRACKING_IN_EM
+  );
 }
 
 export function fitValueSize(text: string, preferredSize: number, maxWidth: number): number {

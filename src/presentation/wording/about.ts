@@ -15,7 +15,7 @@ export const about = {
     {
       title: 'Credits',
       paragraphs: [
-        'Built with open-source software: React, React Native, Expo, AsyncStorage, FlashList, Zustand, Valibot, date-fns and others (MIT license), and D3 and the Lucide icons (ISC license).',
+        'Built with open-source software: React, React Native, Expo, Async Storage, FlashList, Zustand, Valibot, date-fns and others (MIT license), and D3 and the Lucide icons (ISC license).',
         'The typeface is Figtree (SIL Open Font License).',
       ],
     },
@@ -47,6 +47,7 @@ export const privacy = {
     {
       title: 'Deleting',
       paragraphs: [
+        'A reading that you delete is hidden at once, and erased from this device and your cloud after 30 days.',
         'Deleting all data removes every reading and note from this device, and from your cloud and other devices when they next sync. Only a random code and a time remain for each one, so that it cannot come back.',
         'It does not reach reports that you already sent, or older backups of your device.',
       ],

@@ -6,6 +6,7 @@ import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { ControlGrid } from '../../components/ControlGrid';
 import { layout } from '../../components/layoutStyles';
 import { TIMING_ICONS } from '../../components/timingIcons';
+import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import { getDraftNoteText, getDraftTakenAtMs, getDraftTiming } from '../../domain/draft';
 import { normalizeNote } from '../../domain/note';
@@ -14,8 +15,10 @@ import { wording } from '../../presentation/wording';
 import type { DraftForm } from './useDraftForm';
 
 export function TimingField({ form }: { form: DraftForm }): ReactElement {
+  const { isSpacious } = useAppearance();
   return (
     <ChoiceGroup
+      columnCount={isSpacious ? 1 : 2}
       spokenLabel={wording.form.timingGroup}
       options={TIMINGS}
       selectedOption={getDraftTiming(form.draft, form.context)}
@@ -46,7 +49,7 @@ export function TimeAndNoteButtons(props: TimeAndNoteButtonsProps): ReactElement
     <ControlGrid columnCount={isExpanded ? 1 : 2}>
       <ActionButton
         kind="tinted"
-        icon={Clock}
+        icon={isExpanded || takenAtMs === undefined ? Clock : undefined}
         label={takenAt}
         spokenLabel={wording.form.formatTakenAtLabel(takenAt)}
         isLeftAligned={isExpanded}

@@ -38,7 +38,7 @@ interface ReadingFormProps {
 export function ReadingForm(props: ReadingFormProps): ReactElement {
   const { form, explanation } = props;
   const { draft, status } = form;
-  const { isStacked, gap } = useAppearance();
+  const { isStacked, isSpacious, gap } = useAppearance();
   const formatter = useFormatter();
   const [openEditor, setOpenEditor] = useState<'time' | 'note'>();
   const [isKeypadRequested, setIsKeypadRequested] = useState(!explanation);
@@ -62,7 +62,7 @@ export function ReadingForm(props: ReadingFormProps): ReactElement {
   const timeAndNoteButtons = (
     <TimeAndNoteButtons
       form={form}
-      isExpanded={!showsKeypad}
+      isExpanded={isSpacious || !showsKeypad}
       onEditTime={() => setOpenEditor('time')}
       onEditNote={() => setOpenEditor('note')}
     />
@@ -103,6 +103,7 @@ export function ReadingForm(props: ReadingFormProps): ReactElement {
       }
       footer={<FooterButton label={wording.save} onPress={form.saveDraft} />}
       hasTwoColumns
+      isCompact={openEditor !== 'note'}
       contentGap={gap}
       scrollRef={scrollRef}
     >

@@ -15,7 +15,7 @@ import { describeMeasurement } from '../../presentation/readingDescriptions';
 import { wording } from '../../presentation/wording';
 
 const DISPLAY_DURATION_MS = 1100;
-const VALUE_SIZE = 88;
+const VALUE_TO_WINDOW_HEIGHT = 0.12;
 
 interface SavedConfirmationProps {
   fields: ReadingFields;
@@ -29,7 +29,7 @@ export function SavedConfirmation({
   showsDate,
   onFinish,
 }: SavedConfirmationProps): ReactElement {
-  const { textScale, readableWidth, gutter, isStacked } = useAppearance();
+  const { windowHeight, readableWidth, gutter, isStacked } = useAppearance();
   const formatter = useFormatter();
   const ink = useHeroInk(fields);
   const takenAtMs = getTakenAtMs(fields);
@@ -53,7 +53,7 @@ export function SavedConfirmation({
         </Heading>
         <ReadingValue
           text={formatter.formatValue(fields.valueMgdl)}
-          preferredSize={VALUE_SIZE * Math.sqrt(textScale)}
+          preferredSize={windowHeight * VALUE_TO_WINDOW_HEIGHT}
           maxWidth={readableWidth - 2 * gutter}
           color={ink}
         />

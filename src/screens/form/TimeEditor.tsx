@@ -66,6 +66,7 @@ export function TimeEditor({ initialMs, onChange, onClose }: TimeEditorProps): R
       pinnedContent={<TimeDisplay draft={draft} hasError={error !== undefined} />}
       footer={<FooterButton label={wording.done} onPress={submitDraft} />}
       hasTwoColumns
+      isCompact
       contentGap={gap}
       scrollRef={scrollRef}
     >

@@ -4,14 +4,15 @@ import { AppText } from '../../components/AppText';
 import { layout } from '../../components/layoutStyles';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
-import { useLogbookState } from '../../context/services';
 import { getAverageMgdl } from '../../domain/statistics';
-import { getRecentDaysRange, selectRange } from '../../domain/timeline';
+import { getRecentDaysRange, selectRange, type Timeline } from '../../domain/timeline';
 import { SPACE } from '../../presentation/tokens';
 import { wording } from '../../presentation/wording';
 
 interface DayHeaderProps {
   dayStartMs: number;
+  /** Unfiltered, so that a filter never changes a day's average. */
+  timeline: Timeline;
   isFiltered: boolean;
   /** The sticky copy repeats a header that is also in the list, so screen readers skip it. */
   isStickyCopy: boolean;
@@ -19,15 +20,13 @@ interface DayHeaderProps {
 
 export const DayHeader = memo(function DayHeader({
   dayStartMs,
+  timeline,
   isFiltered,
   isStickyCopy,
 }: DayHeaderProps): ReactElement {
-  const { palette } = useAppearance();
+  const { palette, isStacked } = useAppearance();
   const formatter = useFormatter();
-  // Reads the unfiltered timeline, so that a filter never changes a day's average.
-  const averageMgdl = useLogbookState(({ timeline }) =>
-    getAverageMgdl(selectRange(timeline, getRecentDaysRange(1, dayStartMs))),
-  );
+  const averageMgdl = getAverageMgdl(selectRange(timeline, getRecentDaysRange(1, dayStartMs)));
   const day = formatter.formatDay(dayStartMs);
   const label = isFiltered ? wording.history.wholeDayAverage : wording.history.average;
   const average = averageMgdl === undefined ? '' : `${label} ${formatter.formatValue(averageMgdl)}`;
@@ -43,7 +42,8 @@ export const DayHeader = memo(function DayHeader({
       <AppText variant="label" color={palette.heading}>
         {day}
       </AppText>
-      <AppText color={palette.secondaryText}>{average}</AppText>
+      {/* With large text, a full sticky header would cover half of the list. */}
+      {!(isStickyCopy && isStacked) && <AppText color={palette.secondaryText}>{average}</AppText>}
     </View>
   );
 });

@@ -1,13 +1,16 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, type ReactElement, type Ref } from 'react';
+import { memo, useCallback, useState, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../components/layoutStyles';
-import { useAppearance } from '../../context/appearance';
+import type { Timeline } from '../../domain/timeline';
 import { isDayHeader, type HistoryItem, type HistoryItems } from '../../presentation/historyItems';
 import { DayHeader } from './DayHeader';
 import { ReadingRow } from './ReadingRow';
 
+const TOP_OFFSET_LIMIT = 40;
+
 interface HistoryListProps extends HistoryItems {
+  timeline: Timeline;
   isFiltered: boolean;
   header: ReactElement;
   listRef: Ref<FlashListRef<HistoryItem>>;
@@ -26,13 +29,20 @@ function isDayBoundary(item: HistoryItem | undefined): boolean {
 }
 
 export const HistoryList = memo(function HistoryList(props: HistoryListProps): ReactElement {
-  const { items, headerIndices, isFiltered, header, listRef } = props;
-  const { isStacked } = useAppearance();
+  const { items, headerIndices, timeline, isFiltered, header, listRef } = props;
+  // FlashList keeps the visible rows in place, which would hide a new day above them. Remounting
+  // shows that day, unless the user has scrolled away from the top.
+  const firstKey = items[0] && getItemKey(items[0]);
+  const [mountKey, setMountKey] = useState(firstKey);
+  const [isAtTop, setIsAtTop] = useState(true);
+  if (isAtTop && mountKey !== firstKey) setMountKey(firstKey);
+
   const renderItem = useCallback<ListRenderItem<HistoryItem>>(
     ({ item, index, target }) =>
       isDayHeader(item) ? (
         <DayHeader
           dayStartMs={item.dayStartMs}
+          timeline={timeline}
           isFiltered={isFiltered}
           isStickyCopy={target === 'StickyHeader'}
         />
@@ -43,19 +53,22 @@ export const HistoryList = memo(function HistoryList(props: HistoryListProps): R
           isLastOfDay={isDayBoundary(items[index + 1])}
         />
       ),
-    [items, isFiltered],
+    [items, timeline, isFiltered],
   );
   return (
     <View testID="history-list" style={layout.fill}>
       <FlashList
+        key={mountKey}
         ref={listRef}
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
         ListHeaderComponent={header}
-        // With large text a header is three lines high, and would cover half of the list.
-        stickyHeaderIndices={isStacked ? undefined : headerIndices}
+        // With no row to focus, a keyboard needs the list itself to scroll its header.
+        tabIndex={items.length === 0 ? 0 : undefined}
+        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < TOP_OFFSET_LIMIT)}
+        stickyHeaderIndices={headerIndices}
       />
     </View>
   );

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { BackButton } from '../../components/BackButton';
@@ -24,12 +24,12 @@ import { HistoryList } from './HistoryList';
 import { HistoryToolbar } from './HistoryToolbar';
 import { MonthDialog } from './MonthDialog';
 import { UndoBanner } from './UndoBanner';
+import { useVisibleTimeline } from './useVisibleTimeline';
 
 export function HistoryPage(): ReactElement {
   const { isStacked, gap } = useAppearance();
   const { timeZone } = useFormatter().region;
-  // Deferred, so that regrouping a covered History never delays the "Saved" screen.
-  const timeline = useDeferredValue(useLogbookState((state) => state.timeline));
+  const timeline = useVisibleTimeline();
   const isLoaded = useLogbookState((state) => state.loadPhase === 'complete');
   const isEmpty = useLogbookState(isLogbookEmpty);
   const deletedReading = useUndoStore((state) => state.deletedReading);
@@ -87,6 +87,7 @@ export function HistoryPage(): ReactElement {
         // A new filter starts at the top of its results.
         key={JSON.stringify(filter)}
         {...historyItems}
+        timeline={timeline}
         isFiltered={isFiltered}
         listRef={listRef}
         header={
@@ -121,7 +122,8 @@ export function HistoryPage(): ReactElement {
         <MonthDialog
           items={historyItems.items}
           onSelect={(index) => {
-            void listRef.current?.scrollToIndex({ index, animated: false });
+            // The extra point stops rounding from leaving the previous day's header stuck on top.
+            void listRef.current?.scrollToIndex({ index, animated: false, viewOffset: 1 });
             closeDialog();
           }}
           onCancel={closeDialog}

@@ -43,6 +43,7 @@ export const ReadingRow = memo(function ReadingRow({
   return (
     <PressTarget
       testID="reading-row"
+      isSummary
       spokenLabel={describeHistoryRow(reading, formatter)}
       onPress={() => openReading(reading.id)}
       style={[
@@ -91,8 +92,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACE.xs,
-    paddingLeft: SPACE.sm + SPACE.md,
+    columnGap: SPACE.sm,
+    paddingLeft: 18,
     paddingRight: SPACE.sm,
     paddingBottom: SPACE.sm,
     borderWidth: 1,
@@ -115,7 +116,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: SPACE.xs,
+    columnGap: SPACE.sm,
   },
   details: { flex: 1, gap: SPACE.xs, paddingTop: SPACE.sm },
   stackedDetails: { minWidth: '100%', paddingTop: 0 },

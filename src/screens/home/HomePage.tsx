@@ -2,7 +2,6 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
-import { layout } from '../../components/layoutStyles';
 import { PageMessage } from '../../components/PageMessage';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { isLogbookEmpty, StorageNotice } from '../../components/StorageNotice';
@@ -17,17 +16,17 @@ import { HomeMenu } from './HomeMenu';
 import { LastReadingHero } from './LastReadingHero';
 
 export function HomePage(): ReactElement {
-  const { palette, isStacked, isWide, gap } = useAppearance();
+  const { palette, isStacked, isWide, isSpacious, gap } = useAppearance();
   const formatter = useFormatter();
   const lastReading = useLogbookState((state) => state.timeline[0]);
   const isEmpty = useLogbookState(isLogbookEmpty);
   const logButton = (
     <LogReadingButton
-      style={[styles.logButton, isWide && layout.grow, { boxShadow: palette.shadow }]}
+      style={[styles.logButton, isSpacious && styles.tallLogButton, { boxShadow: palette.shadow }]}
     />
   );
   return (
-    <ScreenFrame hasTwoColumns contentGap={gap} footer={isStacked && logButton}>
+    <ScreenFrame hasTwoColumns isCompact contentGap={gap} footer={isStacked && logButton}>
       <View style={{ paddingTop: gap }}>
         <AppText color={palette.secondaryText}>
           {formatter.formatDate(formatter.todayStartMs, isStacked ? 'monthDay' : 'weekdayMonthDay')}
@@ -61,5 +60,6 @@ export function HomePage(): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACE.sm },
-  logButton: { minHeight: 80 },
+  logButton: { minHeight: 76 },
+  tallLogButton: { flexGrow: 1, minHeight: 180 },
 });

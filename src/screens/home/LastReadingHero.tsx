@@ -53,6 +53,7 @@ export function LastReadingHero({ reading }: { reading: Reading }): ReactElement
   return (
     <PressTarget
       testID="last-reading"
+      isSummary
       spokenLabel={spokenLabel}
       onPress={() => openReading(reading.id)}
       style={styles.target}

@@ -1,0 +1,36 @@
+import { formatElapsedTime, Formatter } from './formatter';
+
+const TODAY_MS = Date.parse('2027-01-07T00:00:00Z');
+
+test.each([
+  ['00:05', false, '12:05 AM'],
+  ['12:05', false, '12:05 PM'],
+  ['22:30', true, '22:30'],
+  ['00:05', true, '00:05'],
+])('%s with uses24HourClock %s is %s', (time, uses24HourClock, expectedText) => {
+  const formatter = new Formatter('mgdl', { uses24HourClock }, TODAY_MS);
+  expect(formatter.formatClockTime(Date.parse(`2027-01-06T${time}Z`))).toBe(expectedText);
+});
+
+test.each([
+  ['US', '2027-01-07', 'Today, Jan 7'],
+  ['GB', '2027-01-06', 'Yesterday, 6 Jan'],
+  [null, '2026-12-31', 'Thursday, Dec 31, 2026'],
+])('region %s formats %s as "%s"', (regionCode, date, expectedText) => {
+  expect(new Formatter('mgdl', { regionCode }, TODAY_MS).formatDay(Date.parse(date))).toBe(
+    expectedText,
+  );
+});
+
+test.each([
+  ['07T12:04', 'Just now'],
+  ['07T11:59', '1 minute ago'],
+  ['07T10:01', '1 hour ago'],
+  ['06T22:00', '14 hours ago'],
+  ['06T08:00', '1 day ago'],
+  ['05T22:00', '2 days ago'],
+])('January %s seen from noon on the 7th is "%s"', (dayAndTime, expectedText) => {
+  expect(
+    formatElapsedTime(Date.parse(`2027-01-${dayAndTime}Z`), Date.parse('2027-01-07T12:00Z')),
+  ).toBe(expectedText);
+});

@@ -1,0 +1,13 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { useLogbookState } from '../../context/services';
+import type { Timeline } from '../../domain/timeline';
+
+/** Holds still while another screen covers this one, so that regrouping never delays a save. */
+export function useVisibleTimeline(): Timeline {
+  const isFocused = useIsFocused();
+  const currentTimeline = useLogbookState((state) => (isFocused ? state.timeline : undefined));
+  const [lastTimeline, setLastTimeline] = useState<Timeline>(currentTimeline ?? []);
+  if (currentTimeline && currentTimeline !== lastTimeline) setLastTimeline(currentTimeline);
+  return currentTimeline ?? lastTimeline;
+}
