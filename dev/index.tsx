@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { useEffect, type ReactElement } from 'react';
 import { App } from '../App';
 import { enableSpaceActivation } from './browser/keyboard';
-import { keepHistoryInVisualOrder } from './browser/listOrder';
+import { keepListsInVisualOrder } from './browser/listOrder';
 import { DevDrawer } from './drawer/DevDrawer';
 import { services } from './devServices';
 import { testApi } from './testApi';
@@ -19,5 +19,5 @@ function DevRoot(): ReactElement {
 }
 
 enableSpaceActivation();
-keepHistoryInVisualOrder();
+keepListsInVisualOrder();
 registerRootComponent(DevRoot);

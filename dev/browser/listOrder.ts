@@ -1,10 +1,10 @@
 import { sort } from 'd3-array';
 
 const DEBOUNCE_MS = 150;
+const ROW_SELECTOR = '[data-testid="reading-row"], [data-testid="report-row"]';
 
 function sortCells(): void {
-  const container = document.querySelector('[data-testid="reading-row"]')?.parentElement
-    ?.parentElement;
+  const container = document.querySelector(ROW_SELECTOR)?.parentElement?.parentElement;
   if (!container) return;
   const cells = Array.from(container.querySelectorAll<HTMLElement>(':scope > div'));
   const sortedCells = sort(cells, (cell) => cell.offsetTop);
@@ -22,7 +22,7 @@ function sortCells(): void {
  * FlashList recycles cells out of order. Phone screen readers follow screen position, but a
  * browser's screen reader and Tab key follow the DOM.
  */
-export function keepHistoryInVisualOrder(): void {
+export function keepListsInVisualOrder(): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   new MutationObserver(() => {
     clearTimeout(timer);

@@ -1,0 +1,5 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+export async function pressButtons(...names) {
+  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
+}
