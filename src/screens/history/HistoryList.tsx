@@ -8,6 +8,8 @@ import { DayHeader } from './DayHeader';
 import { ReadingRow } from './ReadingRow';
 
 const TOP_OFFSET_LIMIT = 40;
+// About three rows on each side of the viewport. A month jump renders them several times.
+const DRAW_DISTANCE = 250;
 
 interface HistoryListProps extends HistoryItems {
   timeline: Timeline;
@@ -64,6 +66,7 @@ export const HistoryList = memo(function HistoryList(props: HistoryListProps): R
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={header}
         // With no row to focus, a keyboard needs the list itself to scroll its header.
         tabIndex={items.length === 0 ? 0 : undefined}
