@@ -30,5 +30,11 @@ export function PageMessage({ icon, title, hint }: PageMessageProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', justifyContent: 'center', minHeight: 220, gap: SPACE.md },
+  panel: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 220,
+    gap: SPACE.md,
+  },
 });

@@ -78,9 +78,9 @@ export class Formatter {
   }
 
   /** For example "Today, 7:42 AM" or "Monday, Jan 4, 7:42 AM". */
-  formatDayAndTime(epochMs: number): string {
+  formatDayAndTime(epochMs: number, separator = ', '): string {
     const day = this.getRelativeDayName(epochMs) ?? this.formatDay(epochMs);
-    return `${day}, ${this.formatClockTime(epochMs)}`;
+    return day + separator + this.formatClockTime(epochMs);
   }
 
   private getRelativeDayName(epochMs: number): string | undefined {

@@ -64,7 +64,7 @@ test('hardware digits go to the open time editor only', async ({ app, page }) =>
   await app.launch({ path: '/log' });
   await app.tap('9', '9', TIME_BUTTON);
   await page.keyboard.type('6:15\n');
-  await expect(app.getButton(TIME_BUTTON)).toHaveText('Today, 6:15 AM');
+  await expect(app.getButton(TIME_BUTTON)).toHaveText('Today 6:15 AM');
   await expect(app.getByTestId('draft-value')).toHaveText('99');
 });
 

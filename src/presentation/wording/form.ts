@@ -55,7 +55,7 @@ export const timeEditor = {
   pickDate: 'Pick a date',
   dateField: 'Date',
   meridiemGroup: 'AM or PM',
-  timePlaceholder: 'Type the time',
+  timeHint: 'Type the time',
   repeatedTime: 'The clocks went back, so this time came twice. Which one was it?',
   occurrences: { first: 'The first', second: 'The second' },
   errors: {

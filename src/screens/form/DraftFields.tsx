@@ -6,7 +6,6 @@ import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { ControlGrid } from '../../components/ControlGrid';
 import { layout } from '../../components/layoutStyles';
 import { TIMING_ICONS } from '../../components/timingIcons';
-import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import { getDraftNoteText, getDraftTakenAtMs, getDraftTiming } from '../../domain/draft';
 import { normalizeNote } from '../../domain/note';
@@ -14,11 +13,16 @@ import { TIMINGS } from '../../domain/reading';
 import { wording } from '../../presentation/wording';
 import type { DraftForm } from './useDraftForm';
 
-export function TimingField({ form }: { form: DraftForm }): ReactElement {
-  const { isSpacious } = useAppearance();
+export function TimingField({
+  form,
+  columnCount,
+}: {
+  form: DraftForm;
+  columnCount?: number;
+}): ReactElement {
   return (
     <ChoiceGroup
-      columnCount={isSpacious ? 1 : 2}
+      columnCount={columnCount}
       spokenLabel={wording.form.timingGroup}
       options={TIMINGS}
       selectedOption={getDraftTiming(form.draft, form.context)}
@@ -42,7 +46,9 @@ export function TimeAndNoteButtons(props: TimeAndNoteButtonsProps): ReactElement
   const formatter = useFormatter();
   const takenAtMs = getDraftTakenAtMs(form.draft);
   const takenAt =
-    takenAtMs === undefined ? wording.form.now : formatter.formatDayAndTime(takenAtMs);
+    takenAtMs === undefined
+      ? wording.form.now
+      : formatter.formatDayAndTime(takenAtMs, isExpanded ? ', ' : '\n');
   const note = normalizeNote(getDraftNoteText(form.draft));
   const noteAction = note ? wording.form.editNote : wording.form.addNote;
   return (

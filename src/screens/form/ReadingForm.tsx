@@ -73,7 +73,7 @@ export function ReadingForm(props: ReadingFormProps): ReactElement {
     if (openEditor === 'note') return <NoteEditor form={form} />;
     const fields = (
       <>
-        <TimingField form={form} />
+        <TimingField form={form} columnCount={isSpacious && showsKeypad ? 1 : 2} />
         {timeAndNoteButtons}
       </>
     );

@@ -20,7 +20,7 @@ export function TimeDisplay({
   draft: TimeDraft;
   hasError: boolean;
 }): ReactElement {
-  const { palette, textScale } = useAppearance();
+  const { palette, textScale, isStacked } = useAppearance();
   const formatter = useFormatter();
   const { numberSize } = useDisplayLayout();
   const time = getDraftTimeOfDay(draft);
@@ -34,10 +34,11 @@ export function TimeDisplay({
         <AppText variant="label" color={palette.heading}>
           {formatter.formatDay(draft.dayStartMs)}
         </AppText>
+        {(!isStacked || draft.digits === '') && (
+          <AppText color={palette.secondaryText}>{wording.timeEditor.timeHint}</AppText>
+        )}
       </View>
-      {draft.digits === '' ? (
-        <AppText color={palette.secondaryText}>{wording.timeEditor.timePlaceholder}</AppText>
-      ) : (
+      {draft.digits !== '' && (
         <LargeNumber
           testID="draft-time"
           text={

@@ -16,7 +16,7 @@ export function LevelExplanation(measurement: Measurement): ReactElement {
   const { palette } = useAppearance();
   const formatter = useFormatter();
   return (
-    <Panel>
+    <Panel style={styles.panel}>
       <CategoryChips {...measurement} />
       <View aria-hidden style={styles.gauge}>
         {LEVELS.map((level) => (
@@ -45,6 +45,7 @@ export function LevelExplanation(measurement: Measurement): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  panel: { flexGrow: 1, justifyContent: 'space-evenly' },
   gauge: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, height: MARKER_SIZE },
   segment: { flex: 1, height: MARKER_SIZE / 2, borderRadius: MARKER_SIZE / 4 },
   marker: {
