@@ -31,6 +31,14 @@ function runBeforeNextCall(method, action) {
   });
 }
 
+test('a large sync yields to the event loop', async () => {
+  await phone.logbook.commitRecords(() => buildReadings(1000));
+  const onTimer = jest.fn();
+  setTimeout(onTimer);
+  await phone.syncEngine.syncNow();
+  expect(onTimer).toHaveBeenCalled();
+});
+
 describe('merging', () => {
   test('delivers a reading that is uploaded after the other device last synced', async () => {
     await phone.commands.addReading(buildReading());

@@ -1,5 +1,6 @@
 import { isPurged, type LogRecord } from '../../domain/reading';
 import type { Logbook } from '../logbook/logbook';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { markSentVersion, mergePulledVersion, selectWinningVersions } from './merge';
 import { isPending, type PendingChanges } from './pendingChanges';
 import { splitIntoBatches } from './splitIntoBatches';
@@ -101,6 +102,7 @@ export class SyncRun {
       await this.logbook.commitRecords(() =>
         batch.flatMap((record) => resolveVersion(record, this.logbook.getRecord(record.id)) ?? []),
       );
+      if (batch.length === RECORDS_PER_BATCH) await yieldToEventLoop();
     }
   }
 }
