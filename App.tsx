@@ -6,6 +6,7 @@ import { DoubleTapGuard } from './src/components/DoubleTapGuard';
 import { AppearanceProvider } from './src/context/appearance';
 import { FormatterProvider } from './src/context/formatter';
 import { ServicesContext } from './src/context/services';
+import { TimeZoneReloader } from './src/context/timeZoneReload';
 import { useStartup } from './src/context/useStartup';
 import { routeContext } from './src/routeContext';
 import type { AppServices } from './src/services/appServices';
@@ -20,6 +21,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
           <FormatterProvider>
             <ExpoRoot context={routeContext} />
             <DoubleTapGuard />
+            <TimeZoneReloader />
             <StatusBar style="auto" />
           </FormatterProvider>
         </AppearanceProvider>

@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGES = [
   'd3-',
   'internmap',
   'p-timeout',
+  'yoga-layout',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`];
 const modulePathIgnorePatterns = ['<rootDir>/build/'];

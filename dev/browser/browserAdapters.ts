@@ -18,6 +18,8 @@ const uses24HourClock = !new Intl.DateTimeFormat(navigator.language, {
 export const browserAdapters = {
   ...commonAdapters,
   getRegionSettings: () => ({ ...commonAdapters.getRegionSettings(), uses24HourClock }),
+  // A browser's Date already follows the system.
+  applyTimeZoneChange: () => undefined,
   getScreenSize: () => Dimensions.get('window'),
   useSystemTextScale,
   useHardwareKeys,

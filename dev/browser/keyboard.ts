@@ -14,7 +14,7 @@ export function useHardwareKeys(listener: (key: string) => void): void {
       const { key, target } = event;
       if (event.ctrlKey || event.metaKey || target instanceof HTMLInputElement) return;
       const isSubmit = key === 'Enter' && !isControlTargeted && !event.repeat;
-      if (!isSubmit && !/^([\d.,]|Backspace)$/.test(key)) return;
+      if (!isSubmit && !/^(\S|Backspace)$/.test(key)) return;
       event.preventDefault();
       event.stopPropagation();
       isControlTargeted = false;

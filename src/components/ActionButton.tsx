@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import {
   BORDER_WIDTH,
@@ -30,7 +30,7 @@ function getButtonColors(
   palette: Palette,
 ): { ink: string; fill?: string; border?: string } {
   return {
-    primary: { ink: palette.onAction },
+    primary: { ink: palette.onAction, fill: palette.action[1], border: palette.actionBorder },
     outlined: { ink: palette.text, fill: palette.card, border: palette.controlBorder },
     selected: { ink: palette.onSelected, fill: palette.selected, border: palette.selected },
     tinted: { ink: palette.heading, fill: palette.tint, border: palette.controlBorder },
@@ -53,8 +53,19 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
   const { palette, isSpacious } = useAppearance();
   const { ink, fill, border } = getButtonColors(kind, palette);
   const isPrimary = kind === 'primary';
-  const content = (
-    <>
+  return (
+    <PressTarget
+      {...targetProps}
+      spokenLabel={spokenLabel}
+      style={[
+        styles.button,
+        isSpacious && styles.spacious,
+        border !== undefined && [styles.bordered, { borderColor: border, backgroundColor: fill }],
+        isLeftAligned && styles.leftAligned,
+        style,
+      ]}
+    >
+      {isPrimary && <GradientFill colors={palette.action} style={styles.gradient} />}
       {icon && <Glyph icon={icon} color={ink} size={isPrimary ? 26 : 22} />}
       <AppText
         variant={textVariant ?? (isPrimary ? 'action' : 'label')}
@@ -63,62 +74,26 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       >
         {label}
       </AppText>
-    </>
-  );
-  return (
-    <PressTarget
-      {...targetProps}
-      spokenLabel={spokenLabel}
-      style={[
-        styles.button,
-        isSpacious && styles.spacious,
-        border !== undefined && {
-          borderWidth: BORDER_WIDTH,
-          borderColor: border,
-          backgroundColor: fill,
-        },
-        style,
-      ]}
-    >
-      {isPrimary ? (
-        <GradientFill
-          colors={palette.action}
-          style={[styles.content, styles.primary, { borderColor: palette.actionBorder }]}
-        >
-          {content}
-        </GradientFill>
-      ) : (
-        <View
-          style={[
-            styles.content,
-            kind === 'link' && styles.link,
-            isLeftAligned && styles.leftAligned,
-          ]}
-        >
-          {content}
-        </View>
-      )}
     </PressTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: RADIUS.control },
-  spacious: { minHeight: 72 },
-  content: {
-    flexGrow: 1,
+  button: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 3,
+    borderRadius: RADIUS.control,
   },
-  primary: { borderRadius: RADIUS.control, borderWidth: BORDER_WIDTH },
+  spacious: { minHeight: 72 },
+  bordered: { borderWidth: BORDER_WIDTH, paddingHorizontal: 3 },
   leftAligned: {
     justifyContent: 'flex-start',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
-  link: { paddingHorizontal: 0, gap: SPACE.xs },
+  // Not a growing child: Yoga would stretch the button to the height of the window.
+  gradient: { position: 'absolute', inset: 0, borderRadius: RADIUS.control - BORDER_WIDTH },
 });

@@ -15,13 +15,14 @@ interface ChoiceGroupProps<T> {
   getLabel: (option: T) => string;
   getIcon?: (option: T) => LucideIcon;
   columnCount?: number;
+  minCellWidth?: number;
 }
 
 export function ChoiceGroup<T extends string | number>(props: ChoiceGroupProps<T>): ReactElement {
   const { isNarrow } = useAppearance();
   return (
     <View role="radiogroup" aria-label={props.spokenLabel}>
-      <ControlGrid columnCount={props.columnCount}>
+      <ControlGrid columnCount={props.columnCount} minCellWidth={props.minCellWidth}>
         {props.options.map((option) => {
           const isSelected = option === props.selectedOption;
           const decorativeIcon = isNarrow ? undefined : props.getIcon?.(option);

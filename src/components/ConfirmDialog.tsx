@@ -44,10 +44,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   return (
     <ModalLayer title={title} onClose={props.onCancel}>
       <View style={[styles.scrim, margins, { backgroundColor: palette.scrim }]}>
-        <Panel
-          onAccessibilityEscape={props.onCancel}
-          style={[styles.dialog, { maxWidth: MAX_WIDTH * textScale }]}
-        >
+        <Panel style={[styles.dialog, { maxWidth: MAX_WIDTH * textScale }]}>
           <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.text}>
             <Heading variant="title">{title}</Heading>
             <AppText>{message}</AppText>

@@ -7,13 +7,20 @@ interface ControlGridProps {
   children: ReactNode;
   /** Becomes 1 when large text stacks the layout. */
   columnCount?: number;
+  /** Keeps short labels side by side in a stacked layout. In points, at text scale 1. */
+  minCellWidth?: number;
 }
 
 /** Lays out children in rows of equal cells. A child with `flexGrow` fills its row's height. */
-export function ControlGrid({ children, columnCount = 2 }: ControlGridProps): ReactElement {
-  const { gap, isStacked } = useAppearance();
+export function ControlGrid({
+  children,
+  columnCount = 2,
+  minCellWidth = Infinity,
+}: ControlGridProps): ReactElement {
+  const { gap, isStacked, columnWidth, textScale } = useAppearance();
   const cells = Children.toArray(children);
-  const cellsPerRow = isStacked ? 1 : columnCount;
+  const fittingCount = Math.max(1, Math.floor(columnWidth / (minCellWidth * textScale)));
+  const cellsPerRow = isStacked ? Math.min(fittingCount, columnCount) : columnCount;
   return (
     <View style={{ gap }}>
       {range(0, cells.length, cellsPerRow).map((startIndex) => (

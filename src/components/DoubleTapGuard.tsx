@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
 
-const GUARD_DURATION_MS = 450;
+const GUARD_DURATION_MS = 650;
 const GUARD_RADIUS = 32;
 
 const useGuardStore = create<{ point: { x: number; y: number } | undefined }>(() => ({

@@ -1,6 +1,9 @@
 import { useServices } from '../context/services';
 import type { Digit, KeypadKey } from '../domain/valueInput';
 
+// Includes the keys next to the point and comma: ignoring one would turn "6/2" into 62.
+const SEPARATOR_PATTERN = /^[.,/;:'<>-]$/;
+
 interface HardwareKeyListenerProps {
   onKey: (key: KeypadKey) => void;
   onEnter: () => void;
@@ -16,7 +19,7 @@ export function HardwareKeyListener({ onKey, onEnter, onEscape }: HardwareKeyLis
   const { useHardwareKeys } = useServices().adapters;
   useHardwareKeys((key) => {
     if (isDigit(key)) onKey(key);
-    else if (key === '.' || key === ',') onKey('decimal');
+    else if (SEPARATOR_PATTERN.test(key)) onKey('decimal');
     else if (key === 'Backspace') onKey('erase');
     else if (key === 'Enter') onEnter();
     else if (key === 'Escape') onEscape();

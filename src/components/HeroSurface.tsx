@@ -22,7 +22,7 @@ export function useHeroInk({ valueMgdl, timing }: Measurement): string {
   return useAppearance().palette.categories[getCategory(valueMgdl, timing)].heroInk;
 }
 
-/** A card in the category's colour. A low reading is green, so it also gets a warning band. */
+/** A card in the category's colour. A low reading is green, so it also gets a warning frame. */
 export function HeroSurface({
   measurement,
   role,
@@ -31,9 +31,14 @@ export function HeroSurface({
 }: HeroSurfaceProps): ReactElement {
   const { palette, gutter } = useAppearance();
   const { hero } = palette.categories[getCategory(measurement.valueMgdl, measurement.timing)];
+  const lowFrame = isLow(measurement.valueMgdl) && {
+    borderWidth: 6,
+    borderColor: palette.low,
+    backgroundColor: palette.low,
+  };
   return (
-    <View role={role} style={[styles.surface, { boxShadow: palette.shadow }]}>
-      {isLow(measurement.valueMgdl) && (
+    <View role={role} style={[styles.surface, { boxShadow: palette.shadow }, lowFrame]}>
+      {lowFrame && (
         <View style={[layout.row, styles.band, { backgroundColor: palette.low }]}>
           <Glyph icon={TriangleAlert} color={palette.onLow} size={28} />
           <AppText variant="title" color={palette.onLow}>
@@ -41,7 +46,14 @@ export function HeroSurface({
           </AppText>
         </View>
       )}
-      <GradientFill colors={hero} style={[styles.content, { padding: gutter }, contentStyle]}>
+      <GradientFill
+        colors={hero}
+        style={[
+          styles.content,
+          { padding: lowFrame ? gutter - lowFrame.borderWidth : gutter },
+          contentStyle,
+        ]}
+      >
         {children}
       </GradientFill>
     </View>
@@ -50,6 +62,6 @@ export function HeroSurface({
 
 const styles = StyleSheet.create({
   surface: { flexGrow: 1, borderRadius: RADIUS.hero, overflow: 'hidden' },
-  band: { justifyContent: 'center', padding: SPACE.md },
+  band: { justifyContent: 'center', padding: SPACE.sm },
   content: { flexGrow: 1, gap: SPACE.sm },
 });

@@ -18,6 +18,10 @@ const KEY_ROWS: KeypadKey[][] = [
   ['7', '8', '9'],
   ['decimal', '0', 'erase'],
 ];
+const TWO_KEY_ROWS: KeypadKey[][] = [
+  ['1', '2', '3', '4', '5', 'erase'],
+  ['6', '7', '8', '9', '0', 'decimal'],
+];
 const SPOKEN_LABELS: Partial<Record<KeypadKey, string>> = {
   decimal: wording.form.decimalKey,
   erase: wording.form.eraseKey,
@@ -26,10 +30,11 @@ const MAX_ROW_HEIGHT = 112;
 
 interface KeypadProps {
   hasDecimalKey: boolean;
+  hasTwoRows?: boolean;
   onKey: (key: KeypadKey) => void;
 }
 
-export function Keypad({ hasDecimalKey, onKey }: KeypadProps): ReactElement {
+export function Keypad({ hasDecimalKey, hasTwoRows, onKey }: KeypadProps): ReactElement {
   const { palette, gap, textScale } = useAppearance();
   const { playKeyHaptic } = useServices().adapters;
   const { decimalSeparator } = useFormatter().region;
@@ -54,7 +59,7 @@ export function Keypad({ hasDecimalKey, onKey }: KeypadProps): ReactElement {
 
   return (
     <View style={[layout.grow, { gap }]}>
-      {KEY_ROWS.map((keys, rowIndex) => (
+      {(hasTwoRows ? TWO_KEY_ROWS : KEY_ROWS).map((keys, rowIndex) => (
         <View key={rowIndex} style={[styles.row, { gap, maxHeight: MAX_ROW_HEIGHT * textScale }]}>
           {keys.map((key) => (
             <View key={key} style={layout.fill}>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, View } from 'react-native';
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { layout } from './layoutStyles';
 
 interface ModalLayerProps {
   title: string;
@@ -19,7 +20,9 @@ export function ModalLayer({ title, onClose, children }: ModalLayerProps): React
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      {children}
+      <View onAccessibilityEscape={onClose} style={layout.fill}>
+        {children}
+      </View>
       <DoubleTapGuard />
     </Modal>
   );

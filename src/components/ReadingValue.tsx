@@ -39,18 +39,24 @@ export function LargeNumber({
   );
 }
 
-/** A large number followed by the current unit. */
-export function ReadingValue(props: LargeNumberProps): ReactElement {
+export function SuffixedNumber({
+  suffix,
+  ...props
+}: LargeNumberProps & { suffix: string }): ReactElement {
   const { palette } = useAppearance();
-  const { unit } = useFormatter();
   return (
     <View accessible style={styles.row}>
       <LargeNumber {...props} />
       <AppText variant="label" color={props.color ?? palette.secondaryText}>
-        {wording.units[unit]}
+        {suffix}
       </AppText>
     </View>
   );
+}
+
+export function ReadingValue(props: LargeNumberProps): ReactElement {
+  const { unit } = useFormatter();
+  return <SuffixedNumber {...props} suffix={wording.units[unit]} />;
 }
 
 const styles = StyleSheet.create({

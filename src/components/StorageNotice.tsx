@@ -1,22 +1,16 @@
 import type { ReactElement } from 'react';
 import { useLogbookState, useServices } from '../context/services';
 import { wording } from '../presentation/wording';
-import type { LogbookState } from '../services/logbook/logbook';
+import { isLogbookIncomplete } from '../services/logbook/logbookState';
 import { ActionButton } from './ActionButton';
 import { Notice } from './Notice';
-
-/** False when the timeline is empty only because stored data could not be read. */
-export function isLogbookEmpty({ timeline, loadFailure, hasDamagedData }: LogbookState): boolean {
-  return timeline.length === 0 && !loadFailure && !hasDamagedData;
-}
 
 /** Tells the user about stored readings that are missing from the screen. */
 export function StorageNotice(): ReactElement | null {
   const { logbook } = useServices();
-  const { timeline, loadFailure, hasDamagedData, isDamageNoticePending } = useLogbookState(
-    (state) => state,
-  );
-  const hasReadings = timeline.length > 0;
+  const loadFailure = useLogbookState((state) => state.loadFailure);
+  const isIncomplete = useLogbookState(isLogbookIncomplete);
+  const hasReadings = useLogbookState((state) => state.timeline.length > 0);
 
   if (loadFailure) {
     return (
@@ -27,7 +21,7 @@ export function StorageNotice(): ReactElement | null {
       </Notice>
     );
   }
-  if (isDamageNoticePending || (hasDamagedData && !hasReadings)) {
+  if (isIncomplete) {
     // If the dismissal is not stored, the notice only returns at the next launch.
     const dismissNotice = (): void => void logbook.dismissDamageNotice().catch(() => undefined);
     return (

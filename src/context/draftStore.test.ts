@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildReading } from '../../test/support/buildReading';
 import { createMemoryStorage } from '../../test/support/memoryStorage';
 import { applyDraftKey, getDraftValueText } from '../domain/draft';
@@ -113,6 +113,20 @@ describe('editing', () => {
     const form = await createForm({ original });
     await form.saveDraft({ noteText: '' });
     expect(form.getTimeline()[0].note).toBeUndefined();
+  });
+
+  test('saving an untouched reading that was deleted elsewhere restores it', async () => {
+    const form = await createForm({ original });
+    await form.services.commands.deleteReading(original.id);
+    await form.saveDraft();
+    expect(form.getTimeline()).toMatchObject([{ valueMgdl: 112, note: 'Cake' }]);
+  });
+
+  test('the confirmation shows the stored result', async () => {
+    const form = await createForm({ original });
+    await form.services.commands.editReading(original, { valueMgdl: 200 });
+    await form.saveDraft();
+    expect(form.getState().status).toMatchObject({ phase: 'saved', fields: { valueMgdl: 200 } });
   });
 
   test('a concurrent change to an untouched field is kept', async () => {

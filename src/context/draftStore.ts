@@ -7,7 +7,7 @@ import {
   type DraftError,
 } from '../domain/draft';
 import { findDuplicate } from '../domain/duplicates';
-import type { Reading, ReadingFields } from '../domain/reading';
+import { isLive, type Reading, type ReadingFields } from '../domain/reading';
 import { isMealTiming } from '../domain/timingGuess';
 import type { AppServices } from '../services/appServices';
 import { StorageError, type StorageErrorCode } from '../services/storage';
@@ -46,10 +46,17 @@ export function createDraftStore(services: AppServices, original?: Reading): Sto
     return isAlreadyConfirmed ? undefined : duplicate;
   }
 
+  function getStoredReading(): Reading | undefined {
+    const record = logbook.getRecord(id);
+    return record && isLive(record) ? record : undefined;
+  }
+
   async function storeFields(fields: ReadingFields): Promise<void> {
     if (original) {
       const changes = getChangedFields(original, fields);
-      if (Object.keys(changes).length > 0) await commands.editReading(original, changes);
+      const isDeletedElsewhere = !getStoredReading();
+      if (isDeletedElsewhere || Object.keys(changes).length > 0)
+        await commands.editReading(original, changes);
       return;
     }
     const { width, height } = adapters.getScreenSize();
@@ -83,7 +90,7 @@ export function createDraftStore(services: AppServices, original?: Reading): Sto
         set({ status: { phase: 'saving' } });
         try {
           await storeFields(fields);
-          set({ status: { phase: 'saved', fields } });
+          set({ status: { phase: 'saved', fields: getStoredReading() ?? fields } });
         } catch (cause) {
           const error = cause instanceof StorageError ? cause.code : 'writeFailed';
           set({ status: { phase: 'failed', error } });

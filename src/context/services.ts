@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { AppServices } from '../services/appServices';
 import type { EnvironmentState } from '../services/environment';
-import type { LogbookState } from '../services/logbook/logbook';
+import type { LogbookState } from '../services/logbook/logbookState';
 import type { Settings } from '../services/settings';
 
 export const ServicesContext = createContext<AppServices | undefined>(undefined);

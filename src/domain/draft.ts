@@ -88,11 +88,12 @@ export function resolveDraft(draft: Draft, context: DraftContext): DraftResoluti
   if (noteText !== undefined && !isNoteWithinLimit(noteText)) return { error: 'noteTooLong' };
 
   const untouchedTakenAt = original?.takenAt ?? toTimestamp(context.nowMs);
+  const isTimeUnchanged = takenAtMs === undefined || takenAtMs === Date.parse(untouchedTakenAt);
   return {
     fields: {
       valueMgdl,
       timing: getDraftTiming(draft, context),
-      takenAt: takenAtMs === undefined ? untouchedTakenAt : toTimestamp(takenAtMs),
+      takenAt: isTimeUnchanged ? untouchedTakenAt : toTimestamp(takenAtMs),
       note: noteText === undefined ? original?.note : normalizeNote(noteText),
     },
   };
@@ -108,7 +109,7 @@ export function getChangedFields(original: Reading, fields: ReadingFields): Part
 }
 
 export function hasUnsavedEdits(draft: Draft, context: DraftContext): boolean {
-  if (!draft.original) return false;
+  if (!draft.original) return Boolean(draft.valueText || draft.noteText);
   const resolution = resolveDraft(draft, context);
   if ('error' in resolution) return true;
   return Object.keys(getChangedFields(draft.original, resolution.fields)).length > 0;

@@ -1,5 +1,5 @@
 import { getCategory, isLow, type Level } from './category';
-import type { Reading, Timing } from './reading';
+import { TIMINGS, type Reading, type Timing } from './reading';
 import type { Timeline } from './timeline';
 
 export interface ReadingFilter {
@@ -8,6 +8,7 @@ export interface ReadingFilter {
   query: string;
 }
 
+export const TIMING_FILTERS = [...TIMINGS, 'Any'] as const;
 export const EMPTY_FILTER: ReadingFilter = { timing: 'Any', level: 'Any', query: '' };
 
 // Stroked letters have no Unicode decomposition, and phone keyboards insert curly apostrophes.

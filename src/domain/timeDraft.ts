@@ -52,6 +52,12 @@ export function getDraftTimeOfDay(draft: TimeDraft): TimeOfDay | undefined {
     : parseTimeDigits(draft.digits, draft.meridiem);
 }
 
+/** Follows a time typed in 24-hour form. Undefined on a 24-hour clock. */
+export function getDraftMeridiem(draft: TimeDraft): Meridiem | undefined {
+  const time = getDraftTimeOfDay(draft);
+  return draft.meridiem && time ? getMeridiem(time) : draft.meridiem;
+}
+
 export function selectMeridiem(draft: TimeDraft, meridiem: Meridiem): TimeDraft {
   const time = getDraftTimeOfDay(draft);
   if (!time) return { ...draft, meridiem };

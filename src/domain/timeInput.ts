@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { KeypadKey } from './valueInput';
 
-export const MAX_FUTURE_MINUTES = 5;
+const MAX_FUTURE_MINUTES = 5;
 // One more than a valid time has, so an extra digit shows up as an error.
 const MAX_DIGIT_COUNT = 5;
 

@@ -11,6 +11,7 @@ const MAX_TWO_COLUMN_WIDTH = 1040;
 const WIDTH_FOR_ROWS = 280;
 const WIDTH_FOR_ICONS = 330;
 const SHORT_WINDOW_HEIGHT = 760;
+const LANDSCAPE_PHONE_HEIGHT = 500;
 
 export interface MetricsInput {
   width: number;
@@ -27,6 +28,7 @@ export interface Metrics {
   /** Distance between adjacent controls. */
   gap: number;
   isShort: boolean;
+  isLandscapePhone: boolean;
   /** Two columns fit side by side. */
   isWide: boolean;
   /** The window is tall as well as wide. */
@@ -72,6 +74,7 @@ export function computeMetrics(input: MetricsInput): Metrics {
     gutter,
     gap: isShort ? 5 : gutter / 2,
     isShort,
+    isLandscapePhone: height < Math.min(width, LANDSCAPE_PHONE_HEIGHT),
     isWide,
     isSpacious,
     isNarrow: columnWidth / textScale < WIDTH_FOR_ICONS,

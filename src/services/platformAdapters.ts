@@ -11,9 +11,11 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
-/** Everything that an entry point hands in from outside the app. */
+/** The platform dependencies that an entry point injects. */
 export interface PlatformAdapters extends CoreAdapters, LifecycleAdapters {
   getRegionSettings: () => RegionSettings;
+  /** Makes `Date` use the current time zone. It may restart the app. */
+  applyTimeZoneChange: () => void;
   getScreenSize: () => { width: number; height: number };
   useSystemTextScale: () => number;
   /** Reports a typed character, or "Backspace", "Enter" or "Escape", while mounted. */

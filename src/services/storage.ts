@@ -53,7 +53,7 @@ export function serializeVersionedJson(content: object): string {
   return JSON.stringify({ version: FORMAT_VERSION, ...content });
 }
 
-export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 

@@ -2,10 +2,11 @@ import './nativeMocks';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { registerRootComponent } from 'expo';
+import { registerRootComponent, reloadAppAsync } from 'expo';
 import { impactAsync } from 'expo-haptics';
 import { useKeyEventListener } from 'expo-key-event';
-import { AccessibilityInfo, Modal } from 'react-native';
+import { router } from 'expo-router';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import { App } from '../../App';
 import '../../index';
 import { createAppServices } from '../../src/services/appServices';
@@ -13,10 +14,16 @@ import { deviceAdapters } from '../../src/services/device/deviceAdapters';
 import { openLogbook } from '../support/createLogbook';
 import { pressButtons } from './pressButtons';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  registerRootComponent: jest.fn(),
+  reloadAppAsync: jest.fn(),
+}));
 
-async function openLog() {
-  render(<App services={createAppServices(deviceAdapters, null, null)} />);
+async function openLog(adapterOverrides = {}) {
+  render(
+    <App services={createAppServices({ ...deviceAdapters, ...adapterOverrides }, null, null)} />,
+  );
   await pressButtons('Log reading');
 }
 
@@ -47,13 +54,43 @@ test('a key plays a light haptic', async () => {
   expect(impactAsync.mock.calls).toEqual([['light']]);
 });
 
-test.each([
-  ['112', 'Saved. 112 milligrams per deciliter, Pre-Diabetic, Fasting'],
-  ['900', 'Check the number on your meter.'],
-])('saving %s announces "%s"', async (digits, expectedAnnouncement) => {
+test('a save is announced in full', async () => {
   await openLog();
-  await pressButtons(...digits, 'Save');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expectedAnnouncement);
+  await pressButtons(...'112', 'Save');
+  const { announceForAccessibility, announceForAccessibilityWithOptions } = AccessibilityInfo;
+  const announce =
+    Platform.OS === 'ios' ? announceForAccessibilityWithOptions : announceForAccessibility;
+  expect(announce.mock.lastCall[0]).toBe(
+    'Saved. 112 milligrams per deciliter, Pre-Diabetic, Fasting',
+  );
+});
+
+test('the typed value and a refusal are announced', async () => {
+  await openLog();
+  await pressButtons(...'900', 'Save');
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.slice(-2)).toEqual([
+    ['900'],
+    ['Check the number on your meter.'],
+  ]);
+});
+
+test('a back gesture asks before it discards a typed value', async () => {
+  await openLog();
+  await pressButtons('9', '8');
+  await act(async () => router.back());
+  await pressButtons('Keep editing');
+  expect(screen.getByTestId('draft-value')).toHaveTextContent('98');
+});
+
+test('a new time zone reloads the runtime, but not before the draft is saved', async () => {
+  const region = deviceAdapters.getRegionSettings();
+  await openLog({ getRegionSettings: () => ({ ...region }) });
+  await pressButtons('9', '8');
+  region.timeZone = 'Asia/Kolkata';
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+  await pressButtons('Save');
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });
 
 test('hardware keys are read by character, whatever their position', async () => {
@@ -61,7 +98,7 @@ test('hardware keys are read by character, whatever their position', async () =>
   for (const event of [
     { key: 'Numpad9', character: '9' },
     { key: 'Digit8', character: '8' },
-    { key: 'Enter', character: '\r' },
+    { key: '88', character: '\r' },
   ]) {
     await act(async () => useKeyEventListener.mock.lastCall[0](event));
   }

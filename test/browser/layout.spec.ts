@@ -45,6 +45,25 @@ test.describe('on a small phone', () => {
   });
 });
 
+test.describe('on a phone in landscape', () => {
+  test.use({ viewport: { width: 667, height: 375 } });
+
+  test('Log shows the timings and every key', async ({ app, page }) => {
+    await app.launch({ path: '/log' });
+    await expect(app.getRadio('Bedtime')).toBeInViewport({ ratio: 1 });
+    await expect(app.getButton('0')).toBeInViewport({ ratio: 1 });
+    expect(await auditScreen(page)).toEqual([]);
+  });
+
+  test('the note and Save fit above a system keyboard', async ({ app, page }) => {
+    await app.launch({ path: '/log' });
+    await app.tap('Add note');
+    await page.setViewportSize({ width: 667, height: 375 - 200 });
+    await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 0.8 });
+    await expect(app.getButton('Save')).toBeInViewport({ ratio: 1 });
+  });
+});
+
 test.describe('on a tablet', () => {
   test.use({ viewport: { width: 820, height: 1180 } });
 

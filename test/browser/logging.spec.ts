@@ -39,7 +39,7 @@ test.describe('in mg/dL', () => {
     await expect(app.getByTestId('last-reading')).toContainText('112');
   });
 
-  for (const text of ['6.2', '6,2']) {
+  for (const text of ['6.2', '6,2', '6/2']) {
     test(`hardware "${text}" is blocked and offered in mmol/L`, async ({ app, page }) => {
       await page.keyboard.type(`${text}\n`);
       await expect(app.getText(METER_MESSAGE)).toBeVisible();

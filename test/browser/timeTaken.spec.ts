@@ -111,3 +111,15 @@ test.describe('on a 24-hour phone', () => {
     expect(await saveAndGetTakenAt(app)).toEqual(new Date('2027-01-06T22:30:00-05:00'));
   });
 });
+
+test('the display says AM or PM', async ({ app, page }) => {
+  await app.launch({ path: '/log' });
+  await app.tap(TIME_BUTTON, 'Yesterday', ...'945');
+  await expect(page.getByTestId('draft-time').locator('..')).toHaveText('9:45AM');
+});
+
+test('typing the current minute fixes the time', async ({ app }) => {
+  await app.launch({ path: '/log' });
+  await app.tap(TIME_BUTTON, ...'742', 'Done');
+  await expect(app.getButton(TIME_BUTTON)).toHaveText('Today 7:42 AM');
+});

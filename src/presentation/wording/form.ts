@@ -22,6 +22,10 @@ export const form = {
   saved: 'Saved',
   duplicateTitle: 'Save again?',
   duplicateConfirm: 'Save again',
+  discardTitle: 'Leave without saving?',
+  discardMessage: 'What you entered has not been saved yet.',
+  discardConfirm: 'Discard changes',
+  discardCancel: 'Keep editing',
   errors: {
     invalidValue: 'Check the number on your meter.',
     futureTime: FUTURE_TIME,
@@ -86,10 +90,6 @@ export const reading = {
   delete: 'Delete',
   deleteTitle: 'Delete this reading?',
   deleteFailed: 'The reading could not be deleted. Please try again.',
-  discardTitle: 'Leave without saving?',
-  discardMessage: 'Your changes to this reading will be lost.',
-  discardConfirm: 'Discard changes',
-  discardCancel: 'Keep editing',
   missingTitle: 'This reading is no longer here',
   missingHint: 'It may have been deleted, on this device or another one.',
   formatExplanation: (timing: Timing, range: string, level: Level) =>

@@ -21,7 +21,6 @@ export const history = {
   clearFilter: 'Clear',
   noMatchesTitle: 'No matches',
   noMatchesHint: 'Your readings are all still here. Clear the search to see them.',
-  backToList: 'Back to the list',
   month: 'Month',
   monthJumpTitle: 'Go to month',
   yearGroup: 'Year',

@@ -12,7 +12,7 @@ export const settings = {
   deleteAll: 'Delete all data',
   deleteAllFirstTitle: 'Delete all data?',
   deleteAllWithSyncOn:
-    'They also go from your cloud and your other devices, once each is online. Any that have not reached this device yet will stay.',
+    'Their copies in your cloud and on your other devices go too, at the next sync. Readings that exist only on another device are kept.',
   deleteAllWithSyncOff:
     'Sync is off, so your cloud and other devices keep their copies until you switch it on again.',
   deleteAllContinue: 'Continue',

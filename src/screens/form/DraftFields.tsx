@@ -13,16 +13,19 @@ import { TIMINGS } from '../../domain/reading';
 import { wording } from '../../presentation/wording';
 import type { DraftForm } from './useDraftForm';
 
+const MIN_TIMING_WIDTH = 120;
+
 export function TimingField({
   form,
   columnCount,
 }: {
   form: DraftForm;
-  columnCount?: number;
+  columnCount: number;
 }): ReactElement {
   return (
     <ChoiceGroup
       columnCount={columnCount}
+      minCellWidth={MIN_TIMING_WIDTH}
       spokenLabel={wording.form.timingGroup}
       options={TIMINGS}
       selectedOption={getDraftTiming(form.draft, form.context)}

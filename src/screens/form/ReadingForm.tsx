@@ -3,15 +3,13 @@ import { ActionButton } from '../../components/ActionButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FooterButton } from '../../components/FooterButton';
 import { HardwareKeyListener } from '../../components/HardwareKeyListener';
-import { Keypad } from '../../components/Keypad';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import { TwoColumns } from '../../components/TwoColumns';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import { getDraftTakenAtMs } from '../../domain/draft';
 import { summarizeReading } from '../../presentation/readingDescriptions';
 import { wording } from '../../presentation/wording';
-import { TimeAndNoteButtons, TimingField } from './DraftFields';
+import { FieldLayout } from './FieldLayout';
 import { NoteEditor } from './NoteEditor';
 import { SavedConfirmation } from './SavedConfirmation';
 import { SaveErrorNotice } from './SaveErrorNotice';
@@ -24,21 +22,21 @@ interface ReadingFormProps {
   form: DraftForm;
   title: string;
   leadingAction: ReactNode;
-  /** Shown in place of the keypad until the user chooses to change the value. */
+  /** Shown instead of the keypad until the user chooses to change the value. */
   explanation?: ReactNode;
   /** Shown after the fields. */
   children?: ReactNode;
-  /** Suspends hardware keys while the caller shows a dialog. */
-  hasOpenDialog?: boolean;
+  /** The caller's open dialog. It suspends hardware keys. */
+  dialog: ReactNode;
   onEscape: () => void;
   onSaved: () => void;
 }
 
-/** The fields that Log and Reading share. */
+/** The form that Log and Reading share. */
 export function ReadingForm(props: ReadingFormProps): ReactElement {
-  const { form, explanation } = props;
+  const { form, explanation, dialog } = props;
   const { draft, status } = form;
-  const { isStacked, isSpacious, gap } = useAppearance();
+  const { isStacked, isLandscapePhone, gap } = useAppearance();
   const formatter = useFormatter();
   const [openEditor, setOpenEditor] = useState<'time' | 'note'>();
   const [isKeypadRequested, setIsKeypadRequested] = useState(!explanation);
@@ -56,60 +54,42 @@ export function ReadingForm(props: ReadingFormProps): ReactElement {
   }
 
   const closeEditor = (): void => setOpenEditor(undefined);
+  const isEditingNote = openEditor === 'note';
   const showsKeypad = isKeypadRequested || draft.valueText !== undefined;
-  const requestKeypad =
-    showsKeypad || openEditor === 'note' ? undefined : () => setIsKeypadRequested(true);
-  const timeAndNoteButtons = (
-    <TimeAndNoteButtons
-      form={form}
-      isExpanded={isSpacious || !showsKeypad}
-      onEditTime={() => setOpenEditor('time')}
-      onEditNote={() => setOpenEditor('note')}
-    />
-  );
-  const keypad = <Keypad hasDecimalKey={formatter.unit === 'mmol'} onKey={form.pressKey} />;
-
-  const renderFields = (): ReactElement => {
-    if (openEditor === 'note') return <NoteEditor form={form} />;
-    const fields = (
-      <>
-        <TimingField form={form} columnCount={isSpacious && showsKeypad ? 1 : 2} />
-        {timeAndNoteButtons}
-      </>
-    );
-    if (!showsKeypad) return <TwoColumns first={explanation} second={fields} />;
-    if (!isStacked) return <TwoColumns first={fields} second={keypad} />;
-    // Large text needs scrolling, so the optional fields come last.
-    return (
-      <>
-        <TimingField form={form} />
-        {keypad}
-        {timeAndNoteButtons}
-      </>
-    );
-  };
+  const requestKeypad = showsKeypad || isEditingNote ? undefined : () => setIsKeypadRequested(true);
+  // Both leave room for the note above the system keyboard.
+  const hidesValue = isEditingNote && (isStacked || isLandscapePhone);
+  const isSaveInHeader = isEditingNote && isLandscapePhone;
+  const saveProps = { label: wording.save, onPress: form.saveDraft };
+  const doneButton = <ActionButton kind="link" label={wording.done} onPress={closeEditor} />;
 
   return (
     <ScreenFrame
       title={props.title}
-      leadingAction={props.leadingAction}
-      trailingAction={
-        openEditor === 'note' && (
-          <ActionButton kind="link" label={wording.done} onPress={closeEditor} />
-        )
-      }
-      pinnedContent={
-        !(isStacked && openEditor === 'note') && <ValuePanel form={form} onChange={requestKeypad} />
-      }
-      footer={<FooterButton label={wording.save} onPress={form.saveDraft} />}
+      leadingAction={isEditingNote ? doneButton : props.leadingAction}
+      trailingAction={isSaveInHeader && <ActionButton kind="link" {...saveProps} />}
+      pinnedContent={!hidesValue && <ValuePanel form={form} onChange={requestKeypad} />}
+      footer={!isSaveInHeader && <FooterButton {...saveProps} />}
       hasTwoColumns
-      isCompact={openEditor !== 'note'}
+      isCompact={!isEditingNote}
       contentGap={gap}
       scrollRef={scrollRef}
     >
       {status.phase === 'failed' && <SaveErrorNotice form={form} error={status.error} />}
-      {renderFields()}
-      {openEditor !== 'note' && props.children}
+      {isEditingNote ? (
+        <NoteEditor form={form} />
+      ) : (
+        <>
+          <FieldLayout
+            form={form}
+            explanation={!showsKeypad && explanation}
+            onEditTime={() => setOpenEditor('time')}
+            onEditNote={() => setOpenEditor('note')}
+          />
+          {props.children}
+        </>
+      )}
+      {dialog}
       {openEditor === 'time' && (
         <TimeEditor
           initialMs={takenAtMs ?? form.context.nowMs}
@@ -128,7 +108,7 @@ export function ReadingForm(props: ReadingFormProps): ReactElement {
           onCancel={() => form.updateDraft({})}
         />
       )}
-      {!openEditor && !props.hasOpenDialog && status.phase !== 'confirmingDuplicate' && (
+      {!openEditor && !dialog && status.phase !== 'confirmingDuplicate' && (
         <HardwareKeyListener
           onKey={form.pressKey}
           onEnter={form.saveDraft}

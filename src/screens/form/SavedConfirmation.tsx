@@ -10,6 +10,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
+import { isLow } from '../../domain/category';
 import { getTakenAtMs, type ReadingFields } from '../../domain/reading';
 import { describeMeasurement } from '../../presentation/readingDescriptions';
 import { wording } from '../../presentation/wording';
@@ -38,6 +39,7 @@ export function SavedConfirmation({
 
   useAnnouncement(
     [wording.form.saved, describeMeasurement(fields, formatter), date].filter(Boolean).join('. '),
+    { outlivesScreen: true },
   );
   useEffect(() => {
     const timer = setTimeout(onFinish, DISPLAY_DURATION_MS);
@@ -47,7 +49,9 @@ export function SavedConfirmation({
   return (
     <ScreenFrame>
       <HeroSurface role="status" measurement={fields} contentStyle={styles.content}>
-        {!isStacked && <Glyph icon={CircleCheck} color={ink} size={56} />}
+        {!isStacked && !isLow(fields.valueMgdl) && (
+          <Glyph icon={CircleCheck} color={ink} size={56} />
+        )}
         <Heading variant="display" color={ink}>
           {wording.form.saved}
         </Heading>

@@ -11,7 +11,7 @@ import { useFormatter } from '../../context/formatter';
 import { useServices } from '../../context/services';
 import {
   createTimeDraft,
-  getDraftTimeOfDay,
+  getDraftMeridiem,
   isRepeatedTime,
   resolveTimeDraft,
   selectMeridiem,
@@ -19,9 +19,10 @@ import {
   type TimeDraft,
   type TimeError,
 } from '../../domain/timeDraft';
-import { applyTimeKey, getMeridiem, MERIDIEMS } from '../../domain/timeInput';
+import { applyTimeKey, MERIDIEMS } from '../../domain/timeInput';
 import { getDayStartMs } from '../../domain/timeline';
 import type { KeypadKey } from '../../domain/valueInput';
+import { MIN_TARGET_SIZE } from '../../presentation/tokens';
 import { wording } from '../../presentation/wording';
 import { DayField } from './DayField';
 import { TimeDisplay } from './TimeDisplay';
@@ -29,7 +30,7 @@ import { useScrollToError } from './useScrollToError';
 
 interface TimeEditorProps {
   initialMs: number;
-  /** Not called when the user leaves the time as it was. */
+  /** Not called when the user touches no field. */
   onChange: (takenAtMs: number) => void;
   onClose: () => void;
 }
@@ -38,11 +39,11 @@ export function TimeEditor({ initialMs, onChange, onClose }: TimeEditorProps): R
   const { getNowMs } = useServices().adapters;
   const { uses24HourClock } = useFormatter().region;
   const { gap } = useAppearance();
-  const [draft, setDraft] = useState(() => createTimeDraft(initialMs, uses24HourClock));
+  const [initialDraft] = useState(() => createTimeDraft(initialMs, uses24HourClock));
+  const [draft, setDraft] = useState(initialDraft);
   const [failure, setFailure] = useState<{ draft: TimeDraft; error: TimeError }>();
   const scrollRef = useScrollToError(failure);
   const error = failure?.draft === draft ? failure.error : undefined;
-  const time = getDraftTimeOfDay(draft);
   const text = wording.timeEditor;
 
   const changeDay = useCallback(
@@ -55,7 +56,7 @@ export function TimeEditor({ initialMs, onChange, onClose }: TimeEditorProps): R
   const submitDraft = (): void => {
     const resolution = resolveTimeDraft(draft, getNowMs());
     if ('error' in resolution) return setFailure({ draft, ...resolution });
-    if (resolution.takenAtMs !== draft.initialMs) onChange(resolution.takenAtMs);
+    if (draft !== initialDraft) onChange(resolution.takenAtMs);
     onClose();
   };
 
@@ -91,7 +92,8 @@ export function TimeEditor({ initialMs, onChange, onClose }: TimeEditorProps): R
               <ChoiceGroup
                 spokenLabel={text.meridiemGroup}
                 options={MERIDIEMS}
-                selectedOption={time ? getMeridiem(time) : draft.meridiem}
+                minCellWidth={MIN_TARGET_SIZE}
+                selectedOption={getDraftMeridiem(draft)}
                 onSelect={(meridiem) => setDraft(selectMeridiem(draft, meridiem))}
                 getLabel={(meridiem) => wording.meridiems[meridiem]}
               />

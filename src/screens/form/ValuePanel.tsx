@@ -4,6 +4,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { LevelChip } from '../../components/CategoryChips';
 import { ReadingValue } from '../../components/ReadingValue';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import { getLevel } from '../../domain/category';
@@ -41,6 +42,7 @@ export function ValuePanel(props: ValuePanelProps): ReactElement {
   const formatter = useFormatter();
   const { numberSize } = useDisplayLayout();
   const text = formatter.localizeDecimal(getDraftValueText(draft, formatter.unit));
+  useAnnouncement(text);
   return (
     <DisplayPanel hasError={status.phase === 'failed' && status.error === 'invalidValue'}>
       {text === '' ? (

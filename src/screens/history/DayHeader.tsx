@@ -9,6 +9,9 @@ import { getRecentDaysRange, selectRange, type Timeline } from '../../domain/tim
 import { SPACE } from '../../presentation/tokens';
 import { wording } from '../../presentation/wording';
 
+// In points per unit of text scale.
+const MIN_HEIGHT_FOR_AVERAGE = 440;
+
 interface DayHeaderProps {
   dayStartMs: number;
   /** Unfiltered, so that a filter never changes a day's average. */
@@ -24,12 +27,15 @@ export const DayHeader = memo(function DayHeader({
   isFiltered,
   isStickyCopy,
 }: DayHeaderProps): ReactElement {
-  const { palette, isStacked } = useAppearance();
+  const { palette, isStacked, windowHeight, textScale } = useAppearance();
   const formatter = useFormatter();
   const averageMgdl = getAverageMgdl(selectRange(timeline, getRecentDaysRange(1, dayStartMs)));
   const day = formatter.formatDay(dayStartMs);
   const label = isFiltered ? wording.history.wholeDayAverage : wording.history.average;
   const average = averageMgdl === undefined ? '' : `${label} ${formatter.formatValue(averageMgdl)}`;
+  // With large text, a full sticky header would cover half of the list.
+  const hidesAverage =
+    isStickyCopy && isStacked && windowHeight / textScale < MIN_HEIGHT_FOR_AVERAGE;
   return (
     <View
       accessible={!isStickyCopy}
@@ -37,17 +43,23 @@ export const DayHeader = memo(function DayHeader({
       role="heading"
       aria-label={`${day}. ${average} ${wording.spokenUnits[formatter.unit]}`}
       testID={isStickyCopy ? 'sticky-day' : 'day-header'}
-      style={[layout.wrappingRow, styles.header, { backgroundColor: palette.page }]}
+      style={[
+        layout.wrappingRow,
+        styles.header,
+        hidesAverage && styles.dateOnly,
+        { backgroundColor: palette.page },
+      ]}
     >
       <AppText variant="label" color={palette.heading}>
         {day}
       </AppText>
-      {/* With large text, a full sticky header would cover half of the list. */}
-      {!(isStickyCopy && isStacked) && <AppText color={palette.secondaryText}>{average}</AppText>}
+
+      {!hidesAverage && <AppText color={palette.secondaryText}>{average}</AppText>}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm, rowGap: 0 },
+  dateOnly: { paddingBottom: 0 },
 });

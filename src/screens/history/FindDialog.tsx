@@ -7,11 +7,9 @@ import { LabeledInput } from '../../components/LabeledInput';
 import { useAppearance } from '../../context/appearance';
 import { useLogbookState } from '../../context/services';
 import { LEVELS } from '../../domain/category';
-import { TIMINGS } from '../../domain/reading';
-import { applyFilter, type ReadingFilter } from '../../domain/readingFilter';
+import { applyFilter, TIMING_FILTERS, type ReadingFilter } from '../../domain/readingFilter';
 import { wording } from '../../presentation/wording';
 
-const TIMING_OPTIONS = [...TIMINGS, 'Any'] as const;
 const LEVEL_OPTIONS = [...LEVELS, 'Any'] as const;
 
 interface FindDialogProps {
@@ -47,7 +45,7 @@ export function FindDialog({ initialFilter, onApply, onCancel }: FindDialogProps
       <Heading>{wording.form.timingGroup}</Heading>
       <ChoiceGroup
         spokenLabel={wording.form.timingGroup}
-        options={TIMING_OPTIONS}
+        options={TIMING_FILTERS}
         selectedOption={filter.timing}
         onSelect={(timing) => setFilter({ ...filter, timing })}
         getLabel={(timing) => (timing === 'Any' ? text.anyTiming : wording.timings[timing])}

@@ -9,7 +9,7 @@ import { BackButton } from '../../components/BackButton';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { PageMessage } from '../../components/PageMessage';
 import { ScreenFrame, ScrollingTitle } from '../../components/ScreenFrame';
-import { isLogbookEmpty, StorageNotice } from '../../components/StorageNotice';
+import { StorageNotice } from '../../components/StorageNotice';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import { useLogbookState } from '../../context/services';
@@ -17,6 +17,7 @@ import { clearUndo, useUndoStore } from '../../context/undoStore';
 import { applyFilter, EMPTY_FILTER, isFilterActive } from '../../domain/readingFilter';
 import { buildHistoryItems, type HistoryItem } from '../../presentation/historyItems';
 import { wording } from '../../presentation/wording';
+import { isLogbookEmpty, isLogbookLoaded } from '../../services/logbook/logbookState';
 import { LogReadingButton } from '../LogReadingButton';
 import { FilterBanner } from './FilterBanner';
 import { FindDialog } from './FindDialog';
@@ -27,10 +28,10 @@ import { UndoBanner } from './UndoBanner';
 import { useVisibleTimeline } from './useVisibleTimeline';
 
 export function HistoryPage(): ReactElement {
-  const { isStacked, gap } = useAppearance();
+  const { isStacked, isLandscapePhone, gap } = useAppearance();
   const { timeZone } = useFormatter().region;
   const timeline = useVisibleTimeline();
-  const isLoaded = useLogbookState((state) => state.loadPhase === 'complete');
+  const isLoaded = useLogbookState(isLogbookLoaded);
   const isEmpty = useLogbookState(isLogbookEmpty);
   const deletedReading = useUndoStore((state) => state.deletedReading);
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -42,6 +43,7 @@ export function HistoryPage(): ReactElement {
   // eslint-disable-next-line react-hooks/exhaustive-deps -- grouping reads the zone through Date
   const historyItems = useMemo(() => buildHistoryItems(matches), [matches, timeZone]);
   const isFiltered = isFilterActive(filter);
+  const isFilterPinned = !isStacked && !isLandscapePhone;
   const text = wording.history;
 
   const closeDialog = (): void => setOpenDialog(undefined);
@@ -77,7 +79,7 @@ export function HistoryPage(): ReactElement {
       pinnedContent={
         <>
           {deletedReading && <UndoBanner key={deletedReading.id} deletedReading={deletedReading} />}
-          {!isStacked && filterBanner}
+          {isFilterPinned && filterBanner}
           {openDialog && !isLoaded && <LoadingIndicator />}
         </>
       }
@@ -94,7 +96,7 @@ export function HistoryPage(): ReactElement {
           <View style={{ gap }}>
             <ScrollingTitle title={text.title} />
             <StorageNotice />
-            {isStacked && filterBanner}
+            {!isFilterPinned && filterBanner}
             {isEmpty && (
               <PageMessage
                 icon={ClipboardList}

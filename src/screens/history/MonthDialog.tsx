@@ -8,6 +8,8 @@ import { useFormatter } from '../../context/formatter';
 import { listMonths, type HistoryItem } from '../../presentation/historyItems';
 import { wording } from '../../presentation/wording';
 
+const MIN_YEAR_WIDTH = 86;
+
 interface MonthDialogProps {
   items: readonly HistoryItem[];
   onSelect: (itemIndex: number) => void;
@@ -30,6 +32,7 @@ export function MonthDialog({ items, onSelect, onCancel }: MonthDialogProps): Re
           onSelect={setSelectedYear}
           getLabel={String}
           columnCount={3}
+          minCellWidth={MIN_YEAR_WIDTH}
         />
       )}
       <Heading>{String(selectedYear)}</Heading>

@@ -35,6 +35,7 @@ export const ReadingRow = memo(function ReadingRow({
   const { palette, textScale, readableWidth, isStacked, isNarrow, isWide } = useAppearance();
   const formatter = useFormatter();
   const { valueMgdl, timing, note } = reading;
+  const separator = isNarrow && !isStacked && !isWide ? '\n' : ' · ';
   const valueSize = MIN_VALUE_SIZE * textScale;
   const valueWidth = isStacked
     ? readableWidth * STACKED_VALUE_WIDTH_FRACTION
@@ -67,7 +68,7 @@ export const ReadingRow = memo(function ReadingRow({
         />
         <AppText color={palette.secondaryText}>{wording.units[formatter.unit]}</AppText>
       </View>
-      <View style={[styles.details, isStacked && styles.stackedDetails]}>
+      <View style={[styles.details, isStacked ? styles.stackedDetails : styles.inlineDetails]}>
         <View style={styles.chipRow}>
           <CategoryChips valueMgdl={valueMgdl} timing={timing} />
           <View style={styles.marks}>
@@ -80,7 +81,7 @@ export const ReadingRow = memo(function ReadingRow({
             {!isNarrow && <Glyph icon={ChevronRight} color={palette.secondaryText} />}
           </View>
         </View>
-        <AppText>{`${formatter.formatClockTime(getTakenAtMs(reading))} · ${wording.timings[timing]}`}</AppText>
+        <AppText>{`${formatter.formatClockTime(getTakenAtMs(reading))}${separator}${wording.timings[timing]}`}</AppText>
         {note && isWide ? <AppText color={palette.secondaryText}>{note}</AppText> : null}
       </View>
     </PressTarget>
@@ -118,8 +119,9 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: SPACE.sm,
   },
-  details: { flex: 1, gap: SPACE.xs, paddingTop: SPACE.sm },
-  stackedDetails: { minWidth: '100%', paddingTop: 0 },
+  details: { gap: SPACE.xs },
+  inlineDetails: { flex: 1, paddingTop: SPACE.sm },
+  stackedDetails: { width: '100%' },
   chipRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

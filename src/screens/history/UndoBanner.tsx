@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import { useServices } from '../../context/services';
+import { useReloadBlocker } from '../../context/timeZoneReload';
 import { clearUndo } from '../../context/undoStore';
 import { useAsyncAction } from '../../context/useAsyncAction';
 import { getTakenAtMs, type Reading } from '../../domain/reading';
@@ -15,6 +16,7 @@ export function UndoBanner({ deletedReading }: { deletedReading: Reading }): Rea
   const [restoreReading, status] = useAsyncAction(() =>
     commands.restoreReading(deletedReading).then(clearUndo),
   );
+  useReloadBlocker(true);
   const takenAt = formatter.formatDayAndTime(getTakenAtMs(deletedReading));
   const title = wording.history.formatDeleted(formatter.formatValue(deletedReading.valueMgdl));
   return (

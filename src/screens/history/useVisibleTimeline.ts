@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useLogbookState } from '../../context/services';
 import type { Timeline } from '../../domain/timeline';
 
-/** Holds still while another screen covers this one, so that regrouping never delays a save. */
+/** Ignores updates while this screen is unfocused, so that regrouping never delays a save. */
 export function useVisibleTimeline(): Timeline {
   const isFocused = useIsFocused();
   const currentTimeline = useLogbookState((state) => (isFocused ? state.timeline : undefined));

@@ -1,5 +1,4 @@
-import { router, useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import Watch from 'lucide-react-native/icons/watch';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -20,15 +19,14 @@ import type { Reading } from '../../domain/reading';
 import { summarizeReading } from '../../presentation/readingDescriptions';
 import { wording } from '../../presentation/wording';
 import { ReadingForm } from '../form/ReadingForm';
+import { useDiscardDialog } from '../form/useDiscardDialog';
 import { useDraftForm } from '../form/useDraftForm';
 import { LevelExplanation } from './LevelExplanation';
 
 export function ReadingEditor({ reading }: { reading: Reading }): ReactElement {
   const { commands } = useServices();
   const formatter = useFormatter();
-  const navigation = useNavigation();
   const form = useDraftForm(reading);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const text = wording.reading;
 
@@ -39,66 +37,49 @@ export function ReadingEditor({ reading }: { reading: Reading }): ReactElement {
   });
 
   const isFinished = form.status.phase === 'saved' || deleteStatus === 'succeeded';
-  usePreventRemove(!isFinished && hasUnsavedEdits(form.draft, form.context), ({ data }) =>
-    setBlockedAction(data.action),
-  );
-  // Navigates after the render that lifts the guard above.
+  const discardDialog = useDiscardDialog(!isFinished && hasUnsavedEdits(form.draft, form.context));
+  // Navigates after the render that disables the discard dialog.
   useEffect(() => {
     if (deleteStatus === 'succeeded') router.dismissTo('/history');
   }, [deleteStatus]);
 
+  const deleteDialog = isConfirmingDelete && (
+    <ConfirmDialog
+      title={text.deleteTitle}
+      message={summarizeReading(reading, formatter)}
+      confirmLabel={text.delete}
+      onConfirm={deleteReading}
+      onCancel={() => setIsConfirmingDelete(false)}
+    />
+  );
   return (
-    <>
-      <ReadingForm
-        form={form}
-        title={text.title}
-        leadingAction={<BackButton />}
-        explanation={
-          <LevelExplanation
-            valueMgdl={reading.valueMgdl}
-            timing={getDraftTiming(form.draft, form.context)}
-          />
-        }
-        hasOpenDialog={isConfirmingDelete || blockedAction !== undefined}
-        onEscape={router.back}
-        onSaved={router.back}
-      >
-        {reading.source === 'watch' && (
-          <View style={layout.row}>
-            <GlyphTile icon={Watch} size={22} />
-            <AppText>{text.loggedOnWatch}</AppText>
-          </View>
-        )}
-        {deleteStatus === 'failed' && <Notice message={text.deleteFailed} />}
-        <ActionButton
-          kind="destructive"
-          icon={Trash}
-          label={text.delete}
-          onPress={() => setIsConfirmingDelete(true)}
+    <ReadingForm
+      form={form}
+      title={text.title}
+      leadingAction={<BackButton />}
+      explanation={
+        <LevelExplanation
+          valueMgdl={reading.valueMgdl}
+          timing={getDraftTiming(form.draft, form.context)}
         />
-      </ReadingForm>
-      {isConfirmingDelete && (
-        <ConfirmDialog
-          title={text.deleteTitle}
-          message={summarizeReading(reading, formatter)}
-          confirmLabel={text.delete}
-          onConfirm={deleteReading}
-          onCancel={() => setIsConfirmingDelete(false)}
-        />
+      }
+      dialog={discardDialog ?? deleteDialog}
+      onEscape={router.back}
+      onSaved={router.back}
+    >
+      {reading.source === 'watch' && (
+        <View style={layout.row}>
+          <GlyphTile icon={Watch} size={22} />
+          <AppText>{text.loggedOnWatch}</AppText>
+        </View>
       )}
-      {blockedAction && (
-        <ConfirmDialog
-          title={text.discardTitle}
-          message={text.discardMessage}
-          confirmLabel={text.discardConfirm}
-          cancelLabel={text.discardCancel}
-          onConfirm={() => {
-            setBlockedAction(undefined);
-            navigation.dispatch(blockedAction);
-          }}
-          onCancel={() => setBlockedAction(undefined)}
-        />
-      )}
-    </>
+      {deleteStatus === 'failed' && <Notice message={text.deleteFailed} />}
+      <ActionButton
+        kind="destructive"
+        icon={Trash}
+        label={text.delete}
+        onPress={() => setIsConfirmingDelete(true)}
+      />
+    </ReadingForm>
   );
 }

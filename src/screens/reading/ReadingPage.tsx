@@ -6,13 +6,14 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { useLogbookState, useServices } from '../../context/services';
 import { isLive, type Reading } from '../../domain/reading';
 import { wording } from '../../presentation/wording';
+import { isLogbookLoaded } from '../../services/logbook/logbookState';
 import { RecoveryPage } from '../recovery/RecoveryPage';
 import { ReadingEditor } from './ReadingEditor';
 
 export function ReadingPage(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { logbook } = useServices();
-  const isLoading = useLogbookState((state) => state.loadPhase !== 'complete');
+  const isLoading = !useLogbookState(isLogbookLoaded);
   const record = useLogbookState(() => logbook.getRecord(id));
   // The editor keeps the version that it opened, so a sync cannot discard an edit in progress.
   const [openedReading, setOpenedReading] = useState<Reading>();

@@ -6,12 +6,13 @@ import { BackButton } from '../../components/BackButton';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { PageMessage } from '../../components/PageMessage';
 import { ScreenFrame, ScrollingTitle } from '../../components/ScreenFrame';
-import { isLogbookIncomplete, usePeriod } from '../../components/statistics/usePeriod';
+import { usePeriod } from '../../components/statistics/usePeriod';
 import { StorageNotice } from '../../components/StorageNotice';
 import { useAppearance } from '../../context/appearance';
 import { useLogbookState } from '../../context/services';
 import type { Reading } from '../../domain/reading';
 import { wording } from '../../presentation/wording';
+import { isLogbookIncomplete, isLogbookLoaded } from '../../services/logbook/logbookState';
 import { PreviewRow } from './PreviewRow';
 import { DEFAULT_SELECTION, RangePicker, resolveDayCount } from './RangePicker';
 import { ReportSummary } from './ReportSummary';
@@ -27,7 +28,7 @@ function getRowKey(reading: Reading): string {
 
 export function ReportPage(): ReactElement {
   const { gap, gutter } = useAppearance();
-  const isLoaded = useLogbookState((state) => state.loadPhase === 'complete');
+  const isLoaded = useLogbookState(isLogbookLoaded);
   const isIncomplete = useLogbookState(isLogbookIncomplete);
   const [selection, setSelection] = useState(DEFAULT_SELECTION);
   const period = usePeriod(resolveDayCount(selection).dayCount);

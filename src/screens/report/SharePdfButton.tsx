@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { FooterButton } from '../../components/FooterButton';
 import { Notice } from '../../components/Notice';
-import { isLogbookIncomplete } from '../../components/statistics/usePeriod';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import { useLogbookState, useServices } from '../../context/services';
@@ -11,6 +10,7 @@ import { useAsyncAction } from '../../context/useAsyncAction';
 import type { Period } from '../../domain/period';
 import { buildReportDocument } from '../../presentation/report/reportDocument';
 import { wording } from '../../presentation/wording';
+import { isLogbookIncomplete } from '../../services/logbook/logbookState';
 
 /** Disabled while `period` is undefined or has no readings. */
 export function SharePdfButton({ period }: { period: Period | undefined }): ReactElement {

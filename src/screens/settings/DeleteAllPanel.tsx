@@ -11,18 +11,20 @@ import { useAsyncAction } from '../../context/useAsyncAction';
 import { wording } from '../../presentation/wording';
 import { deleteAllData } from '../../services/deleteAllData';
 import type { SyncState } from '../../services/sync/syncEngine';
+import { isLogbookLoaded } from '../../services/logbook/logbookState';
 
 const text = wording.settings;
 
-function describeCloudEffect({ status }: SyncState): string {
-  if (status === 'unavailable' || status === 'needsAccount') return '';
+function describeCloudEffect({ status, lastSyncAt }: SyncState): string {
+  const hasNoAccount = status === 'signedOut' || status === 'needsAccount';
+  if (status === 'unavailable' || (hasNoAccount && !lastSyncAt)) return '';
   return status === 'off' ? text.deleteAllWithSyncOff : text.deleteAllWithSyncOn;
 }
 
 export function DeleteAllPanel(): ReactElement {
   const services = useServices();
   const readingCount = useLogbookState((state) => state.timeline.length);
-  const isLoaded = useLogbookState((state) => state.loadPhase === 'complete');
+  const isLoaded = useLogbookState(isLogbookLoaded);
   const cloudEffect = useStore(services.syncEngine.store, describeCloudEffect);
   const [step, setStep] = useState<'first' | 'second'>();
   const { removeReportFiles } = services.adapters.reportExporter;

@@ -1,10 +1,10 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 import { PageMessage } from '../../components/PageMessage';
-import { isLogbookIncomplete } from '../../components/statistics/usePeriod';
 import { useLogbookState } from '../../context/services';
 import { MIN_TREND_READING_COUNT, type Period } from '../../domain/period';
 import { wording } from '../../presentation/wording';
+import { isLogbookIncomplete } from '../../services/logbook/logbookState';
 
 /** Renders nothing when the missing readings may be stored but unreadable. */
 export function TooFewReadingsMessage({ period }: { period: Period }): ReactElement | null {

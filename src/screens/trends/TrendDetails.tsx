@@ -6,11 +6,9 @@ import { ChartPanel } from '../../components/statistics/ChartPanel';
 import { A1cTile, AverageAndCountTiles } from '../../components/statistics/FigureTiles';
 import { useAppearance } from '../../context/appearance';
 import { filterPeriod, hasTrend, type Period, type TimingFilter } from '../../domain/period';
-import { TIMINGS } from '../../domain/reading';
+import { TIMING_FILTERS } from '../../domain/readingFilter';
 import { wording } from '../../presentation/wording';
 import { TooFewReadingsMessage } from './TooFewReadingsMessage';
-
-const TIMING_FILTERS: TimingFilter[] = [...TIMINGS, 'Any'];
 
 function getFilterLabel(timing: TimingFilter): string {
   return timing === 'Any' ? wording.trends.allTimings : wording.timings[timing];

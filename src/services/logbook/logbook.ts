@@ -3,26 +3,17 @@ import { millisecondsInDay } from 'date-fns/constants';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { logRecordSchema, type LogRecord } from '../../domain/reading';
-import type { Timeline } from '../../domain/timeline';
 import type { CoreAdapters, Unsubscribe } from '../adapters';
 import { StorageError } from '../storage';
+import { yieldToEventLoop } from '../yieldToEventLoop';
+import type { LogbookState } from './logbookState';
 import { getMonthKey } from './partitionFormat';
-import { PartitionRepository, type LoadFailure } from './partitionRepository';
+import { PartitionRepository } from './partitionRepository';
 import { Quarantine } from './quarantine';
 
 // Covers Home's 7 local days in any time zone.
 const RECENT_WINDOW_MS = 8 * millisecondsInDay;
 const PARTITIONS_PER_BATCH = 12;
-
-export interface LogbookState {
-  /** In the `recent` phase, `timeline` holds at least the newest reading and the last 7 days. */
-  loadPhase: 'pending' | 'recent' | 'complete';
-  timeline: Timeline;
-  /** Set when stored readings are missing from `timeline` because they could not be loaded. */
-  loadFailure: LoadFailure | undefined;
-  hasDamagedData: boolean;
-  isDamageNoticePending: boolean;
-}
 
 type CommitListener = (records: readonly LogRecord[]) => void;
 
@@ -114,8 +105,7 @@ export class Logbook {
   private async loadNewestFirst(): Promise<void> {
     const olderKeys = await this.mutex.runExclusive(() => this.loadRecentPartitions());
     while (olderKeys.length > 0) {
-      // Lets rendering, input and queued commits run between batches.
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
       for (const key of olderKeys.splice(0, PARTITIONS_PER_BATCH)) {
         await this.mutex.runExclusive(() => this.repository.loadPartition(key));
       }

@@ -80,7 +80,7 @@ export class PartitionRepository {
       const failure = this.loadFailures.get(key);
       if (failure) throw new StorageError(failure, `Cannot write partition ${key}: ${failure}`);
     }
-    // A leftover version in another partition could otherwise outrank or outlive this write.
+    // A stale version in another partition could otherwise supersede this write on reload.
     await this.flushDirtyPartitions();
     for (const [key, incomingRecords] of recordsByKey) {
       await this.writePartition(key, incomingRecords);

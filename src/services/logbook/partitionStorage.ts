@@ -46,6 +46,8 @@ export class PartitionStorage {
   }
 
   async removePartition(key: string): Promise<void> {
+    // iOS deletes the file only of a key that it knows, so the key is written first.
+    await this.writeJson(key, serializePartition([]));
     await this.storage.removeItem(getMarkerKey(key));
     this.markedKeys.delete(key);
     await this.storage.removeItem(key);

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { resolveUnit } from '../../domain/units';
 import type { Unsubscribe } from '../adapters';
-import type { LogbookState } from '../logbook/logbook';
+import type { LogbookState } from '../logbook/logbookState';
 import { readAcknowledgedIds } from './acknowledgedIds';
 import { buildWatchContext } from './watchContext';
 import type { WatchDependencies } from './watchDependencies';
@@ -34,7 +34,7 @@ export class WatchContextPublisher {
     });
   }
 
-  /** Never rejects: every context is complete, so the next one makes up for a failure. */
+  /** Never rejects: every context is complete, so the next one supersedes a failed one. */
   async publishContext(): Promise<void> {
     await this.mutex.runExclusive(() => this.sendContext()).catch(() => undefined);
   }
