@@ -4,6 +4,7 @@ import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { usePeriod } from '../../components/statistics/usePeriod';
+import { useAppearance } from '../../context/appearance';
 import { StorageNotice } from '../../components/StorageNotice';
 import { hasTrend } from '../../domain/period';
 import { wording } from '../../presentation/wording';
@@ -15,6 +16,7 @@ const DAY_COUNTS = [7, 30, 90];
 const DEFAULT_DAY_COUNT = 30;
 
 export function TrendsPage(): ReactElement {
+  const { isNarrow, isWide } = useAppearance();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const period = usePeriod(dayCount);
   const hasTooFewReadings = period !== undefined && !hasTrend(period);
@@ -32,7 +34,7 @@ export function TrendsPage(): ReactElement {
         selectedOption={dayCount}
         onSelect={setDayCount}
         getLabel={wording.statistics.formatDayCount}
-        columnCount={DAY_COUNTS.length}
+        columnCount={isNarrow && !isWide ? 2 : DAY_COUNTS.length}
       />
       {!period && <LoadingIndicator />}
       {hasTooFewReadings && <TooFewReadingsMessage period={period} />}
