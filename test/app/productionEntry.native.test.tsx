@@ -118,7 +118,7 @@ test('a date from the system picker keeps the time of day', async () => {
 test("the system's back request closes a dialog and keeps the entry", async () => {
   await openLog();
   await pressButtons('9', '8', /^Time taken/);
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
   expect(screen.queryByText('Pick a date')).toBeNull();
   expect(screen.getByTestId('draft-value')).toHaveTextContent('98');
 });

@@ -53,7 +53,7 @@ export function createDevice(directory, options = {}) {
     syncEngine,
     watchInbox: new WatchInbox({ watchLink, logbook, settings, adapters }),
     removeReportFiles: () => undefined,
-    getTimeline: () => logbook.store.getState().timeline,
+    getTimeline: () => logbook.store.getState().timeline.map(({ id }) => logbook.getRecord(id)),
     getSyncState: () => syncEngine.store.getState(),
     async commitAndSync(records) {
       await logbook.commitRecords(() => records);

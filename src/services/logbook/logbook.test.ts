@@ -37,6 +37,13 @@ test('a save writes only its own month', async () => {
   expect(setItem.mock.calls.map(([key]) => key)).toEqual([RECENT_KEY]);
 });
 
+test('marking a reading as synced keeps the identity of the timeline', async () => {
+  const { logbook, getState } = await openLogbook(createStorage());
+  const { timeline } = getState();
+  await logbook.commitRecords(() => [{ ...recentReading, syncState: 'synced' }]);
+  expect(getState().timeline).toBe(timeline);
+});
+
 describe('the first load', () => {
   test('skips old months', async () => {
     const { logbook, getState } = createLogbook(createStorage());

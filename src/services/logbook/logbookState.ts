@@ -4,6 +4,7 @@ import type { LoadFailure } from './partitionRepository';
 export interface LogbookState {
   /** In the `recent` phase, `timeline` holds at least the newest reading and the last 7 days. */
   loadPhase: 'pending' | 'recent' | 'complete';
+  /** Its `syncState` values can be stale; `Logbook.getRecord` has the current one. */
   timeline: Timeline;
   /** Set when stored readings are missing from `timeline` because they could not be loaded. */
   loadFailure: LoadFailure | undefined;

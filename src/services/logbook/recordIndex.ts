@@ -1,5 +1,6 @@
 import { isLive, type LogRecord, type Reading } from '../../domain/reading';
 import { sortNewestFirst, type Timeline } from '../../domain/timeline';
+import { compareVersions } from '../../domain/versioning';
 
 /** The in-memory copy of the loaded partitions. Each id is in exactly one partition. */
 export class RecordIndex {
@@ -26,6 +27,7 @@ export class RecordIndex {
   }
 
   putRecord(key: string, record: LogRecord): void {
+    const previous = this.getRecord(record.id);
     const previousKey = this.keyById.get(record.id);
     if (previousKey !== undefined && previousKey !== key) {
       this.recordsByKey.get(previousKey)?.delete(record.id);
@@ -34,6 +36,8 @@ export class RecordIndex {
     const records = this.recordsByKey.get(key) ?? new Map<string, LogRecord>();
     this.recordsByKey.set(key, records.set(record.id, record));
     this.keyById.set(record.id, key);
+    // No screen shows syncState, so marking records as synced must not regroup History.
+    if (previous && compareVersions(previous, record) === 0) return;
     this.timelineByKey.delete(key);
     this.timeline = undefined;
   }
