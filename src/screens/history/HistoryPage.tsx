@@ -11,11 +11,10 @@ import { PageMessage } from '../../components/PageMessage';
 import { ScreenFrame, ScrollingTitle } from '../../components/ScreenFrame';
 import { StorageNotice } from '../../components/StorageNotice';
 import { useAppearance } from '../../context/appearance';
-import { useFormatter } from '../../context/formatter';
 import { useLogbookState } from '../../context/services';
 import { clearUndo, useUndoStore } from '../../context/undoStore';
 import { applyFilter, EMPTY_FILTER, isFilterActive } from '../../domain/readingFilter';
-import { buildHistoryItems, type HistoryItem } from '../../presentation/historyItems';
+import type { HistoryItem } from '../../presentation/historyItems';
 import { wording } from '../../presentation/wording';
 import { isLogbookEmpty, isLogbookLoaded } from '../../services/logbook/logbookState';
 import { LogReadingButton } from '../LogReadingButton';
@@ -25,11 +24,11 @@ import { HistoryList } from './HistoryList';
 import { HistoryToolbar } from './HistoryToolbar';
 import { MonthDialog } from './MonthDialog';
 import { UndoBanner } from './UndoBanner';
+import { useHistoryItems } from './useHistoryItems';
 import { useVisibleTimeline } from './useVisibleTimeline';
 
 export function HistoryPage(): ReactElement {
   const { isStacked, isLandscapePhone, gap } = useAppearance();
-  const { timeZone } = useFormatter().region;
   const timeline = useVisibleTimeline();
   const isLoaded = useLogbookState(isLogbookLoaded);
   const isEmpty = useLogbookState(isLogbookEmpty);
@@ -40,8 +39,7 @@ export function HistoryPage(): ReactElement {
   useEffect(() => clearUndo, []);
 
   const matches = useMemo(() => applyFilter(timeline, filter), [timeline, filter]);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- grouping reads the zone through Date
-  const historyItems = useMemo(() => buildHistoryItems(matches), [matches, timeZone]);
+  const historyItems = useHistoryItems(matches);
   const isFiltered = isFilterActive(filter);
   const isFilterPinned = !isStacked && !isLandscapePhone;
   const text = wording.history;

@@ -1,0 +1,17 @@
+import { useDeferredValue, useMemo } from 'react';
+import { useFormatter } from '../../context/formatter';
+import type { Timeline } from '../../domain/timeline';
+import { buildHistoryItems, type HistoryItems } from '../../presentation/historyItems';
+
+const FIRST_RENDER_READING_COUNT = 50;
+
+/** The first render groups only the newest readings, so it is as quick for any logbook. */
+export function useHistoryItems(timeline: Timeline): HistoryItems {
+  const { timeZone } = useFormatter().region;
+  const readingLimit = useDeferredValue(Infinity, FIRST_RENDER_READING_COUNT);
+  return useMemo(
+    () => buildHistoryItems(timeline.slice(0, readingLimit)),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- grouping reads the zone through Date
+    [timeline, readingLimit, timeZone],
+  );
+}
