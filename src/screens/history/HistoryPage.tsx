@@ -55,7 +55,7 @@ export function HistoryPage(): ReactElement {
   const toolbar = matches.length > 0 && (
     <HistoryToolbar
       onChooseMonth={() => setOpenDialog('month')}
-      onGoToToday={() => listRef.current?.scrollToTop()}
+      onGoToToday={() => listRef.current?.scrollToTop({ animated: false })}
     />
   );
 
