@@ -7,7 +7,7 @@ import {
   type DraftError,
 } from '../domain/draft';
 import { findDuplicate } from '../domain/duplicates';
-import { isLive, type Reading, type ReadingFields } from '../domain/reading';
+import type { Reading, ReadingFields } from '../domain/reading';
 import { isMealTiming } from '../domain/timingGuess';
 import type { AppServices } from '../services/appServices';
 import { StorageError, type StorageErrorCode } from '../services/storage';
@@ -46,15 +46,10 @@ export function createDraftStore(services: AppServices, original?: Reading): Sto
     return isAlreadyConfirmed ? undefined : duplicate;
   }
 
-  function getStoredReading(): Reading | undefined {
-    const record = logbook.getRecord(id);
-    return record && isLive(record) ? record : undefined;
-  }
-
   async function storeFields(fields: ReadingFields): Promise<void> {
     if (original) {
       const changes = getChangedFields(original, fields);
-      const isDeletedElsewhere = !getStoredReading();
+      const isDeletedElsewhere = !logbook.getLiveReading(id);
       if (isDeletedElsewhere || Object.keys(changes).length > 0)
         await commands.editReading(original, changes);
       return;
@@ -90,7 +85,7 @@ export function createDraftStore(services: AppServices, original?: Reading): Sto
         set({ status: { phase: 'saving' } });
         try {
           await storeFields(fields);
-          set({ status: { phase: 'saved', fields: getStoredReading() ?? fields } });
+          set({ status: { phase: 'saved', fields: logbook.getLiveReading(id) ?? fields } });
         } catch (cause) {
           const error = cause instanceof StorageError ? cause.code : 'writeFailed';
           set({ status: { phase: 'failed', error } });

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { useLogbookState, useServices } from '../../context/services';
-import { isLive, type Reading } from '../../domain/reading';
+import type { Reading } from '../../domain/reading';
 import { wording } from '../../presentation/wording';
 import { isLogbookLoaded } from '../../services/logbook/logbookState';
 import { RecoveryPage } from '../recovery/RecoveryPage';
@@ -14,10 +14,10 @@ export function ReadingPage(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { logbook } = useServices();
   const isLoading = !useLogbookState(isLogbookLoaded);
-  const record = useLogbookState(() => logbook.getRecord(id));
+  const storedReading = useLogbookState(() => logbook.getLiveReading(id));
   // The editor keeps the version that it opened, so a sync cannot discard an edit in progress.
   const [openedReading, setOpenedReading] = useState<Reading>();
-  if (openedReading?.id !== id && record && isLive(record)) setOpenedReading(record);
+  if (openedReading?.id !== id && storedReading) setOpenedReading(storedReading);
 
   if (openedReading?.id === id) return <ReadingEditor key={id} reading={openedReading} />;
   if (isLoading) {

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { millisecondsInDay } from 'date-fns/constants';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
-import { logRecordSchema, type LogRecord } from '../../domain/reading';
+import { isLive, logRecordSchema, type LogRecord, type Reading } from '../../domain/reading';
 import type { CoreAdapters, Unsubscribe } from '../adapters';
 import { StorageError } from '../storage';
 import { yieldToEventLoop } from '../yieldToEventLoop';
@@ -64,6 +64,11 @@ export class Logbook {
 
   getRecord(id: string): LogRecord | undefined {
     return this.repository.index.getRecord(id);
+  }
+
+  getLiveReading(id: string): Reading | undefined {
+    const record = this.getRecord(id);
+    return record && isLive(record) ? record : undefined;
   }
 
   /** Returns the loaded records in no particular order, tombstones and purged records included. */

@@ -1,12 +1,6 @@
-import * as v from 'valibot';
-import {
-  getTakenAtMs,
-  isPurged,
-  logRecordSchema,
-  toTimestamp,
-  type LogRecord,
-} from '../../domain/reading';
-import { parseVersionedJson, serializeVersionedJson, STORAGE_KEYS, StorageError } from '../storage';
+import { getTakenAtMs, isPurged, toTimestamp, type LogRecord } from '../../domain/reading';
+import { parseRecordList } from '../recordList';
+import { serializeVersionedJson, STORAGE_KEYS, StorageError } from '../storage';
 
 const PURGED_SHARD_COUNT = 16;
 // Android accepts a larger value but cannot read it back through its 2 MB cursor window.
@@ -46,15 +40,10 @@ export function serializePartition(records: LogRecord[]): string {
 
 /** Returns every valid record of the partition, even when other records are damaged. */
 export function parsePartition(key: string, json: string): ParsedPartition {
-  const document = parseVersionedJson(json);
-  if (document.status === 'newerVersion') return { status: 'newerVersion', records: [] };
-  const candidates = document.status === 'current' ? document.content.records : undefined;
-  if (!Array.isArray(candidates)) return { status: 'damaged', records: [] };
-
-  const records: LogRecord[] = [];
-  for (const candidate of candidates) {
-    const result = v.safeParse(logRecordSchema, candidate);
-    if (result.success && getPartitionKey(result.output, key) === key) records.push(result.output);
-  }
-  return { status: records.length === candidates.length ? 'valid' : 'damaged', records };
+  const list = parseRecordList(json);
+  if (list.status === 'newerVersion') return { status: 'newerVersion', records: [] };
+  const records = list.records.filter((record) => getPartitionKey(record, key) === key);
+  const entryCount = list.records.length + list.invalidEntries.length;
+  const isValid = list.status === 'current' && records.length === entryCount;
+  return { status: isValid ? 'valid' : 'damaged', records };
 }

@@ -41,10 +41,8 @@ export class ReadingCommands {
   async deleteReading(id: string): Promise<Reading | undefined> {
     let deletedReading: Reading | undefined;
     await this.logbook.commitRecords(() => {
-      const current = this.logbook.getRecord(id);
-      if (!current || !isLive(current)) return [];
-      deletedReading = current;
-      return [toTombstone(current, this.getNowMs())];
+      deletedReading = this.logbook.getLiveReading(id);
+      return deletedReading ? [toTombstone(deletedReading, this.getNowMs())] : [];
     });
     return deletedReading;
   }
