@@ -12,7 +12,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'build', 'ios', 'android', 'test-results', '**/.expo'] },
+  { ignores: ['dist', 'build', 'ios', 'android', 'test-results', '**/.expo', 'src/locales'] },
   expoConfig,
   {
     rules: {

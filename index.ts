@@ -1,3 +1,5 @@
+// Hermes lacks Intl.PluralRules, which the message catalogues need.
+import 'intl-pluralrules';
 import { registerRootComponent } from 'expo';
 import { setOptions } from 'expo-splash-screen';
 import { createElement } from 'react';

@@ -8,6 +8,8 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'standard-navigation',
   'lucide-react-native',
+  '@exodus/bytes',
+  'read-excel-file',
   'd3-',
   'internmap',
   'p-timeout',
@@ -17,10 +19,7 @@ const transformIgnorePatterns = [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join
 const modulePathIgnorePatterns = ['<rootDir>/build/'];
 
 function createBabelTransform(platform) {
-  const transformer = [
-    'babel-jest',
-    { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
-  ];
+  const transformer = ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }];
   return { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer };
 }
 

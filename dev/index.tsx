@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { useEffect, type ReactElement } from 'react';
 import { App } from '../App';
+import { ServicesContext } from '../src/context/services';
 import { enableSpaceActivation } from './browser/keyboard';
 import { keepListsInVisualOrder } from './browser/listOrder';
 import { DevDrawer } from './drawer/DevDrawer';
@@ -13,7 +14,9 @@ function DevRoot(): ReactElement {
   return (
     <>
       <App services={services} />
-      <DevDrawer />
+      <ServicesContext value={services}>
+        <DevDrawer />
+      </ServicesContext>
     </>
   );
 }

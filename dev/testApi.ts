@@ -12,9 +12,15 @@ async function readStoredReadings(): Promise<Timeline> {
   return logbook.store.getState().timeline;
 }
 
+/** Stores `readings` as if they had been typed on this device. */
+async function seedReadings(readings: Reading[]): Promise<void> {
+  await services.logbook.commitRecords(() => readings);
+  if (readings.length > 0) await services.settings.updateSettings({ hasTypedReading: true });
+}
+
 /** Exposed as `globalThis.tallydropDev`. External test runs rely on these names. */
 export const testApi = {
-  seed: (readings: Reading[]) => services.logbook.commitRecords(() => readings),
+  seed: seedReadings,
   readings: readStoredReadings,
   cloud,
   watch,

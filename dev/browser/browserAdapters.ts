@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { commonAdapters } from '../../src/services/device/commonAdapters';
 import type { PlatformAdapters } from '../../src/services/platformAdapters';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFileExchange } from './browserFileExchange';
 import { browserReportExporter } from './browserReportExporter';
 import { useHardwareKeys } from './keyboard';
 
@@ -25,5 +26,6 @@ export const browserAdapters = {
   useHardwareKeys,
   playKeyHaptic: () => undefined,
   reportExporter: browserReportExporter,
+  fileExchange: browserFileExchange,
   DatePicker: BrowserDatePicker,
 } satisfies Partial<PlatformAdapters>;

@@ -2,7 +2,7 @@ import { interceptRequests } from '../../modules/personal-cloud/src/cloudDirecto
 import { getWinnersById, parseFile } from '../../modules/personal-cloud/src/cloudFile';
 import { createFileSyncStore } from '../../modules/personal-cloud/src/fileSyncStore';
 import { isLive, type Reading } from '../../src/domain/reading';
-import { getNextStamp } from '../../src/domain/versioning';
+import { getNextTimestamp } from '../../src/domain/versioning';
 import type { Unsubscribe } from '../../src/services/adapters';
 import { CloudError, type SyncStore } from '../../src/services/sync/syncStore';
 import { MemoryDirectory } from './memoryDirectory';
@@ -67,7 +67,7 @@ export function createCloudStandIn(
     },
     put: (readings) => otherDeviceStore.push(readings),
     putConflictingCopy: (reading) => {
-      const updatedAt = getNextStamp(reading, Date.now());
+      const updatedAt = getNextTimestamp(reading, Date.now());
       return otherDeviceStore.push([{ ...reading, note: 'Edited on another device', updatedAt }]);
     },
     readings: async () => {

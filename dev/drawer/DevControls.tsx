@@ -13,13 +13,13 @@ const SAMPLE_SEED = 1;
 const TEXT_SCALES = [1, 1.35, 2, 3.571];
 
 export function SampleDataControls(): ReactElement {
-  const [loadSample, status] = useAsyncAction((dayCount: number) => {
+  const [loadSample, status] = useAsyncAction('dev.loadSample', (dayCount: number) => {
     const readings = createSampleReadings(
       dayCount * SAMPLE_READINGS_PER_DAY,
       Date.now(),
       SAMPLE_SEED,
     );
-    // A fresh stamp lets the sample supersede an earlier "Delete all data".
+    // A fresh timestamp lets the sample supersede an earlier "Delete all data".
     const updatedAt = new Date().toISOString();
     return testApi.seed(readings.map((reading) => ({ ...reading, updatedAt })));
   });

@@ -2,7 +2,7 @@ import { useState, type CSSProperties, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { TIMINGS, type Timing } from '../../src/domain/reading';
 import { fromMgdl, toMgdl } from '../../src/domain/units';
-import { wording } from '../../src/presentation/wording';
+import { UNIT_SYMBOLS } from '../../src/presentation/messages';
 import type { WatchContext } from '../../src/services/watch/watchContext';
 import { watch } from '../devServices';
 
@@ -36,7 +36,7 @@ function WatchEntryPage({
   return (
     <div style={styles.grid} onWheel={({ deltaY }) => stepValue(-Math.sign(deltaY))}>
       <output style={styles.value}>
-        {value.toFixed(fractionDigits)} <small>{wording.units[unit]}</small>
+        {value.toFixed(fractionDigits)} <small>{UNIT_SYMBOLS[unit]}</small>
       </output>
       <button aria-label="Watch: lower" onClick={() => stepValue(-1)}>
         −
@@ -47,7 +47,7 @@ function WatchEntryPage({
       {TIMINGS.map((option) => (
         <button key={option} aria-pressed={option === timing} onClick={() => setTiming(option)}>
           {option === timing && '✓'}
-          {wording.timings[option]}
+          {option}
         </button>
       ))}
       <button style={styles.fullRow} onClick={saveEntry}>

@@ -34,7 +34,7 @@ export class FakeWatch implements WatchLink {
   private readonly listeners = new Set<() => void>();
   private queuedContext: WatchContext | undefined;
 
-  /** `getPhoneNowMs` stamps arrivals, so it must be the clock that the app uses. */
+  /** `getPhoneNowMs` timestamps arrivals, so it must be the clock that the app uses. */
   constructor(private readonly getPhoneNowMs: () => number = () => Date.now()) {}
 
   setReachable(isReachable: boolean): void {

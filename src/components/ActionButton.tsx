@@ -10,15 +10,18 @@ import {
   type TextVariant,
 } from '../presentation/tokens';
 import { AppText } from './AppText';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { GradientFill } from './GradientFill';
 import { PressTarget, type PressTargetProps } from './PressTarget';
 
 type ButtonKind = 'primary' | 'outlined' | 'selected' | 'tinted' | 'destructive' | 'link';
 
-export interface ActionButtonProps extends Omit<PressTargetProps, 'children' | 'spokenLabel'> {
+export interface ActionButtonProps extends Omit<
+  PressTargetProps,
+  'children' | 'accessibilityLabel'
+> {
   label: string;
-  spokenLabel?: string;
+  accessibilityLabel?: string;
   kind?: ButtonKind;
   icon?: LucideIcon;
   textVariant?: TextVariant;
@@ -28,21 +31,25 @@ export interface ActionButtonProps extends Omit<PressTargetProps, 'children' | '
 function getButtonColors(
   kind: ButtonKind,
   palette: Palette,
-): { ink: string; fill?: string; border?: string } {
+): { foreground: string; fill?: string; border?: string } {
   return {
-    primary: { ink: palette.onAction, fill: palette.action[1], border: palette.actionBorder },
-    outlined: { ink: palette.text, fill: palette.card, border: palette.controlBorder },
-    selected: { ink: palette.onSelected, fill: palette.selected, border: palette.selected },
-    tinted: { ink: palette.heading, fill: palette.tint, border: palette.controlBorder },
-    destructive: { ink: palette.link, fill: palette.card, border: palette.controlBorder },
-    link: { ink: palette.link },
+    primary: {
+      foreground: palette.onAction,
+      fill: palette.action[1],
+      border: palette.actionBorder,
+    },
+    outlined: { foreground: palette.text, fill: palette.card, border: palette.controlBorder },
+    selected: { foreground: palette.onSelected, fill: palette.selected, border: palette.selected },
+    tinted: { foreground: palette.heading, fill: palette.tint, border: palette.controlBorder },
+    destructive: { foreground: palette.link, fill: palette.card, border: palette.controlBorder },
+    link: { foreground: palette.link },
   }[kind];
 }
 
 export function ActionButton(props: ActionButtonProps): ReactElement {
   const {
     label,
-    spokenLabel = label,
+    accessibilityLabel = label,
     kind = 'outlined',
     icon,
     textVariant,
@@ -51,12 +58,12 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
     ...targetProps
   } = props;
   const { palette, isSpacious } = useAppearance();
-  const { ink, fill, border } = getButtonColors(kind, palette);
+  const { foreground, fill, border } = getButtonColors(kind, palette);
   const isPrimary = kind === 'primary';
   return (
     <PressTarget
       {...targetProps}
-      spokenLabel={spokenLabel}
+      accessibilityLabel={accessibilityLabel}
       style={[
         styles.button,
         isSpacious && styles.spacious,
@@ -66,10 +73,10 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       ]}
     >
       {isPrimary && <GradientFill colors={palette.action} style={styles.gradient} />}
-      {icon && <Glyph icon={icon} color={ink} size={isPrimary ? 26 : 22} />}
+      {icon && <Icon icon={icon} color={foreground} size={isPrimary ? 26 : 22} />}
       <AppText
         variant={textVariant ?? (isPrimary ? 'action' : 'label')}
-        color={ink}
+        color={foreground}
         isCentered={!isLeftAligned}
       >
         {label}

@@ -1,8 +1,9 @@
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { scaleTextSize } from '../presentation/metrics';
-import { expandUnitSymbols } from '../presentation/spokenText';
+import { expandUnitSymbols } from '../presentation/accessibilityText';
 import { TEXT_VARIANTS, type TextVariant } from '../presentation/tokens';
 
 const LINE_HEIGHT_RATIO = 1.25;
@@ -26,11 +27,11 @@ export function AppText({
   const { size, fontFamily } = TEXT_VARIANTS[variant];
   const fontSize = scaleTextSize(size, textScale);
   const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_RATIO);
-  const spokenText = expandUnitSymbols(children);
+  const accessibilityText = expandUnitSymbols(children, useLingui().i18n);
   return (
     <Text
       {...textProps}
-      aria-label={spokenText === children ? undefined : spokenText}
+      aria-label={accessibilityText === children ? undefined : accessibilityText}
       allowFontScaling={false}
       style={[
         styles.text,

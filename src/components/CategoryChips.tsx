@@ -7,18 +7,18 @@ import type { Measurement } from '../presentation/readingDescriptions';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../presentation/tokens';
 import { wording } from '../presentation/wording';
 import { AppText } from './AppText';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 
 export function LevelChip({ level }: { level: Level }): ReactElement {
   const { palette } = useAppearance();
-  const { ink, fill, border } =
+  const { foreground, fill, border } =
     level === 'Low'
-      ? { ink: palette.onLow, fill: palette.low, border: palette.low }
+      ? { foreground: palette.onLow, fill: palette.low, border: palette.low }
       : palette.categories[level];
   return (
     <View style={[styles.chip, { backgroundColor: fill, borderColor: border }]}>
-      {level === 'Low' && <Glyph icon={ArrowDown} color={ink} size={18} />}
-      <AppText variant="label" color={ink}>
+      {level === 'Low' && <Icon icon={ArrowDown} color={foreground} size={18} />}
+      <AppText variant="label" color={foreground}>
         {wording.levels[level]}
       </AppText>
     </View>

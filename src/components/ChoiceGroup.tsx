@@ -8,7 +8,7 @@ import { ControlGrid } from './ControlGrid';
 import { layout } from './layoutStyles';
 
 interface ChoiceGroupProps<T> {
-  spokenLabel: string;
+  accessibilityLabel: string;
   options: readonly T[];
   selectedOption: T | undefined;
   onSelect: (option: T) => void;
@@ -21,7 +21,7 @@ interface ChoiceGroupProps<T> {
 export function ChoiceGroup<T extends string | number>(props: ChoiceGroupProps<T>): ReactElement {
   const { isNarrow } = useAppearance();
   return (
-    <View role="radiogroup" aria-label={props.spokenLabel}>
+    <View role="radiogroup" aria-label={props.accessibilityLabel}>
       <ControlGrid columnCount={props.columnCount} minCellWidth={props.minCellWidth}>
         {props.options.map((option) => {
           const isSelected = option === props.selectedOption;

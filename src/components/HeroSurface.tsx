@@ -7,7 +7,7 @@ import type { Measurement } from '../presentation/readingDescriptions';
 import { RADIUS, SPACE } from '../presentation/tokens';
 import { wording } from '../presentation/wording';
 import { AppText } from './AppText';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { GradientFill } from './GradientFill';
 import { layout } from './layoutStyles';
 
@@ -18,8 +18,8 @@ interface HeroSurfaceProps {
   children: ReactNode;
 }
 
-export function useHeroInk({ valueMgdl, timing }: Measurement): string {
-  return useAppearance().palette.categories[getCategory(valueMgdl, timing)].heroInk;
+export function useHeroForeground({ valueMgdl, timing }: Measurement): string {
+  return useAppearance().palette.categories[getCategory(valueMgdl, timing)].heroForeground;
 }
 
 /** A card in the category's colour. A low reading is green, so it also gets a warning frame. */
@@ -40,7 +40,7 @@ export function HeroSurface({
     <View role={role} style={[styles.surface, { boxShadow: palette.shadow }, lowFrame]}>
       {lowFrame && (
         <View style={[layout.row, styles.band, { backgroundColor: palette.low }]}>
-          <Glyph icon={TriangleAlert} color={palette.onLow} size={28} />
+          <Icon icon={TriangleAlert} color={palette.onLow} size={28} />
           <AppText variant="title" color={palette.onLow}>
             {wording.home.lowReading}
           </AppText>

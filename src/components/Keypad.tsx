@@ -8,7 +8,7 @@ import type { KeypadKey } from '../domain/valueInput';
 import { BORDER_WIDTH, RADIUS } from '../presentation/tokens';
 import { wording } from '../presentation/wording';
 import { AppText } from './AppText';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { layout } from './layoutStyles';
 import { PressTarget } from './PressTarget';
 
@@ -22,7 +22,7 @@ const TWO_KEY_ROWS: KeypadKey[][] = [
   ['1', '2', '3', '4', '5', 'erase'],
   ['6', '7', '8', '9', '0', 'decimal'],
 ];
-const SPOKEN_LABELS: Partial<Record<KeypadKey, string>> = {
+const ACCESSIBILITY_LABELS: Partial<Record<KeypadKey, string>> = {
   decimal: wording.form.decimalKey,
   erase: wording.form.eraseKey,
 };
@@ -41,7 +41,7 @@ export function Keypad({ hasDecimalKey, hasTwoRows, onKey }: KeypadProps): React
 
   const renderKey = (key: KeypadKey): ReactElement => (
     <PressTarget
-      spokenLabel={SPOKEN_LABELS[key] ?? key}
+      accessibilityLabel={ACCESSIBILITY_LABELS[key] ?? key}
       isRepeatable
       onPress={() => {
         playKeyHaptic();
@@ -50,7 +50,7 @@ export function Keypad({ hasDecimalKey, hasTwoRows, onKey }: KeypadProps): React
       style={[styles.key, { backgroundColor: palette.card, borderColor: palette.controlBorder }]}
     >
       {key === 'erase' ? (
-        <Glyph icon={Delete} color={palette.text} size={32} />
+        <Icon icon={Delete} color={palette.text} size={32} />
       ) : (
         <AppText variant="key">{key === 'decimal' ? decimalSeparator : key}</AppText>
       )}

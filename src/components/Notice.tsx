@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { SPACE } from '../presentation/tokens';
 import { AppText } from './AppText';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { layout } from './layoutStyles';
 import { Panel } from './Panel';
 import { useAnnouncement } from './useAnnouncement';
@@ -21,10 +21,10 @@ export function Notice({ message, role = 'alert', children }: NoticeProps): Reac
   const isAlert = role === 'alert';
   useAnnouncement(message);
   return (
-    <Panel style={[{ padding: SPACE.md }, isAlert && { borderColor: palette.link }]}>
+    <Panel style={[{ padding: SPACE.md }, isAlert && { borderColor: palette.error }]}>
       <View role={role} style={layout.row}>
-        {isAlert && !isStacked && <Glyph icon={CircleAlert} color={palette.link} />}
-        <AppText variant="label" color={isAlert ? palette.link : palette.heading}>
+        {isAlert && !isStacked && <Icon icon={CircleAlert} color={palette.error} />}
+        <AppText variant="label" color={isAlert ? palette.error : palette.heading}>
           {message}
         </AppText>
       </View>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { SPACE } from '../presentation/tokens';
 import { AppText, Heading } from './AppText';
-import { GlyphTile } from './Glyph';
+import { IconTile } from './Icon';
 import { Panel } from './Panel';
 
 export interface PageMessageProps {
@@ -18,7 +18,7 @@ export function PageMessage({ icon, title, hint }: PageMessageProps): ReactEleme
   const { palette } = useAppearance();
   return (
     <Panel style={styles.panel}>
-      <GlyphTile icon={icon} size={40} />
+      <IconTile icon={icon} size={40} />
       <Heading variant="title" isCentered>
         {title}
       </Heading>

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../presentation/tokens';
 import { Heading } from './AppText';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { GradientFill } from './GradientFill';
 
 export function Panel({ style, ...viewProps }: ViewProps): ReactElement {
@@ -25,7 +25,7 @@ export function TitledPanel({ title, icon, children }: TitledPanelProps): ReactE
   return (
     <Panel style={styles.clipped}>
       <GradientFill colors={palette.action} style={[styles.titleBar, edgeToEdge]}>
-        <Glyph icon={icon} color={palette.onAction} />
+        <Icon icon={icon} color={palette.onAction} />
         <Heading color={palette.onAction}>{title}</Heading>
       </GradientFill>
       {children}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   Platform,
@@ -8,13 +9,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useAppearance } from '../context/appearance';
-import { expandUnitSymbols } from '../presentation/spokenText';
+import { expandUnitSymbols } from '../presentation/accessibilityText';
 import { MIN_TARGET_SIZE } from '../presentation/tokens';
 import { guardAgainstDoubleTap } from './DoubleTapGuard';
 import { layout } from './layoutStyles';
 
 export interface PressTargetProps {
-  spokenLabel: string;
+  accessibilityLabel: string;
   onPress: () => void;
   children: ReactNode;
   role?: 'button' | 'radio' | 'switch';
@@ -28,10 +29,10 @@ export interface PressTargetProps {
   testID?: string;
 }
 
-/** The base of every control: minimum size, spoken label, pressed state and focus ring. */
+/** The base of every control: minimum size, accessibility label, pressed state and focus ring. */
 export function PressTarget(props: PressTargetProps): ReactElement {
   const {
-    spokenLabel,
+    accessibilityLabel,
     onPress,
     role = 'button',
     isDisabled,
@@ -40,7 +41,7 @@ export function PressTarget(props: PressTargetProps): ReactElement {
     style,
   } = props;
   const { palette } = useAppearance();
-  const expandedLabel = expandUnitSymbols(spokenLabel);
+  const expandedLabel = expandUnitSymbols(accessibilityLabel, useLingui().i18n);
   const [isFocused, setIsFocused] = useState(false);
   // iOS draws its own keyboard focus ring; Android's default highlight is too faint.
   const focusHandlers = Platform.OS === 'android' && {
@@ -52,8 +53,10 @@ export function PressTarget(props: PressTargetProps): ReactElement {
       {...focusHandlers}
       role={role}
       // The name matches the visible text, for voice control; the hint spells out a unit symbol.
-      aria-label={isSummary ? undefined : spokenLabel}
-      accessibilityHint={isSummary || expandedLabel === spokenLabel ? undefined : expandedLabel}
+      aria-label={isSummary ? undefined : accessibilityLabel}
+      accessibilityHint={
+        isSummary || expandedLabel === accessibilityLabel ? undefined : expandedLabel
+      }
       aria-checked={props.isChecked}
       disabled={isDisabled}
       testID={props.testID}

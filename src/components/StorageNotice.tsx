@@ -23,9 +23,9 @@ export function StorageNotice(): ReactElement | null {
   }
   if (isIncomplete) {
     // If the dismissal is not stored, the notice only returns at the next launch.
-    const dismissNotice = (): void => void logbook.dismissDamageNotice().catch(() => undefined);
+    const dismissNotice = (): void => void logbook.dismissCorruptionNotice().catch(() => undefined);
     return (
-      <Notice message={wording.problems.damagedData}>
+      <Notice message={wording.problems.corruptData}>
         {hasReadings && (
           <ActionButton label={wording.problems.acknowledge} onPress={dismissNotice} />
         )}

@@ -1,18 +1,21 @@
+import { useLingui } from '@lingui/react';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { expandUnitSymbols } from '../presentation/spokenText';
+import { expandUnitSymbols } from '../presentation/accessibilityText';
 
 /**
  * Speaks `text` when it appears or changes; iOS has no live regions. `outlivesScreen` stops
  * VoiceOver from cutting it off at the next navigation.
  */
 export function useAnnouncement(text: string, { outlivesScreen = false } = {}): void {
+  const accessibilityText = expandUnitSymbols(text, useLingui().i18n);
   useEffect(() => {
-    const spokenText = expandUnitSymbols(text);
     if (outlivesScreen && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibilityWithOptions(spokenText, { priority: 'high' });
-    } else if (spokenText !== '') {
-      AccessibilityInfo.announceForAccessibility(spokenText);
+      AccessibilityInfo.announceForAccessibilityWithOptions(accessibilityText, {
+        priority: 'high',
+      });
+    } else if (accessibilityText !== '') {
+      AccessibilityInfo.announceForAccessibility(accessibilityText);
     }
-  }, [text, outlivesScreen]);
+  }, [accessibilityText, outlivesScreen]);
 }

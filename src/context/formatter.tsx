@@ -1,3 +1,4 @@
+import { I18nProvider } from '@lingui/react';
 import { createContext, use, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { getDayStartMs } from '../domain/timeline';
 import { resolveUnit } from '../domain/units';
@@ -15,7 +16,11 @@ export function FormatterProvider({ children }: PropsWithChildren): ReactElement
     () => new Formatter(unit, region, todayStartMs),
     [unit, region, todayStartMs],
   );
-  return <FormatterContext value={formatter}>{children}</FormatterContext>;
+  return (
+    <FormatterContext value={formatter}>
+      <I18nProvider i18n={formatter.i18n}>{children}</I18nProvider>
+    </FormatterContext>
+  );
 }
 
 export function useFormatter(): Formatter {

@@ -1,18 +1,24 @@
 import { useState } from 'react';
+import { useServices } from './services';
 
 type ActionStatus = 'idle' | 'running' | 'succeeded' | 'failed';
 
 /** Turns the outcome of `action` into state, so that a screen can show a failure. */
 export function useAsyncAction<Arguments extends unknown[]>(
+  operation: string,
   action: (...args: Arguments) => Promise<unknown>,
-): [runAction: (...args: Arguments) => void, status: ActionStatus] {
-  const [status, setStatus] = useState<ActionStatus>('idle');
+): [runAction: (...args: Arguments) => void, status: ActionStatus, error: unknown] {
+  const { reportError } = useServices().adapters;
+  const [state, setState] = useState<{ status: ActionStatus; error?: unknown }>({ status: 'idle' });
   const runAction = (...args: Arguments): void => {
-    setStatus('running');
+    setState({ status: 'running' });
     action(...args).then(
-      () => setStatus('succeeded'),
-      () => setStatus('failed'),
+      () => setState({ status: 'succeeded' }),
+      (error: unknown) => {
+        reportError(operation, error);
+        setState({ status: 'failed', error });
+      },
     );
   };
-  return [runAction, status];
+  return [runAction, state.status, state.error];
 }

@@ -21,6 +21,10 @@ export const readingSchema = v.object({
   ...versionEntries,
   valueMgdl: v.pipe(v.number(), v.check(isInValidRange)),
   takenAt: timestampSchema,
+  /** The zone offset where the reading was taken, positive east of UTC. */
+  utcOffsetMinutes: v.optional(
+    v.pipe(v.number(), v.integer(), v.minValue(-1440), v.maxValue(1440)),
+  ),
   timing: v.picklist(TIMINGS),
   note: v.optional(v.pipe(v.string(), v.check(isNoteWithinLimit))),
   source: v.picklist(['phone', 'tablet', 'watch']),
@@ -34,11 +38,14 @@ export const logRecordSchema = v.union([readingSchema, purgedRecordSchema]);
 
 /** A live reading, or its tombstone when `deleted` is true. */
 export type Reading = v.InferOutput<typeof readingSchema>;
-/** The id and stamp of a deleted reading. It stops a stale device from restoring the reading. */
+/** The id and timestamp of a deleted reading. It stops a stale device from restoring the reading. */
 export type PurgedRecord = v.InferOutput<typeof purgedRecordSchema>;
 export type LogRecord = Reading | PurgedRecord;
 /** The fields that the user enters. */
-export type ReadingFields = Pick<Reading, 'valueMgdl' | 'takenAt' | 'timing' | 'note'>;
+export type ReadingFields = Pick<
+  Reading,
+  'valueMgdl' | 'takenAt' | 'utcOffsetMinutes' | 'timing' | 'note'
+>;
 
 export function isPurged(record: LogRecord): record is PurgedRecord {
   return 'purged' in record;

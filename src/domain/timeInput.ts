@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { KeypadKey } from './valueInput';
 
-const MAX_FUTURE_MINUTES = 5;
+export const MAX_FUTURE_MS = 5 * millisecondsInMinute;
 // One more than a valid time has, so an extra digit shows up as an error.
 const MAX_DIGIT_COUNT = 5;
 
@@ -15,7 +15,7 @@ export interface TimeOfDay {
 }
 
 export function isTooFarInFuture(takenAtMs: number, nowMs: number): boolean {
-  return takenAtMs - nowMs > MAX_FUTURE_MINUTES * millisecondsInMinute;
+  return takenAtMs - nowMs > MAX_FUTURE_MS;
 }
 
 export function getTimeOfDay(epochMs: number): TimeOfDay {

@@ -2,6 +2,7 @@ import { bisector } from 'd3-array';
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { getTakenAtMs, type Reading } from './reading';
+import { MAX_FUTURE_MS } from './timeInput';
 
 /** Live readings sorted by `takenAt`, newest first. */
 export type Timeline = readonly Reading[];
@@ -54,6 +55,11 @@ export function selectRange(timeline: Timeline, { startMs, endMs }: TimeRange): 
     findFirstIndexBefore(timeline, endMs),
     findFirstIndexBefore(timeline, startMs),
   );
+}
+
+/** Skips readings that a wrong clock dated in the future. If all are, returns the nearest. */
+export function findLastReading(timeline: Timeline, nowMs: number): Reading | undefined {
+  return timeline[findFirstIndexBefore(timeline, nowMs + MAX_FUTURE_MS + 1)] ?? timeline.at(-1);
 }
 
 export function groupByLocalDay(timeline: Timeline): DayGroup[] {

@@ -3,13 +3,13 @@ import { isPurged, toTimestamp, type LogRecord, type PurgedRecord, type Reading 
 
 const TOMBSTONE_RETENTION_MS = 30 * millisecondsInDay;
 
-/** Returns a stamp that supersedes `previous` even when this device's clock is behind. */
-export function getNextStamp(previous: LogRecord, nowMs: number): string {
+/** Returns a timestamp that supersedes `previous` even when this device's clock is behind. */
+export function getNextTimestamp(previous: LogRecord, nowMs: number): string {
   return toTimestamp(Math.max(nowMs, Date.parse(previous.updatedAt) + 1));
 }
 
 export function toTombstone(reading: Reading, nowMs: number): Reading {
-  const updatedAt = getNextStamp(reading, nowMs);
+  const updatedAt = getNextTimestamp(reading, nowMs);
   return { ...reading, note: undefined, deleted: true, updatedAt, syncState: 'local' };
 }
 

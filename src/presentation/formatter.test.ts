@@ -1,4 +1,4 @@
-import { formatElapsedTime, Formatter } from './formatter';
+import { Formatter } from './formatter';
 
 const TODAY_MS = Date.parse('2027-01-07T00:00:00Z');
 
@@ -31,6 +31,9 @@ test.each([
   ['05T22:00', '2 days ago'],
 ])('January %s seen from noon on the 7th is "%s"', (dayAndTime, expectedText) => {
   expect(
-    formatElapsedTime(Date.parse(`2027-01-${dayAndTime}Z`), Date.parse('2027-01-07T12:00Z')),
+    new Formatter('mgdl', {}, TODAY_MS).formatElapsedTime(
+      Date.parse(`2027-01-${dayAndTime}Z`),
+      Date.parse('2027-01-07T12:00Z'),
+    ),
   ).toBe(expectedText);
 });

@@ -1,30 +1,60 @@
+import type { I18n, MessageDescriptor } from '@lingui/core';
+import { msg, plural } from '@lingui/core/macro';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import type { Level } from '../domain/category';
+import type { Timing } from '../domain/reading';
 import { getMeridiem, getTimeOfDay, type TimeOfDay } from '../domain/timeInput';
 import { getDayStartMs } from '../domain/timeline';
 import { toValueText, type Unit } from '../domain/units';
 import type { RegionSettings } from '../services/adapters';
-import { wording } from './wording';
+import { createI18n } from './i18n';
+import { LEVEL_LABELS, MERIDIEM_LABELS, TIMING_LABELS, UNIT_NAMES, UNIT_SYMBOLS } from './messages';
 
 const DATE_STYLES = {
   weekday: { weekday: 'long' },
   month: { month: 'long' },
+  shortMonth: { month: 'short' },
+  monthYear: { year: 'numeric', month: 'long' },
   monthDay: { month: 'short', day: 'numeric' },
   monthDayYear: { year: 'numeric', month: 'short', day: 'numeric' },
+  longMonthDayYear: { year: 'numeric', month: 'long', day: 'numeric' },
   weekdayMonthDay: { weekday: 'long', month: 'long', day: 'numeric' },
+  shortWeekdayMonthDay: { weekday: 'short', month: 'short', day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof DATE_STYLES;
 
-/** Formats values, dates and times for one unit, region and current day. */
+/** Formats messages, values, dates and times for one unit, locale and current day. */
 export class Formatter {
+  readonly i18n: I18n;
+  readonly unitSymbol: string;
   private readonly dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
   constructor(
     readonly unit: Unit,
     readonly region: RegionSettings,
     readonly todayStartMs: number,
-  ) {}
+  ) {
+    this.i18n = createI18n(region.regionCode);
+    this.unitSymbol = UNIT_SYMBOLS[unit];
+  }
+
+  formatMessage(descriptor: MessageDescriptor): string {
+    return this.i18n._(descriptor);
+  }
+
+  formatTiming(timing: Timing): string {
+    return this.formatMessage(TIMING_LABELS[timing]);
+  }
+
+  formatLevel(level: Level): string {
+    return this.formatMessage(LEVEL_LABELS[level]);
+  }
+
+  formatReadingCount(count: number): string {
+    return this.formatMessage(msg`${plural(count, { one: '# reading', other: '# readings' })}`);
+  }
 
   localizeDecimal(text: string): string {
     return text.replace('.', this.region.decimalSeparator);
@@ -35,11 +65,11 @@ export class Formatter {
   }
 
   formatValueWithUnit(valueMgdl: number): string {
-    return `${this.formatValue(valueMgdl)} ${wording.units[this.unit]}`;
+    return `${this.formatValue(valueMgdl)} ${this.unitSymbol}`;
   }
 
-  formatSpokenValue(valueMgdl: number): string {
-    return `${this.formatValue(valueMgdl)} ${wording.spokenUnits[this.unit]}`;
+  formatValueWithUnitName(valueMgdl: number): string {
+    return `${this.formatValue(valueMgdl)} ${this.formatMessage(UNIT_NAMES[this.unit])}`;
   }
 
   /** Returns the hour and minute without AM or PM. */
@@ -48,18 +78,19 @@ export class Formatter {
     return `${hourText}:${padTwoDigits(minute)}`;
   }
 
-  formatClockTime(epochMs: number): string {
-    const time = getTimeOfDay(epochMs);
+  formatTimeOfDay(time: TimeOfDay): string {
     const digits = this.formatClockDigits(time);
     if (this.region.uses24HourClock) return digits;
-    return `${digits} ${wording.meridiems[getMeridiem(time)]}`;
+    return `${digits} ${this.formatMessage(MERIDIEM_LABELS[getMeridiem(time)])}`;
   }
 
-  /** Uses English names, like the rest of the app, in the region's order. */
+  formatClockTime(epochMs: number): string {
+    return this.formatTimeOfDay(getTimeOfDay(epochMs));
+  }
+
   formatDate(epochMs: number, style: DateStyle): string {
-    const locale = this.region.regionCode ? `en-${this.region.regionCode}` : 'en';
     // A DateTimeFormat keeps the zone it was created in, so it gets the local date as UTC.
-    this.dateFormats[style] ??= new Intl.DateTimeFormat(locale, {
+    this.dateFormats[style] ??= new Intl.DateTimeFormat(this.i18n.locale, {
       ...DATE_STYLES[style],
       calendar: 'gregory',
       timeZone: 'UTC',
@@ -74,7 +105,8 @@ export class Formatter {
     const isThisYear =
       new Date(epochMs).getFullYear() === new Date(this.todayStartMs).getFullYear();
     const dayName = this.getRelativeDayName(epochMs) ?? this.formatDate(epochMs, 'weekday');
-    return `${dayName}, ${this.formatDate(epochMs, isThisYear ? 'monthDay' : 'monthDayYear')}`;
+    const date = this.formatDate(epochMs, isThisYear ? 'monthDay' : 'monthDayYear');
+    return this.formatMessage(msg`${dayName}, ${date}`);
   }
 
   /** For example "Today, 7:42 AM" or "Monday, Jan 4, 7:42 AM". */
@@ -83,10 +115,15 @@ export class Formatter {
     return day + separator + this.formatClockTime(epochMs);
   }
 
+  formatElapsedTime(epochMs: number, nowMs: number): string {
+    return this.formatMessage(getElapsedTimeMessage(epochMs, nowMs));
+  }
+
   private getRelativeDayName(epochMs: number): string | undefined {
     const dayStartMs = getDayStartMs(epochMs);
-    if (dayStartMs === this.todayStartMs) return wording.today;
-    return dayStartMs === getDayStartMs(this.todayStartMs, -1) ? wording.yesterday : undefined;
+    if (dayStartMs === this.todayStartMs) return this.formatMessage(msg`Today`);
+    const isYesterday = dayStartMs === getDayStartMs(this.todayStartMs, -1);
+    return isYesterday ? this.formatMessage(msg`Yesterday`) : undefined;
   }
 }
 
@@ -94,15 +131,17 @@ function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-export function formatElapsedTime(epochMs: number, nowMs: number): string {
+function getElapsedTimeMessage(epochMs: number, nowMs: number): MessageDescriptor {
   const elapsedMs = nowMs - epochMs;
-  if (elapsedMs < millisecondsInMinute) return wording.justNow;
+  if (elapsedMs < millisecondsInMinute) return msg`Just now`;
   if (elapsedMs < millisecondsInHour) {
-    return wording.formatAgo(Math.floor(elapsedMs / millisecondsInMinute), 'minute');
+    const minuteCount = Math.floor(elapsedMs / millisecondsInMinute);
+    return msg`${plural(minuteCount, { one: '# minute ago', other: '# minutes ago' })}`;
   }
   const dayCount = differenceInCalendarDays(nowMs, epochMs);
   if (elapsedMs < millisecondsInDay || dayCount === 0) {
-    return wording.formatAgo(Math.floor(elapsedMs / millisecondsInHour), 'hour');
+    const hourCount = Math.floor(elapsedMs / millisecondsInHour);
+    return msg`${plural(hourCount, { one: '# hour ago', other: '# hours ago' })}`;
   }
-  return wording.formatAgo(dayCount, 'day');
+  return msg`${plural(dayCount, { one: '# day ago', other: '# days ago' })}`;
 }

@@ -13,7 +13,7 @@ export function describeMeasurement(
   formatter: Formatter,
 ): string {
   const level = wording.levels[getLevel(valueMgdl, timing)];
-  return `${formatter.formatSpokenValue(valueMgdl)}, ${level}, ${wording.timings[timing]}`;
+  return `${formatter.formatValueWithUnitName(valueMgdl)}, ${level}, ${wording.timings[timing]}`;
 }
 
 export function describeHistoryRow(reading: Reading, formatter: Formatter): string {

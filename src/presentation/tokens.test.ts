@@ -22,9 +22,9 @@ describe.each([
       ...cross([palette.onAction], palette.action),
       [palette.onSelected, palette.selected],
       [palette.onLow, palette.low],
-      ...categories.flatMap(({ ink, fill, hero, heroInk }) => [
-        [ink, fill],
-        ...cross([heroInk], hero),
+      ...categories.flatMap(({ foreground, fill, hero, heroForeground }) => [
+        [foreground, fill],
+        ...cross([heroForeground], hero),
       ]),
     ];
     expect(findPairsBelow(7, pairs)).toEqual([]);

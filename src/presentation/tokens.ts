@@ -3,12 +3,12 @@ import type { Category } from '../domain/category';
 export type Gradient = readonly [string, string];
 
 interface CategoryColors {
-  ink: string;
+  foreground: string;
   fill: string;
   border: string;
   mark: string;
   hero: Gradient;
-  heroInk: string;
+  heroForeground: string;
 }
 
 export interface Palette {
@@ -20,6 +20,7 @@ export interface Palette {
   secondaryText: string;
   heading: string;
   link: string;
+  error: string;
   controlBorder: string;
   selected: string;
   onSelected: string;
@@ -43,6 +44,7 @@ export const LIGHT_PALETTE: Palette = {
   secondaryText: '#554848',
   heading: '#451C1C',
   link: '#9E1219',
+  error: '#8A2A00',
   controlBorder: '#A87F7F',
   selected: '#451C1C',
   onSelected: '#FFFFFF',
@@ -56,28 +58,28 @@ export const LIGHT_PALETTE: Palette = {
   shadow: '0 6px 16px #451C1C24',
   categories: {
     Normal: {
-      ink: '#14532D',
+      foreground: '#14532D',
       fill: '#F0FDF4',
       border: '#2E9B57',
       mark: '#2E9B57',
       hero: ['#C9F2D5', '#8FDBA9'],
-      heroInk: '#0B2E18',
+      heroForeground: '#0B2E18',
     },
     PreDiabetic: {
-      ink: '#713F12',
+      foreground: '#713F12',
       fill: '#FFFBEB',
       border: '#B97709',
       mark: '#E8A317',
       hero: ['#FDDC6B', '#F5B42A'],
-      heroInk: '#3B2005',
+      heroForeground: '#3B2005',
     },
     Diabetic: {
-      ink: '#8B1118',
+      foreground: '#8B1118',
       fill: '#FDF1F1',
       border: '#C41E26',
       mark: '#C41E26',
       hero: ['#FFD6D1', '#F9A8A1'],
-      heroInk: '#45090C',
+      heroForeground: '#45090C',
     },
   },
 };
@@ -91,6 +93,7 @@ export const DARK_PALETTE: Palette = {
   secondaryText: '#D2C3C3',
   heading: '#FBE3E3',
   link: '#FFABAB',
+  error: '#FFB893',
   controlBorder: '#9A7879',
   selected: '#FBE3E3',
   onSelected: '#2B1112',
@@ -104,28 +107,28 @@ export const DARK_PALETTE: Palette = {
   shadow: '0 6px 16px #00000066',
   categories: {
     Normal: {
-      ink: '#A9EDBF',
+      foreground: '#A9EDBF',
       fill: '#10291A',
       border: '#45B872',
       mark: '#45B872',
       hero: ['#1B5632', '#123D23'],
-      heroInk: '#F0FDF4',
+      heroForeground: '#F0FDF4',
     },
     PreDiabetic: {
-      ink: '#FDDC8B',
+      foreground: '#FDDC8B',
       fill: '#33260A',
       border: '#E8A317',
       mark: '#F5B42A',
       hero: ['#694806', '#4D3304'],
-      heroInk: '#FFF8E1',
+      heroForeground: '#FFF8E1',
     },
     Diabetic: {
-      ink: '#FFC2BE',
+      foreground: '#FFC2BE',
       fill: '#3A1416',
       border: '#F0656A',
       mark: '#E5484D',
       hero: ['#74282B', '#541A1D'],
-      heroInk: '#FFF1F0',
+      heroForeground: '#FFF1F0',
     },
   },
 };

@@ -1,3 +1,4 @@
+import type { ErrorReporter } from './errorReporter';
 import type { KeyValueStorage } from './storage';
 
 export type Unsubscribe = () => void;
@@ -7,9 +8,11 @@ export interface CoreAdapters {
   storage: KeyValueStorage;
   getNowMs: () => number;
   createId: () => string;
+  reportError: ErrorReporter;
 }
 
 export interface LifecycleAdapters {
+  isInForeground: () => boolean;
   subscribeToForeground: (listener: () => void) => Unsubscribe;
   subscribeToReconnect: (listener: () => void) => Unsubscribe;
 }

@@ -6,6 +6,7 @@ import type { PlatformAdapters } from './platformAdapters';
 import { SettingsRepository } from './settings';
 import { SyncEngine } from './sync/syncEngine';
 import type { SyncStore } from './sync/syncStore';
+import { initializeTypedReadingFlag } from './typedReadingFlag';
 import { WatchInbox } from './watch/watchInbox';
 import type { WatchLink } from './watch/watchLink';
 
@@ -42,6 +43,7 @@ export async function loadInitialData({ settings, logbook }: AppServices): Promi
 /** Starts the work that Home does not wait for. Each sync run also retries a failed load. */
 export function startBackgroundWork(services: AppServices): Unsubscribe {
   const { environment, logbook, syncEngine, watchInbox } = services;
+  void initializeTypedReadingFlag(services);
   void logbook.loadRecords();
   const subscriptions = [
     environment.start(),

@@ -50,7 +50,7 @@ test('keeps a reading that another device had not uploaded', async () => {
 });
 
 test.each([
-  ['damaged', '{"version":1,"records":[{"note":"private note'],
+  ['corrupt', '{"version":1,"records":[{"note":"private note'],
   ['newer-version', '{"version":2,"records":[{"note":"private note"}]}'],
 ])('erases %s data on the device and in the cloud', async (_, json) => {
   await directory.createFile(json);

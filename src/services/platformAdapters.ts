@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { CoreAdapters, LifecycleAdapters, RegionSettings } from './adapters';
+import type { FileExchange } from './fileExchange';
 import type { ReportExporter } from './reportExporter';
 
 export interface DatePickerProps {
@@ -22,5 +23,6 @@ export interface PlatformAdapters extends CoreAdapters, LifecycleAdapters {
   useHardwareKeys: (listener: (key: string) => void) => void;
   playKeyHaptic: () => void;
   reportExporter: ReportExporter;
+  fileExchange: FileExchange;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -16,10 +16,13 @@ test('a first launch has automatic units and sync on', async () => {
     lastTiming: 'BeforeMeal',
     syncEnabled: true,
     lastSyncAt: null,
+    hasTypedReading: null,
+    targets: null,
+    reportPreferences: {},
   });
 });
 
-test('damaged settings leave sync off', async () => {
+test('corrupt settings leave sync off', async () => {
   const { repository } = createRepository('{"version":1,"syncEn');
   await repository.loadSettings();
   expect(repository.store.getState().syncEnabled).toBe(false);

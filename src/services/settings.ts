@@ -2,6 +2,8 @@ import { Mutex } from 'async-mutex';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { timestampSchema } from '../domain/reading';
+import { reportPreferencesSchema } from '../domain/reportPreferences';
+import { targetsSchema } from '../domain/targets';
 import { MEAL_TIMINGS } from '../domain/timingGuess';
 import { UNIT_MODES } from '../domain/units';
 import {
@@ -19,6 +21,10 @@ const settingsSchema = v.object({
   // An unreadable choice must not start uploads that the user had switched off.
   syncEnabled: v.fallback(v.boolean(), false),
   lastSyncAt: v.fallback(v.nullable(timestampSchema), null),
+  /** Null until `initializeTypedReadingFlag` has run. */
+  hasTypedReading: v.fallback(v.nullable(v.boolean()), null),
+  targets: v.fallback(v.nullable(targetsSchema), null),
+  reportPreferences: v.fallback(reportPreferencesSchema, {}),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -14,7 +14,7 @@ export const STORAGE_KEYS = {
   partitionPrefix: 'tallydrop:readings:',
   partitionMarkerPrefix: 'tallydrop:exists:',
   quarantinePrefix: 'tallydrop:quarantine:',
-  damageNotice: 'tallydrop:damage-notice',
+  corruptionNotice: 'tallydrop:damage-notice',
   settings: 'tallydrop:settings',
   /** Removed whenever local records are dropped, so that the next pull restores them. */
   syncCursor: 'tallydrop:sync:cursor',

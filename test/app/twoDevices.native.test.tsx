@@ -28,7 +28,7 @@ async function showDevice(device, interact) {
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 7, 8) }));
 
-test('acceptance 10: a reading logged offline reaches a device that synced in between', async () => {
+test('a reading logged offline reaches a device that synced in between', async () => {
   const phoneCloud = createCloudStandIn('offline');
   const phone = createDevice(phoneCloud);
   const tablet = createDevice(createCloudStandIn('online', phoneCloud.directory));

@@ -1,9 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('acceptance 1: first launch shows an empty Home and asks for nothing', async ({
-  app,
-  page,
-}) => {
+test('first launch shows an empty Home and asks for nothing', async ({ app, page }) => {
   await app.launch();
   await expect(app.getText('No readings yet')).toBeVisible();
   await expect(page.getByRole('button')).toHaveText([
@@ -16,7 +13,7 @@ test('acceptance 1: first launch shows an empty Home and asks for nothing', asyn
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });
 
-test('acceptance 2: quick log of 112 Fasting shows Pre-Diabetic on Home', async ({ app }) => {
+test('quick log of 112 Fasting shows Pre-Diabetic on Home', async ({ app }) => {
   await app.launch({ now: '2027-01-07T12:00:00-05:00' });
   await app.tap('Log reading', '1', '1', '2', 'Fasting', 'Save');
   await expect(app.getByTestId('last-reading')).toContainText(/112.*mg\/dL.*Fasting.*Pre-Diabetic/);
@@ -30,7 +27,7 @@ test('the first reading takes two taps plus digits when the guess is right', asy
     .toMatchObject([{ valueMgdl: 95, timing: 'Fasting', source: 'phone' }]);
 });
 
-test('acceptance 3: the same value after a meal is Normal', async ({ app }) => {
+test('the same value after a meal is Normal', async ({ app }) => {
   await app.launch();
   await app.logReading('112', 'After Meal');
   await expect(app.getByTestId('last-reading')).toContainText(/112.*After Meal.*Normal/);
@@ -39,7 +36,7 @@ test('acceptance 3: the same value after a meal is Normal', async ({ app }) => {
 test.describe('in the UK', () => {
   test.use({ locale: 'en-GB' });
 
-  test('acceptance 4: 6.2 mmol/L shows as 112 after a switch to mg/dL', async ({ app }) => {
+  test('6.2 mmol/L shows as 112 after a switch to mg/dL', async ({ app }) => {
     await app.launch();
     await app.logReading('6.2');
     await app.tap('History');
@@ -50,7 +47,7 @@ test.describe('in the UK', () => {
   });
 });
 
-test('acceptance 5: 900 mg/dL is blocked with the meter message', async ({ app }) => {
+test('900 mg/dL is blocked with the meter message', async ({ app }) => {
   await app.launch();
   await app.tap('Log reading', '9', '0', '0', 'Save');
   await expect(app.getText('Check the number on your meter.')).toBeInViewport();
@@ -58,7 +55,7 @@ test('acceptance 5: 900 mg/dL is blocked with the meter message', async ({ app }
   expect(await app.getStoredReadings()).toEqual([]);
 });
 
-test('acceptance 6: an edited note persists after a restart', async ({ app, page }) => {
+test('an edited note persists after a restart', async ({ app, page }) => {
   await app.launch({ readings: [{ note: 'Before' }] });
   await app.tap(/^Last reading/, /^Edit note/);
   await page.getByRole('textbox').fill('After a walk');
@@ -68,7 +65,7 @@ test('acceptance 6: an edited note persists after a restart', async ({ app, page
   await expect(app.getText('After a walk')).toBeVisible();
 });
 
-test('acceptance 6: a deleted reading disappears from History', async ({ app }) => {
+test('a deleted reading disappears from History', async ({ app }) => {
   await app.launch({ path: '/history', readings: [{ valueMgdl: 112 }, { valueMgdl: 95 }] });
   await app.tap(/^112 /, 'Delete');
   await expect(app.getDialog()).toContainText('112 mg/dL, Fasting, Today, 7:00 AM');
@@ -76,7 +73,7 @@ test('acceptance 6: a deleted reading disappears from History', async ({ app }) 
   await expect(app.getByTestId('reading-row')).toHaveText([/^95/]);
 });
 
-test('acceptance 8: three days get three headers with averages, newest first', async ({ app }) => {
+test('three days get three headers with averages, newest first', async ({ app }) => {
   const readings = [
     { valueMgdl: 90, takenAt: '2027-01-05T08:00:00-05:00' },
     { valueMgdl: 100, takenAt: '2027-01-07T00:15:00-05:00' },
@@ -93,10 +90,7 @@ test('acceptance 8: three days get three headers with averages, newest first', a
   ]);
 });
 
-test('acceptance 11: a watch reading logged out of range arrives after reconnection', async ({
-  app,
-  page,
-}) => {
+test('a watch reading logged out of range arrives after reconnection', async ({ app, page }) => {
   await page.setViewportSize({ width: 1400, height: 900 });
   await app.launch({ path: '/history', readings: [{ valueMgdl: 128 }] });
   await app.tap('Dev tools');

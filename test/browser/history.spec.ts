@@ -42,7 +42,7 @@ test.describe('with a few readings', () => {
   ];
   test.beforeEach(({ app }) => app.launch({ path: '/history', readings }));
 
-  test('a row is spoken as one sentence', async ({ app }) => {
+  test('the accessibility label of a row is one sentence', async ({ app }) => {
     await expect(app.getByTestId('reading-row').first()).toHaveAccessibleName(
       '204 milligrams per deciliter, Diabetic, After Meal, 2:10 PM, Note: Café cake',
     );

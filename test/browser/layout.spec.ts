@@ -12,7 +12,7 @@ test.describe('on a small phone', () => {
   // 375x667, less the status bar.
   test.use({ viewport: { width: 375, height: 647 } });
 
-  test('acceptance 12: Home and Log are intact at the largest text size', async ({ app, page }) => {
+  test('Home and Log are intact at the largest text size', async ({ app, page }) => {
     await app.launch({ path: '/?fontScale=3.571', readings: [{ valueMgdl: 588 }] });
     await expect(app.getText('Last reading')).toHaveCSS('font-size', '40px');
     expect(await auditScreen(page)).toEqual([]);

@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 
 const DECEMBER_KEY = 'tallydrop:readings:2026-12';
-const DAMAGED_JSON = '{"version":1,"records":[{"valueMgdl":13';
+const CORRUPT_JSON = '{"version":1,"records":[{"valueMgdl":13';
 
 async function launchWithDecember(app, json, readings) {
   await app.launch({ readings });
@@ -9,15 +9,15 @@ async function launchWithDecember(app, json, readings) {
   await app.openPath('/');
 }
 
-test('a damaged month is set aside, and the rest opens', async ({ app, page }) => {
-  await launchWithDecember(app, DAMAGED_JSON, [{ valueMgdl: 112 }]);
+test('a corrupt month is set aside, and the rest opens', async ({ app, page }) => {
+  await launchWithDecember(app, CORRUPT_JSON, [{ valueMgdl: 112 }]);
   await expect(page.getByRole('alert')).toContainText('set aside, not deleted');
   await expect(app.getByTestId('last-reading')).toContainText('112');
-  expect(Object.values(await app.getRawStorage())).toContain(DAMAGED_JSON);
+  expect(Object.values(await app.getRawStorage())).toContain(CORRUPT_JSON);
 });
 
-test('a logbook that is wholly damaged is not shown as empty', async ({ app, page }) => {
-  await launchWithDecember(app, DAMAGED_JSON, []);
+test('a logbook that is wholly corrupt is not shown as empty', async ({ app, page }) => {
+  await launchWithDecember(app, CORRUPT_JSON, []);
   await app.openPath('/history');
   await expect(page.getByRole('alert')).toContainText('damaged');
   await expect(app.getText('No readings yet')).toHaveCount(0);

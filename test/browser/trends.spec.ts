@@ -8,7 +8,7 @@ const TEN_READINGS_OVER_14_DAYS = [0, 1, 2, 4, 5, 7, 9, 11, 13, 12].map((dayCoun
     : { valueMgdl: 184, timing: 'AfterMeal' }),
 }));
 
-test('acceptance 6: a deleted reading disappears from Trends', async ({ app }) => {
+test('a deleted reading disappears from Trends', async ({ app }) => {
   await app.launch({
     readings: listDailyFields(4, (index) => ({ valueMgdl: index === 0 ? 300 : 100 })),
   });
@@ -23,13 +23,13 @@ test('acceptance 6: a deleted reading disappears from Trends', async ({ app }) =
   await expect(app.getByTestId('average-tile')).toHaveText('Average100mg/dL');
 });
 
-test('acceptance 7: 9 readings give no estimated A1C', async ({ app }) => {
+test('9 readings give no estimated A1C', async ({ app }) => {
   await app.launch({ path: '/trends', readings: TEN_READINGS_OVER_14_DAYS.slice(0, 9) });
   await expect(app.getByTestId('a1c-tile')).toContainText('Not enough readings yet.');
   await expect(app.getByTestId('a1c-tile')).toContainText('Still needed: 1 more reading.');
 });
 
-test('acceptance 7: 10 readings over 14 days averaging 154 give 7.0%', async ({ app }) => {
+test('10 readings over 14 days averaging 154 give 7.0%', async ({ app }) => {
   await app.launch({ path: '/trends', readings: TEN_READINGS_OVER_14_DAYS });
   await expect(app.getByTestId('a1c-tile')).toHaveText(
     'Estimated A1C7.0%estimate, not a lab result',

@@ -97,13 +97,13 @@ async function runSteps(steps, fault, faultIndex) {
     allowedStatesById.set(id, [...earlierStates, describeState(expectedReading)]);
     if (faultIndex === undefined && status === 'rejected') violations.push({ id, status });
   }
-  const { timeline, hasDamagedData } = (await openLogbook(disk, () => 0)).getState();
+  const { timeline, hasCorruptData } = (await openLogbook(disk, () => 0)).getState();
   violations.push(...findViolations(timeline, allowedStatesById));
-  return { callCount: storage.callCount, outcome: { violations, hasDamagedData } };
+  return { callCount: storage.callCount, outcome: { violations, hasCorruptData } };
 }
 
 test.each(FAULTS)('nothing confirmed is lost or doubled by $name', async (fault) => {
-  const expectedOutcome = { violations: [], hasDamagedData: false };
+  const expectedOutcome = { violations: [], hasCorruptData: false };
   const property = fc.asyncProperty(stepSequence, async (steps) => {
     const { callCount, outcome } = await runSteps(steps, fault, undefined);
     expect(outcome).toEqual(expectedOutcome);

@@ -21,7 +21,7 @@ test('version 1 readings are shown with no notice', async () => {
   expect(getState()).toMatchObject({
     timeline: [{ valueMgdl: 600 }, { valueMgdl: 199.8 }, { valueMgdl: 19.8 }],
     loadFailure: undefined,
-    hasDamagedData: false,
+    hasCorruptData: false,
   });
 });
 

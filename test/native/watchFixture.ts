@@ -27,6 +27,7 @@ export function createWatchFixture(persisted = {}) {
     storage,
     getNowMs,
     createId: () => crypto.randomUUID(),
+    reportError: () => undefined,
     getRegionSettings: () => region,
     subscribeToForeground(listener) {
       foregroundListeners.add(listener);

@@ -2,7 +2,12 @@ import { Logbook } from '../../src/services/logbook/logbook';
 import { ReadingCommands } from '../../src/services/logbook/readingCommands';
 
 export function createLogbook(storage, getNowMs = () => Date.parse('2027-01-20T12:00:00Z')) {
-  const logbook = new Logbook({ storage, getNowMs, createId: () => crypto.randomUUID() });
+  const logbook = new Logbook({
+    storage,
+    getNowMs,
+    createId: () => crypto.randomUUID(),
+    reportError: () => undefined,
+  });
   return {
     logbook,
     commands: new ReadingCommands(logbook, getNowMs),

@@ -9,7 +9,7 @@ export function getContent(record) {
 /**
  * Predicts the final logbook from the user's actions, without the sync code. An action replaces
  * the version that it was applied to, whatever the clocks say. Among concurrent actions the latest
- * stamp wins, and a deletion wins a tie.
+ * timestamp wins, and a deletion wins a tie.
  */
 export class ReferenceModel {
   versionsById = new Map();

@@ -25,7 +25,7 @@ const ACTION_WEIGHTS = {
   repeatWatchDeliveries: 6,
   crashDuringSync: 12,
   advanceDays: 10,
-  damagePartition: 5,
+  corruptPartition: 5,
   disconnectFor100Days: 2,
   deleteAllData: 1,
 };
@@ -54,7 +54,7 @@ export class Simulation {
   async runAndFindViolations() {
     for (const device of this.devices) await device.launchApp();
     for (let step = 0; step < STEP_COUNT; step += 1) {
-      // A zero step produces equal stamps on different devices.
+      // A zero step produces equal timestamps on different devices.
       this.nowMs += this.random.pickItem([0, 1, 60_000, millisecondsInHour]);
       await this[this.random.pickItem(ACTIONS)](this.random.pickItem(this.devices));
       if (this.random.getFraction() < 0.3) await this.phone.app.watchInbox.drainMessages();
@@ -170,7 +170,7 @@ export class Simulation {
   }
 
   /** Only records that reached the cloud can be restored from it. */
-  async damagePartition(device) {
+  async corruptPartition(device) {
     const keys = [...device.storedValues.keys()];
     const partitionKeys = keys.filter((key) => key.startsWith(STORAGE_KEYS.partitionPrefix));
     if (partitionKeys.length === 0 || device.app.logbook.getAllRecords().some(isPending)) return;

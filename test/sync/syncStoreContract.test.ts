@@ -111,7 +111,7 @@ describe.each([
       expect(firstPage.records).toEqual([reading]);
     });
 
-    test('returns only later pushes after a cursor, however old their stamps are', async () => {
+    test('returns only later pushes after a cursor, however old their timestamps are', async () => {
       const oldReading = buildReading({ takenAt: '2020-01-01T08:00:00.000Z', syncState: 'synced' });
       await store.push([oldReading]);
       const page = await store.pull(firstPage.cursor);

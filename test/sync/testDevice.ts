@@ -36,6 +36,7 @@ export function createDevice(directory, options = {}) {
     storage,
     getNowMs,
     createId: randomUUID,
+    reportError: () => undefined,
     subscribeToForeground: foreground.subscribe,
     subscribeToReconnect: reconnect.subscribe,
     getRegionSettings: () => ({ regionCode: 'US', decimalSeparator: '.' }),

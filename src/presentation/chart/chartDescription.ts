@@ -17,7 +17,7 @@ export function describeChart(period: Period, formatter: Formatter): string {
   const values = wording.chart.formatSpokenValues(
     formatter.formatValue(minMgdl),
     formatter.formatValue(maxMgdl),
-    formatter.formatSpokenValue(averageMgdl),
+    formatter.formatValueWithUnitName(averageMgdl),
   );
   return `${scope} ${values}`;
 }

@@ -107,7 +107,7 @@ test.each([
   expect(legend.map(({ title }) => title)).toEqual(expectedTitles);
 });
 
-test('the spoken summary gives the count, dates, extremes and average', () => {
+test('the accessibility label gives the count, dates, extremes and average', () => {
   expect(describeChart(buildDailyPeriod([60, 120, 210]), buildFormatter())).toBe(
     'Line chart of 3 readings, Dec 9, 2026 to Jan 7, 2027. Lowest 60, highest 210, average 130 milligrams per deciliter.',
   );

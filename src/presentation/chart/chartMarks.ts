@@ -44,7 +44,7 @@ export function drawBand(
 export function drawLimit(points: Point[], bandIndex: number, style: MarkStyle): DrawingPath {
   const dashLength = 2 * style.lineWidth;
   return {
-    ...drawRule(points, style.palette.categories.Normal.ink, style),
+    ...drawRule(points, style.palette.categories.Normal.foreground, style),
     strokeDasharray: bandIndex === 0 ? undefined : [dashLength, dashLength],
   };
 }

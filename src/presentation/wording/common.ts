@@ -24,7 +24,7 @@ export const common = {
   on: 'On',
   off: 'Off',
   units: { mgdl: 'mg/dL', mmol: 'mmol/L' } satisfies Record<Unit, string>,
-  spokenUnits: {
+  unitNames: {
     mgdl: 'milligrams per deciliter',
     mmol: 'millimoles per liter',
   } satisfies Record<Unit, string>,

@@ -6,7 +6,7 @@ export const problems = {
     newerVersion:
       'Some of your readings were stored by a newer Tallydrop. They are safe. Please update the app to see them.',
   },
-  damagedData:
+  corruptData:
     'Some stored readings are damaged and could not be read. They were set aside, not deleted. Any others are shown as usual.',
   crashTitle: 'Something went wrong',
   crashHint: 'Your saved readings are safe.',

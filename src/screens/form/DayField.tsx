@@ -41,7 +41,7 @@ export function DayField({ dayStartMs, onChange }: DayFieldProps): ReactElement 
   return (
     <>
       <ChoiceGroup
-        spokenLabel={text.dayGroup}
+        accessibilityLabel={text.dayGroup}
         options={[getDayStartMs(todayStartMs, -1), todayStartMs]}
         selectedOption={dayStartMs}
         onSelect={onChange}

@@ -26,7 +26,7 @@ export function DisplayPanel({
         layout.wrappingRow,
         styles.panel,
         { minHeight, paddingHorizontal: horizontalPadding, paddingVertical: 0 },
-        hasError && { borderColor: palette.link },
+        hasError && { borderColor: palette.error },
       ]}
     >
       {children}

@@ -26,7 +26,7 @@ export function TimingField({
     <ChoiceGroup
       columnCount={columnCount}
       minCellWidth={MIN_TIMING_WIDTH}
-      spokenLabel={wording.form.timingGroup}
+      accessibilityLabel={wording.form.timingGroup}
       options={TIMINGS}
       selectedOption={getDraftTiming(form.draft, form.context)}
       onSelect={(timing) => form.updateDraft({ timing })}
@@ -60,7 +60,7 @@ export function TimeAndNoteButtons(props: TimeAndNoteButtonsProps): ReactElement
         kind="tinted"
         icon={isExpanded || takenAtMs === undefined ? Clock : undefined}
         label={takenAt}
-        spokenLabel={wording.form.formatTakenAtLabel(takenAt)}
+        accessibilityLabel={wording.form.formatTakenAtLabel(takenAt)}
         isLeftAligned={isExpanded}
         onPress={props.onEditTime}
         style={layout.grow}
@@ -69,7 +69,7 @@ export function TimeAndNoteButtons(props: TimeAndNoteButtonsProps): ReactElement
         kind="tinted"
         icon={NotebookPen}
         label={isExpanded && note ? note : noteAction}
-        spokenLabel={note ? `${noteAction}: ${note}` : noteAction}
+        accessibilityLabel={note ? `${noteAction}: ${note}` : noteAction}
         isLeftAligned={isExpanded}
         onPress={props.onEditNote}
         style={layout.grow}

@@ -15,7 +15,7 @@ function NoteCounter({ length }: { length: number }): ReactElement {
     );
   }
   return (
-    <AppText variant="label" color={palette.link}>
+    <AppText variant="label" color={palette.error}>
       {wording.form.formatNoteExcess(length - MAX_NOTE_LENGTH)}
     </AppText>
   );

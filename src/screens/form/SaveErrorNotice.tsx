@@ -23,10 +23,13 @@ function ValueCorrections({ form }: { form: DraftForm }): ReactElement {
   );
 
   // It changes the draft without saving, so that the user sees the category first.
-  const [applyCorrection, correctionStatus] = useAsyncAction(async (correction: ValueInput) => {
-    if (correction.unit !== unit) await settings.updateSettings({ unitMode: correction.unit });
-    form.updateDraft({ valueText: correction.text });
-  });
+  const [applyCorrection, correctionStatus] = useAsyncAction(
+    'form.applyCorrection',
+    async (correction: ValueInput) => {
+      if (correction.unit !== unit) await settings.updateSettings({ unitMode: correction.unit });
+      form.updateDraft({ valueText: correction.text });
+    },
+  );
 
   const getCorrectionLabel = (correction: ValueInput): string => {
     const value = `${formatter.localizeDecimal(correction.text)} ${wording.units[correction.unit]}`;

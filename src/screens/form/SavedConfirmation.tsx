@@ -3,8 +3,8 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { CategoryChips } from '../../components/CategoryChips';
-import { Glyph } from '../../components/Glyph';
-import { HeroSurface, useHeroInk } from '../../components/HeroSurface';
+import { Icon } from '../../components/Icon';
+import { HeroSurface, useHeroForeground } from '../../components/HeroSurface';
 import { ReadingValue } from '../../components/ReadingValue';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -32,7 +32,7 @@ export function SavedConfirmation({
 }: SavedConfirmationProps): ReactElement {
   const { windowHeight, readableWidth, gutter, isStacked } = useAppearance();
   const formatter = useFormatter();
-  const ink = useHeroInk(fields);
+  const foreground = useHeroForeground(fields);
   const takenAtMs = getTakenAtMs(fields);
   const date =
     showsDate && `${formatter.formatDay(takenAtMs)}, ${formatter.formatClockTime(takenAtMs)}`;
@@ -50,23 +50,23 @@ export function SavedConfirmation({
     <ScreenFrame>
       <HeroSurface role="status" measurement={fields} contentStyle={styles.content}>
         {!isStacked && !isLow(fields.valueMgdl) && (
-          <Glyph icon={CircleCheck} color={ink} size={56} />
+          <Icon icon={CircleCheck} color={foreground} size={56} />
         )}
-        <Heading variant="display" color={ink}>
+        <Heading variant="display" color={foreground}>
           {wording.form.saved}
         </Heading>
         <ReadingValue
           text={formatter.formatValue(fields.valueMgdl)}
           preferredSize={windowHeight * VALUE_TO_WINDOW_HEIGHT}
           maxWidth={readableWidth - 2 * gutter}
-          color={ink}
+          color={foreground}
         />
         <CategoryChips {...fields} />
-        <AppText variant="heading" color={ink} isCentered>
+        <AppText variant="heading" color={foreground} isCentered>
           {wording.timings[fields.timing]}
         </AppText>
         {date && (
-          <AppText variant="label" color={ink} isCentered>
+          <AppText variant="label" color={foreground} isCentered>
             {date}
           </AppText>
         )}

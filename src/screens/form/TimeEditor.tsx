@@ -75,7 +75,7 @@ export function TimeEditor({ initialMs, onChange, onClose }: TimeEditorProps): R
       {isRepeatedTime(draft) && (
         <Notice role="status" message={text.repeatedTime}>
           <ChoiceGroup
-            spokenLabel={text.repeatedTime}
+            accessibilityLabel={text.repeatedTime}
             options={OCCURRENCES}
             selectedOption={draft.occurrence}
             onSelect={(occurrence) => setDraft({ ...draft, occurrence })}
@@ -90,7 +90,7 @@ export function TimeEditor({ initialMs, onChange, onClose }: TimeEditorProps): R
             <Keypad hasDecimalKey={false} onKey={pressKey} />
             {draft.meridiem && (
               <ChoiceGroup
-                spokenLabel={text.meridiemGroup}
+                accessibilityLabel={text.meridiemGroup}
                 options={MERIDIEMS}
                 minCellWidth={MIN_TARGET_SIZE}
                 selectedOption={getDraftMeridiem(draft)}

@@ -41,7 +41,7 @@ export const DayHeader = memo(function DayHeader({
       accessible={!isStickyCopy}
       aria-hidden={isStickyCopy}
       role="heading"
-      aria-label={`${day}. ${average} ${wording.spokenUnits[formatter.unit]}`}
+      aria-label={`${day}. ${average} ${wording.unitNames[formatter.unit]}`}
       testID={isStickyCopy ? 'sticky-day' : 'day-header'}
       style={[
         layout.wrappingRow,

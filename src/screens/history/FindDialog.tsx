@@ -44,7 +44,7 @@ export function FindDialog({ initialFilter, onApply, onCancel }: FindDialogProps
       />
       <Heading>{wording.form.timingGroup}</Heading>
       <ChoiceGroup
-        spokenLabel={wording.form.timingGroup}
+        accessibilityLabel={wording.form.timingGroup}
         options={TIMING_FILTERS}
         selectedOption={filter.timing}
         onSelect={(timing) => setFilter({ ...filter, timing })}
@@ -52,7 +52,7 @@ export function FindDialog({ initialFilter, onApply, onCancel }: FindDialogProps
       />
       <Heading>{text.levelGroup}</Heading>
       <ChoiceGroup
-        spokenLabel={text.levelGroup}
+        accessibilityLabel={text.levelGroup}
         options={LEVEL_OPTIONS}
         selectedOption={filter.level}
         onSelect={(level) => setFilter({ ...filter, level })}

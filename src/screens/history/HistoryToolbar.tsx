@@ -18,7 +18,7 @@ export function HistoryToolbar({ onChooseMonth, onGoToToday }: HistoryToolbarPro
     <View style={[styles.toolbar, { gap, paddingTop: gap }]}>
       <ActionButton
         label={text.month}
-        spokenLabel={text.monthJumpTitle}
+        accessibilityLabel={text.monthJumpTitle}
         onPress={onChooseMonth}
         style={layout.grow}
       />

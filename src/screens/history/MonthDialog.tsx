@@ -26,7 +26,7 @@ export function MonthDialog({ items, onSelect, onCancel }: MonthDialogProps): Re
     <FullScreenDialog title={wording.history.monthJumpTitle} onCancel={onCancel}>
       {years.length > 1 && (
         <ChoiceGroup
-          spokenLabel={wording.history.yearGroup}
+          accessibilityLabel={wording.history.yearGroup}
           options={years}
           selectedOption={selectedYear}
           onSelect={setSelectedYear}
@@ -44,7 +44,7 @@ export function MonthDialog({ items, onSelect, onCancel }: MonthDialogProps): Re
               key={dayStartMs}
               kind="tinted"
               label={monthName}
-              spokenLabel={`${monthName} ${year}`}
+              accessibilityLabel={`${monthName} ${year}`}
               onPress={() => onSelect(itemIndex)}
             />
           );

@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CategoryChips } from '../../components/CategoryChips';
-import { Glyph } from '../../components/Glyph';
+import { Icon } from '../../components/Icon';
 import { PressTarget } from '../../components/PressTarget';
 import { LargeNumber } from '../../components/ReadingValue';
 import { useAppearance } from '../../context/appearance';
@@ -45,7 +45,7 @@ export const ReadingRow = memo(function ReadingRow({
     <PressTarget
       testID="reading-row"
       isSummary
-      spokenLabel={describeHistoryRow(reading, formatter)}
+      accessibilityLabel={describeHistoryRow(reading, formatter)}
       onPress={() => openReading(reading.id)}
       style={[
         styles.row,
@@ -73,12 +73,12 @@ export const ReadingRow = memo(function ReadingRow({
           <CategoryChips valueMgdl={valueMgdl} timing={timing} />
           <View style={styles.marks}>
             {reading.source === 'watch' && (
-              <Glyph testID="watch-mark" icon={Watch} color={palette.secondaryText} />
+              <Icon testID="watch-mark" icon={Watch} color={palette.secondaryText} />
             )}
             {note && !isWide ? (
-              <Glyph testID="note-mark" icon={NotebookPen} color={palette.secondaryText} />
+              <Icon testID="note-mark" icon={NotebookPen} color={palette.secondaryText} />
             ) : null}
-            {!isNarrow && <Glyph icon={ChevronRight} color={palette.secondaryText} />}
+            {!isNarrow && <Icon icon={ChevronRight} color={palette.secondaryText} />}
           </View>
         </View>
         <AppText>{`${formatter.formatClockTime(getTakenAtMs(reading))}${separator}${wording.timings[timing]}`}</AppText>

@@ -13,7 +13,7 @@ export function UndoBanner({ deletedReading }: { deletedReading: Reading }): Rea
   const { commands } = useServices();
   const formatter = useFormatter();
   const { isStacked } = useAppearance();
-  const [restoreReading, status] = useAsyncAction(() =>
+  const [restoreReading, status] = useAsyncAction('history.restoreReading', () =>
     commands.restoreReading(deletedReading).then(clearUndo),
   );
   useReloadBlocker(true);

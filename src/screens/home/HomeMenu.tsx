@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ControlGrid } from '../../components/ControlGrid';
-import { GlyphTile } from '../../components/Glyph';
+import { IconTile } from '../../components/Icon';
 import { PressTarget } from '../../components/PressTarget';
 import { useAppearance } from '../../context/appearance';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../../presentation/tokens';
@@ -32,11 +32,11 @@ export function HomeMenu(): ReactElement {
       {DESTINATIONS.map(({ href, label, icon }) => (
         <PressTarget
           key={href}
-          spokenLabel={label}
+          accessibilityLabel={label}
           onPress={() => router.navigate(href)}
           style={[styles.tile, isStacked && styles.stackedTile, tileStyle]}
         >
-          <GlyphTile icon={icon} />
+          <IconTile icon={icon} />
           <AppText variant="heading">{label}</AppText>
         </PressTarget>
       ))}

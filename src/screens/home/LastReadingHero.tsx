@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CategoryChips } from '../../components/CategoryChips';
-import { Glyph } from '../../components/Glyph';
-import { HeroSurface, useHeroInk } from '../../components/HeroSurface';
+import { Icon } from '../../components/Icon';
+import { HeroSurface, useHeroForeground } from '../../components/HeroSurface';
 import { layout } from '../../components/layoutStyles';
 import { PressTarget } from '../../components/PressTarget';
 import { ReadingValue } from '../../components/ReadingValue';
@@ -14,7 +14,6 @@ import { useEnvironment, useLogbookState } from '../../context/services';
 import { getTakenAtMs, type Reading } from '../../domain/reading';
 import { getAverageMgdl } from '../../domain/statistics';
 import { getRecentDaysRange, selectRange } from '../../domain/timeline';
-import { formatElapsedTime } from '../../presentation/formatter';
 import { describeMeasurement } from '../../presentation/readingDescriptions';
 import { RADIUS, SPACE } from '../../presentation/tokens';
 import { wording } from '../../presentation/wording';
@@ -40,12 +39,12 @@ function useRecentFigures(): { label: string; value: string }[] {
 export function LastReadingHero({ reading }: { reading: Reading }): ReactElement {
   const { palette, textScale, windowHeight, columnWidth, gutter } = useAppearance();
   const formatter = useFormatter();
-  const ink = useHeroInk(reading);
+  const foreground = useHeroForeground(reading);
   const figures = useRecentFigures();
   const elapsedTime = useEnvironment(({ nowMs }) =>
-    formatElapsedTime(getTakenAtMs(reading), nowMs),
+    formatter.formatElapsedTime(getTakenAtMs(reading), nowMs),
   );
-  const spokenLabel = [
+  const accessibilityLabel = [
     `${wording.home.lastReading}: ${describeMeasurement(reading, formatter)}, ${elapsedTime}`,
     ...figures.map(({ label, value }) => `${label}: ${value}`),
   ].join('. ');
@@ -54,28 +53,28 @@ export function LastReadingHero({ reading }: { reading: Reading }): ReactElement
     <PressTarget
       testID="last-reading"
       isSummary
-      spokenLabel={spokenLabel}
+      accessibilityLabel={accessibilityLabel}
       onPress={() => openReading(reading.id)}
       style={styles.target}
     >
       <HeroSurface measurement={reading} contentStyle={styles.content}>
         <View style={layout.wrappingRow}>
-          <AppText variant="label" color={ink}>
+          <AppText variant="label" color={foreground}>
             {wording.home.lastReading}
           </AppText>
-          <AppText color={ink}>{elapsedTime}</AppText>
+          <AppText color={foreground}>{elapsedTime}</AppText>
         </View>
         <View>
           <ReadingValue
             text={formatter.formatValue(reading.valueMgdl)}
             preferredSize={windowHeight * VALUE_TO_WINDOW_HEIGHT * textScale}
             maxWidth={columnWidth - 2 * gutter}
-            color={ink}
+            color={foreground}
           />
           <View style={layout.wrappingRow}>
             <View style={layout.row}>
-              <Glyph icon={TIMING_ICONS[reading.timing]} color={ink} size={26} />
-              <AppText variant="heading" color={ink}>
+              <Icon icon={TIMING_ICONS[reading.timing]} color={foreground} size={26} />
+              <AppText variant="heading" color={foreground}>
                 {wording.timings[reading.timing]}
               </AppText>
             </View>
@@ -85,10 +84,10 @@ export function LastReadingHero({ reading }: { reading: Reading }): ReactElement
         <View style={[layout.wrappingRow, styles.figures, { backgroundColor: palette.heroInset }]}>
           {figures.map(({ label, value }) => (
             <View key={label} style={styles.figure}>
-              <AppText color={ink} isCentered>
+              <AppText color={foreground} isCentered>
                 {label}
               </AppText>
-              <AppText variant="heading" color={ink} isCentered>
+              <AppText variant="heading" color={foreground} isCentered>
                 {value}
               </AppText>
             </View>

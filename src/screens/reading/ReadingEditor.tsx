@@ -7,7 +7,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { GlyphTile } from '../../components/Glyph';
+import { IconTile } from '../../components/Icon';
 import { layout } from '../../components/layoutStyles';
 import { Notice } from '../../components/Notice';
 import { useFormatter } from '../../context/formatter';
@@ -30,7 +30,7 @@ export function ReadingEditor({ reading }: { reading: Reading }): ReactElement {
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const text = wording.reading;
 
-  const [deleteReading, deleteStatus] = useAsyncAction(async () => {
+  const [deleteReading, deleteStatus] = useAsyncAction('reading.deleteReading', async () => {
     setIsConfirmingDelete(false);
     const deletedReading = await commands.deleteReading(reading.id);
     if (deletedReading) useUndoStore.setState({ deletedReading });
@@ -69,7 +69,7 @@ export function ReadingEditor({ reading }: { reading: Reading }): ReactElement {
     >
       {reading.source === 'watch' && (
         <View style={layout.row}>
-          <GlyphTile icon={Watch} size={22} />
+          <IconTile icon={Watch} size={22} />
           <AppText>{text.loggedOnWatch}</AppText>
         </View>
       )}

@@ -30,7 +30,7 @@ function FieldError({ message }: { message: string }): ReactElement {
   const { palette } = useAppearance();
   useAnnouncement(message);
   return (
-    <AppText role="alert" variant="label" color={palette.link}>
+    <AppText role="alert" variant="label" color={palette.error}>
       {message}
     </AppText>
   );
@@ -47,7 +47,7 @@ export function RangePicker({ selection, onChange }: RangePickerProps): ReactEle
   return (
     <>
       <ChoiceGroup
-        spokenLabel={wording.statistics.rangeGroup}
+        accessibilityLabel={wording.statistics.rangeGroup}
         options={RANGE_OPTIONS}
         selectedOption={selection.option}
         onSelect={(option) => onChange({ ...selection, option })}

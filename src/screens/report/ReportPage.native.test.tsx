@@ -37,7 +37,7 @@ function pressShareButton() {
   return act(async () => fireEvent.press(button, { nativeEvent: {} }));
 }
 
-test('the chart is one image with a spoken summary', () => {
+test('the chart is one image with an accessibility label', () => {
   renderReportPage();
   expect(screen.getByRole('img', { name: /^Line chart of 5 readings/ })).toBeOnTheScreen();
 });

@@ -19,7 +19,7 @@ export function SharePdfButton({ period }: { period: Period | undefined }): Reac
   const formatter = useFormatter();
   const isIncomplete = useLogbookState(isLogbookIncomplete);
   const text = wording.report;
-  const [sharePdf, status] = useAsyncAction(async (reportPeriod: Period) => {
+  const [sharePdf, status] = useAsyncAction('report.sharePdf', async (reportPeriod: Period) => {
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(text.sharing);
     await reportExporter.sharePdf(buildReportDocument(reportPeriod, formatter, isIncomplete));

@@ -28,7 +28,7 @@ export function DeleteAllPanel(): ReactElement {
   const cloudEffect = useStore(services.syncEngine.store, describeCloudEffect);
   const [step, setStep] = useState<'first' | 'second'>();
   const { removeReportFiles } = services.adapters.reportExporter;
-  const [startDeletion, status] = useAsyncAction(() =>
+  const [startDeletion, status] = useAsyncAction('settings.deleteAllData', () =>
     deleteAllData({ ...services, removeReportFiles }),
   );
 

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Glyph, GlyphTile } from '../../components/Glyph';
+import { Icon, IconTile } from '../../components/Icon';
 import { layout } from '../../components/layoutStyles';
 import { PressTarget } from '../../components/PressTarget';
 import { useAppearance } from '../../context/appearance';
@@ -21,7 +21,7 @@ function RowLabel({ icon, label }: RowLabelProps): ReactElement {
   const { isStacked } = useAppearance();
   return (
     <View style={layout.row}>
-      {!isStacked && <GlyphTile icon={icon} size={24} />}
+      {!isStacked && <IconTile icon={icon} size={24} />}
       <AppText variant="label">{label}</AppText>
     </View>
   );
@@ -34,12 +34,12 @@ export function LinkRow({
   const { palette } = useAppearance();
   return (
     <PressTarget
-      spokenLabel={labelProps.label}
+      accessibilityLabel={labelProps.label}
       onPress={onPress}
       style={[layout.wrappingRow, styles.row]}
     >
       <RowLabel {...labelProps} />
-      <Glyph icon={ChevronRight} color={palette.secondaryText} />
+      <Icon icon={ChevronRight} color={palette.secondaryText} />
     </PressTarget>
   );
 }
@@ -60,7 +60,7 @@ export function SwitchRow({ isOn, onChange, ...labelProps }: SwitchRowProps): Re
   return (
     <PressTarget
       role="switch"
-      spokenLabel={labelProps.label}
+      accessibilityLabel={labelProps.label}
       isChecked={isOn}
       onPress={() => onChange(!isOn)}
       style={[layout.wrappingRow, styles.row]}

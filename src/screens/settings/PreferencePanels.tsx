@@ -19,13 +19,13 @@ export function UnitsPanel(): ReactElement {
   const { settings } = useServices();
   const selectedMode = useSettings((state) => state.unitMode);
   const automaticUnit = resolveUnit('auto', useFormatter().region.regionCode);
-  const [selectMode, status] = useAsyncAction((unitMode: UnitMode) =>
+  const [selectMode, status] = useAsyncAction('settings.setUnitMode', (unitMode: UnitMode) =>
     settings.updateSettings({ unitMode }),
   );
   return (
     <TitledPanel title={text.units} icon={Ruler}>
       <ChoiceGroup
-        spokenLabel={text.units}
+        accessibilityLabel={text.units}
         options={UNIT_MODES}
         selectedOption={selectedMode}
         onSelect={selectMode}
@@ -41,7 +41,7 @@ export function UnitsPanel(): ReactElement {
 export function TextSizePanel(): ReactElement {
   const { settings } = useServices();
   const isLarge = useSettings((state) => state.largeText);
-  const [setLargeText, status] = useAsyncAction((largeText: boolean) =>
+  const [setLargeText, status] = useAsyncAction('settings.setLargeText', (largeText: boolean) =>
     settings.updateSettings({ largeText }),
   );
   return (

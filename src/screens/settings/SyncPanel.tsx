@@ -16,7 +16,10 @@ export function SyncPanel(): ReactElement {
   const { syncEngine } = useServices();
   const formatter = useFormatter();
   const { status, pendingCount, lastSyncAt, canChooseAccount } = useStore(syncEngine.store);
-  const [runAction, actionStatus] = useAsyncAction((action: () => Promise<void>) => action());
+  const [runAction, actionStatus] = useAsyncAction(
+    'sync.runAction',
+    (action: () => Promise<void>) => action(),
+  );
   const text = wording.sync;
   const [headline, explanation] = text.statuses[status];
   const isAvailable = status !== 'unavailable';

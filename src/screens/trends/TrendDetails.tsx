@@ -28,7 +28,7 @@ export function TrendDetails({ period }: { period: Period }): ReactElement {
         <TooFewReadingsMessage period={filteredPeriod} />
       )}
       <ChoiceGroup
-        spokenLabel={wording.form.timingGroup}
+        accessibilityLabel={wording.form.timingGroup}
         options={TIMING_FILTERS}
         selectedOption={timing}
         onSelect={setTiming}

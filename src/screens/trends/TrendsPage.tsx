@@ -29,7 +29,7 @@ export function TrendsPage(): ReactElement {
     >
       <StorageNotice />
       <ChoiceGroup
-        spokenLabel={wording.statistics.rangeGroup}
+        accessibilityLabel={wording.statistics.rangeGroup}
         options={DAY_COUNTS}
         selectedOption={dayCount}
         onSelect={setDayCount}

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
+import { createErrorReporter } from '../errorReporter';
 import type { PlatformAdapters } from '../platformAdapters';
 
 /** The adapters whose libraries also run in a browser. */
@@ -9,6 +10,7 @@ export const commonAdapters = {
   storage: AsyncStorage,
   getNowMs: () => Date.now(),
   createId: () => randomUUID(),
+  reportError: createErrorReporter((entry) => console.warn(entry)),
   getRegionSettings: () => {
     const [{ regionCode, decimalSeparator }] = getLocales();
     const [{ uses24hourClock, timeZone }] = getCalendars();
@@ -20,6 +22,7 @@ export const commonAdapters = {
       timeZone,
     };
   },
+  isInForeground: () => AppState.currentState === 'active',
   subscribeToForeground: (listener) => {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') listener();

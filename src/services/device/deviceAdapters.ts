@@ -4,6 +4,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { Dimensions, useWindowDimensions } from 'react-native';
 import type { PlatformAdapters } from '../platformAdapters';
 import { commonAdapters } from './commonAdapters';
+import { deviceFileExchange } from './deviceFileExchange';
 import { deviceReportExporter } from './deviceReportExporter';
 import { SystemDatePicker } from './SystemDatePicker';
 import { useHardwareKeys } from './useHardwareKeys';
@@ -20,6 +21,7 @@ export const deviceAdapters: PlatformAdapters = {
   useHardwareKeys,
   playKeyHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
   reportExporter: deviceReportExporter,
+  fileExchange: deviceFileExchange,
   DatePicker: SystemDatePicker,
   subscribeToReconnect: (listener) => {
     const subscription = addNetworkStateListener(({ isConnected }) => {

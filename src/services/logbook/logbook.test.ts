@@ -68,14 +68,17 @@ describe('the first load', () => {
   });
 });
 
-describe('damaged data', () => {
+describe('corrupt data', () => {
   test.each(['', '{"version":1,"rec', 'null', '[]', '{"version":1}', '{"records":[]}'])(
     'month %j is quarantined byte for byte',
     async (json) => {
       const storage = createStorage(json);
       const { getState } = await openLogbook(storage);
       expect(getQuarantinedValues(storage)).toEqual([json]);
-      expect(getState()).toMatchObject({ timeline: [recentReading], isDamageNoticePending: true });
+      expect(getState()).toMatchObject({
+        timeline: [recentReading],
+        isCorruptionNoticePending: true,
+      });
     },
   );
 
@@ -85,41 +88,41 @@ describe('damaged data', () => {
     { timing: 'Lunch' },
     { takenAt: 'May' },
     { id: '' },
-  ])('a record with %j does not hide the rest of its month', async (damage) => {
+  ])('a record with %j does not hide the rest of its month', async (corruption) => {
     const { getState } = await openLogbook(
-      createStorage(serializeRecords({ ...backDatedReading, ...damage }, oldReading)),
+      createStorage(serializeRecords({ ...backDatedReading, ...corruption }, oldReading)),
     );
     expect(getState()).toMatchObject({
       timeline: [recentReading, oldReading],
-      hasDamagedData: true,
+      hasCorruptData: true,
     });
   });
 
   test('drops the sync cursor, so that the cloud can restore the month', async () => {
-    const storage = createStorage('damaged');
+    const storage = createStorage('corrupt');
     storage.values.set(STORAGE_KEYS.syncCursor, 'cursor');
     await openLogbook(storage);
     expect(storage.values.has(STORAGE_KEYS.syncCursor)).toBe(false);
   });
 
   test('is not overwritten while no copy can be made', async () => {
-    const storage = createStorage('damaged');
+    const storage = createStorage('corrupt');
     const setItem = (key, value) =>
       key.includes('quarantine')
         ? Promise.reject(new Error('Disk full'))
         : storage.setItem(key, value);
     const { commands } = await openLogbook({ ...storage, setItem });
     await expect(commands.addReading(backDatedReading)).rejects.toThrow('Disk full');
-    expect(storage.values.get(OLD_KEY)).toBe('damaged');
+    expect(storage.values.get(OLD_KEY)).toBe('corrupt');
   });
 
   test('is reported after every restart until the notice is dismissed', async () => {
-    const storage = createStorage('damaged');
+    const storage = createStorage('corrupt');
     await openLogbook(storage);
     const { logbook, getState } = await openLogbook(storage);
-    expect(getState().isDamageNoticePending).toBe(true);
-    await logbook.dismissDamageNotice();
-    expect((await openLogbook(storage)).getState().isDamageNoticePending).toBe(false);
+    expect(getState().isCorruptionNoticePending).toBe(true);
+    await logbook.dismissCorruptionNotice();
+    expect((await openLogbook(storage)).getState().isCorruptionNoticePending).toBe(false);
   });
 });
 
@@ -140,11 +143,11 @@ test('a listed month that reads as null is not overwritten', async () => {
   expect(getState().loadFailure).toBe('unreadable');
 });
 
-test('a month that disappears between launches is reported as damaged', async () => {
+test('a month that disappears between launches is reported as corrupt', async () => {
   const storage = createMemoryStorage();
   await (await openLogbook(storage)).commands.addReading(oldReading);
   storage.values.delete(OLD_KEY);
-  expect((await openLogbook(storage)).getState().isDamageNoticePending).toBe(true);
+  expect((await openLogbook(storage)).getState().isCorruptionNoticePending).toBe(true);
 });
 
 test("a month is never short enough for iOS's inline manifest", async () => {

@@ -23,8 +23,8 @@ export class Logbook {
     loadPhase: 'pending',
     timeline: [],
     loadFailure: undefined,
-    hasDamagedData: false,
-    isDamageNoticePending: false,
+    hasCorruptData: false,
+    isCorruptionNoticePending: false,
   }));
 
   private readonly mutex = new Mutex();
@@ -94,7 +94,7 @@ export class Logbook {
     return () => this.commitListeners.delete(listener);
   }
 
-  dismissDamageNotice(): Promise<void> {
+  dismissCorruptionNotice(): Promise<void> {
     return this.runAndPublish(() => this.quarantine.dismissNotice());
   }
 
@@ -145,13 +145,13 @@ export class Logbook {
 
   private publishState(loadPhase = this.store.getState().loadPhase): void {
     const [partitionFailure] = this.repository.loadFailures.values();
-    const hasUncopiedDamage = this.repository.damagedJsonByKey.size > 0;
+    const hasUncopiedCorruption = this.repository.corruptJsonByKey.size > 0;
     this.store.setState({
       loadPhase,
       timeline: this.repository.index.getTimeline(),
       loadFailure: this.hasKeyListingFailed ? 'unreadable' : partitionFailure,
-      hasDamagedData: hasUncopiedDamage || this.quarantine.hasCopies,
-      isDamageNoticePending: hasUncopiedDamage || this.quarantine.isNoticePending,
+      hasCorruptData: hasUncopiedCorruption || this.quarantine.hasCopies,
+      isCorruptionNoticePending: hasUncopiedCorruption || this.quarantine.isNoticePending,
     });
   }
 }

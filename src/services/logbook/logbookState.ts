@@ -8,8 +8,8 @@ export interface LogbookState {
   timeline: Timeline;
   /** Set when stored readings are missing from `timeline` because they could not be loaded. */
   loadFailure: LoadFailure | undefined;
-  hasDamagedData: boolean;
-  isDamageNoticePending: boolean;
+  hasCorruptData: boolean;
+  isCorruptionNoticePending: boolean;
 }
 
 export function isLogbookLoaded({ loadPhase }: LogbookState): boolean {
@@ -17,12 +17,12 @@ export function isLogbookLoaded({ loadPhase }: LogbookState): boolean {
 }
 
 /** False when the timeline is empty only because stored data could not be read. */
-export function isLogbookEmpty({ timeline, loadFailure, hasDamagedData }: LogbookState): boolean {
-  return timeline.length === 0 && !loadFailure && !hasDamagedData;
+export function isLogbookEmpty({ timeline, loadFailure, hasCorruptData }: LogbookState): boolean {
+  return timeline.length === 0 && !loadFailure && !hasCorruptData;
 }
 
 /** True while the user must be told that stored readings are missing from the timeline. */
 export function isLogbookIncomplete(state: LogbookState): boolean {
   if (state.timeline.length === 0) return !isLogbookEmpty(state);
-  return state.loadFailure !== undefined || state.isDamageNoticePending;
+  return state.loadFailure !== undefined || state.isCorruptionNoticePending;
 }

@@ -7,7 +7,7 @@ const PURGED_SHARD_COUNT = 16;
 const MAX_PARTITION_BYTES = 1_900_000;
 
 export interface ParsedPartition {
-  status: 'valid' | 'damaged' | 'newerVersion';
+  status: 'valid' | 'corrupt' | 'newerVersion';
   records: LogRecord[];
 }
 
@@ -38,12 +38,12 @@ export function serializePartition(records: LogRecord[]): string {
   return json;
 }
 
-/** Returns every valid record of the partition, even when other records are damaged. */
+/** Returns every valid record of the partition, even when other records are corrupt. */
 export function parsePartition(key: string, json: string): ParsedPartition {
   const list = parseRecordList(json);
   if (list.status === 'newerVersion') return { status: 'newerVersion', records: [] };
   const records = list.records.filter((record) => getPartitionKey(record, key) === key);
   const entryCount = list.records.length + list.invalidEntries.length;
   const isValid = list.status === 'current' && records.length === entryCount;
-  return { status: isValid ? 'valid' : 'damaged', records };
+  return { status: isValid ? 'valid' : 'corrupt', records };
 }

@@ -14,8 +14,8 @@ export class PartitionRepository {
   readonly index = new RecordIndex();
   /** Partitions that could not be loaded. They are never written. */
   readonly loadFailures = new Map<string, LoadFailure>();
-  /** The raw JSON of damaged partitions that have no quarantine copy yet. */
-  readonly damagedJsonByKey = new Map<string, string>();
+  /** The raw JSON of corrupt partitions that have no quarantine copy yet. */
+  readonly corruptJsonByKey = new Map<string, string>();
   private readonly loadedKeys = new Set<string>();
   /** Partitions whose stored value may hold more than the index does. */
   private readonly dirtyKeys = new Set<string>();
@@ -56,8 +56,8 @@ export class PartitionRepository {
       this.loadFailures.set(key, status);
       return;
     }
-    if (status === 'damaged') {
-      this.damagedJsonByKey.set(key, json);
+    if (status === 'corrupt') {
+      this.corruptJsonByKey.set(key, json);
       this.dirtyKeys.add(key);
     }
     for (const record of records) {
@@ -97,16 +97,16 @@ export class PartitionRepository {
     for (const key of Array.from(this.dirtyKeys)) await this.writePartition(key, []);
   }
 
-  /** Deletes the partitions that failed to load, and damaged content without a copy. */
+  /** Deletes the partitions that failed to load, and corrupt content without a copy. */
   async discardUnreadableData(): Promise<void> {
-    if (this.loadFailures.size + this.damagedJsonByKey.size > 0) {
+    if (this.loadFailures.size + this.corruptJsonByKey.size > 0) {
       await this.storage.removeItem(STORAGE_KEYS.syncCursor);
     }
     for (const key of Array.from(this.loadFailures.keys())) {
       await this.partitions.removePartition(key);
       this.loadFailures.delete(key);
     }
-    this.damagedJsonByKey.clear();
+    this.corruptJsonByKey.clear();
     await this.flushDirtyPartitions();
   }
 
@@ -115,10 +115,10 @@ export class PartitionRepository {
     const recordsById = new Map(versions.map((record) => [record.id, record]));
     const json = serializePartition(Array.from(recordsById.values()));
 
-    const damagedJson = this.damagedJsonByKey.get(key);
-    if (damagedJson !== undefined) {
-      await this.quarantine.addCopy(key, damagedJson);
-      this.damagedJsonByKey.delete(key);
+    const corruptJson = this.corruptJsonByKey.get(key);
+    if (corruptJson !== undefined) {
+      await this.quarantine.addCopy(key, corruptJson);
+      this.corruptJsonByKey.delete(key);
     }
     // A write that rejects may still have reached the disk, so the key is dirty until it resolves.
     this.dirtyKeys.add(key);

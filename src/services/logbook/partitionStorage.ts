@@ -30,7 +30,7 @@ export class PartitionStorage {
     return [...this.listedKeys, ...this.markedKeys];
   }
 
-  /** A partition that was lost before this launch reads as "", which parses as damaged. */
+  /** A partition that was lost before this launch reads as "", which parses as corrupt. */
   async readJson(key: string): Promise<string> {
     const json = await this.storage.getItem(key);
     if (json !== null) return json;

@@ -1,6 +1,6 @@
 import { removeKeys, serializeVersionedJson, STORAGE_KEYS, type KeyValueStorage } from '../storage';
 
-/** Keeps byte-exact copies of damaged partitions, and whether the user has seen the notice. */
+/** Keeps byte-exact copies of corrupt partitions, and whether the user has seen the notice. */
 export class Quarantine {
   hasCopies = false;
   isNoticePending = false;
@@ -12,13 +12,13 @@ export class Quarantine {
 
   restoreState(storedKeys: readonly string[]): void {
     this.hasCopies = storedKeys.some((key) => key.startsWith(STORAGE_KEYS.quarantinePrefix));
-    this.isNoticePending = storedKeys.includes(STORAGE_KEYS.damageNotice);
+    this.isNoticePending = storedKeys.includes(STORAGE_KEYS.corruptionNotice);
   }
 
   async addCopy(partitionKey: string, json: string): Promise<void> {
     const month = partitionKey.slice(STORAGE_KEYS.partitionPrefix.length);
     await this.storage.setItem(`${STORAGE_KEYS.quarantinePrefix}${month}:${this.createId()}`, json);
-    await this.storage.setItem(STORAGE_KEYS.damageNotice, serializeVersionedJson({}));
+    await this.storage.setItem(STORAGE_KEYS.corruptionNotice, serializeVersionedJson({}));
     await this.storage.removeItem(STORAGE_KEYS.syncCursor);
     this.hasCopies = true;
     this.isNoticePending = true;
@@ -26,7 +26,7 @@ export class Quarantine {
 
   async dismissNotice(): Promise<void> {
     this.isNoticePending = false;
-    await this.storage.removeItem(STORAGE_KEYS.damageNotice);
+    await this.storage.removeItem(STORAGE_KEYS.corruptionNotice);
   }
 
   async removeCopies(): Promise<void> {

@@ -1,6 +1,6 @@
 import { createReading, isLive, type Reading, type ReadingFields } from '../../domain/reading';
 import {
-  getNextStamp,
+  getNextTimestamp,
   isExpiredTombstone,
   toPurgedRecord,
   toTombstone,
@@ -10,7 +10,7 @@ import type { Logbook } from './logbook';
 
 export const MAX_READING_COUNT = 100_000;
 
-/** Turns user actions into stamped record versions and commits them. */
+/** Turns user actions into timestamped record versions and commits them. */
 export class ReadingCommands {
   constructor(
     private readonly logbook: Logbook,
@@ -32,7 +32,7 @@ export class ReadingCommands {
     return this.logbook.commitRecords(() => {
       const current = this.logbook.getRecord(original.id) ?? original;
       const base = isLive(current) ? current : original;
-      const updatedAt = getNextStamp(current, this.getNowMs());
+      const updatedAt = getNextTimestamp(current, this.getNowMs());
       return [{ ...base, ...changes, updatedAt, syncState: 'local' }];
     });
   }
@@ -51,7 +51,7 @@ export class ReadingCommands {
     return this.editReading(deletedReading, {});
   }
 
-  /** The stamp is unchanged, so that a later edit from another device still wins. */
+  /** The timestamp is unchanged, so that a later edit from another device still wins. */
   async purgeExpiredTombstones(): Promise<void> {
     await this.logbook.requireAllRecords();
     const nowMs = this.getNowMs();
@@ -63,13 +63,13 @@ export class ReadingCommands {
     );
   }
 
-  /** Fresh stamps make the purge win over every version that other devices hold. */
+  /** Fresh timestamps make the purge win over every version that other devices hold. */
   async purgeAllRecords(): Promise<void> {
     await this.logbook.requireAllRecords();
     await this.logbook.commitRecords(() =>
       this.logbook
         .getAllRecords()
-        .map((record) => toPurgedRecord(record.id, getNextStamp(record, this.getNowMs()))),
+        .map((record) => toPurgedRecord(record.id, getNextTimestamp(record, this.getNowMs()))),
     );
   }
 }

@@ -92,7 +92,7 @@ describe('cursor', () => {
     expect(readFile).toHaveBeenCalledWith(firstFileId);
   });
 
-  test('lets the cloud restore a damaged month', async () => {
+  test('lets the cloud restore a corrupt month', async () => {
     await phone.storage.setItem(`${STORAGE_KEYS.partitionPrefix}2027-01`, '{');
     const restartedPhone = createDevice(directory, { storage: phone.storage });
     await syncInOrder(restartedPhone);

@@ -7,7 +7,7 @@ const MAX_ID_COUNT = 500;
 
 const storedJsonSchema = v.pipe(v.string(), v.parseJson(), v.object({ ids: v.array(v.string()) }));
 
-/** A missing or damaged list reads as empty, which only causes redeliveries. */
+/** A missing or corrupt list reads as empty, which only causes redeliveries. */
 export async function readAcknowledgedIds(storage: KeyValueStorage): Promise<string[]> {
   const result = v.safeParse(storedJsonSchema, await storage.getItem(STORAGE_KEY));
   return result.success ? result.output.ids : [];

@@ -10,7 +10,7 @@ function parseFields(overrides = {}, nowMs = NOW_MS) {
   return parseWatchReading({ key: 'key', json, receivedAtMs: Date.parse(RECEIVED_AT) }, nowMs);
 }
 
-test('builds an unsynced watch reading stamped with the time it was taken', () => {
+test('builds an unsynced watch reading timestamped with the time it was taken', () => {
   expect(parseFields()).toEqual({
     id: 'a',
     valueMgdl: 130,

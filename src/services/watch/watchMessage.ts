@@ -34,7 +34,7 @@ export function parseWatchReading(message: InboxMessage, nowMs: number): Reading
   const { id, value, unit, timing } = result.output;
   const takenAtMs = Math.min(Date.parse(result.output.takenAt), message.receivedAtMs, nowMs);
   const takenAt = toTimestamp(takenAtMs);
-  // Stamped with `takenAtMs`, so that an edit or deletion that is not pulled yet still wins.
+  // Timestamped with `takenAtMs`, so that an edit or deletion that is not pulled yet still wins.
   const reading = createReading(
     { id, valueMgdl: toMgdl(value, unit), timing, takenAt, source: 'watch' },
     takenAtMs,

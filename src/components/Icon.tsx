@@ -7,7 +7,7 @@ import { RADIUS, SPACE } from '../presentation/tokens';
 // Icons grow less than text, which needs the width more.
 const MAX_ICON_SCALE = 1.5;
 
-interface GlyphProps {
+interface IconProps {
   icon: LucideIcon;
   color: string;
   size?: number;
@@ -15,25 +15,29 @@ interface GlyphProps {
 }
 
 /** A decorative icon, hidden from screen readers. */
-export const Glyph = memo(function Glyph({
-  icon: Icon,
+export const Icon = memo(function Icon({
+  icon: IconShape,
   color,
   size = 22,
   testID,
-}: GlyphProps): ReactElement {
+}: IconProps): ReactElement {
   const { textScale } = useAppearance();
   return (
     <View aria-hidden testID={testID}>
-      <Icon color={color} size={size * Math.min(textScale, MAX_ICON_SCALE)} strokeWidth={2.25} />
+      <IconShape
+        color={color}
+        size={size * Math.min(textScale, MAX_ICON_SCALE)}
+        strokeWidth={2.25}
+      />
     </View>
   );
 });
 
-export function GlyphTile({ icon, size = 28 }: Omit<GlyphProps, 'color'>): ReactElement {
+export function IconTile({ icon, size = 28 }: Omit<IconProps, 'color'>): ReactElement {
   const { palette } = useAppearance();
   return (
     <View style={[styles.tile, { backgroundColor: palette.tint }]}>
-      <Glyph icon={icon} size={size} color={palette.link} />
+      <Icon icon={icon} size={size} color={palette.link} />
     </View>
   );
 }

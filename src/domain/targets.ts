@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+import { isLow } from './category';
+import type { Timing } from './reading';
+import { toWholeMgdl } from './units';
+
+/** Inclusive limits from the user's doctor, as stored values. */
+export const targetsSchema = v.object({
+  lowerMgdl: v.number(),
+  preprandialUpperMgdl: v.number(),
+  postprandialUpperMgdl: v.number(),
+});
+
+export type Targets = v.InferOutput<typeof targetsSchema>;
+export type TargetStatus = 'below' | 'within' | 'above';
+
+export function getUpperTargetMgdl(targets: Targets, timing: Timing): number {
+  const isPreprandial = timing === 'Fasting' || timing === 'BeforeMeal';
+  return isPreprandial ? targets.preprandialUpperMgdl : targets.postprandialUpperMgdl;
+}
+
+export function getTargetStatus(valueMgdl: number, timing: Timing, targets: Targets): TargetStatus {
+  const wholeMgdl = toWholeMgdl(valueMgdl);
+  if (isLow(valueMgdl) || wholeMgdl < toWholeMgdl(targets.lowerMgdl)) return 'below';
+  return wholeMgdl > toWholeMgdl(getUpperTargetMgdl(targets, timing)) ? 'above' : 'within';
+}
