@@ -1,6 +1,6 @@
-import { interceptRequests } from '../../modules/personal-cloud/src/cloudDirectory';
-import { getWinnersById, parseFile } from '../../modules/personal-cloud/src/cloudFile';
-import { createFileSyncStore } from '../../modules/personal-cloud/src/fileSyncStore';
+import { interceptRequests } from '../../src/services/sync/files/cloudDirectory';
+import { getWinnersById, parseFile } from '../../src/services/sync/files/cloudFile';
+import { createFileSyncStore } from '../../src/services/sync/files/fileSyncStore';
 import { isLive, type Reading } from '../../src/domain/reading';
 import { getNextTimestamp } from '../../src/domain/versioning';
 import type { Unsubscribe } from '../../src/services/adapters';

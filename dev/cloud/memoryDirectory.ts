@@ -1,4 +1,4 @@
-import type { CloudDirectory } from '../../modules/personal-cloud/src/cloudDirectory';
+import type { CloudDirectory } from '../../src/services/sync/files/cloudDirectory';
 import { CloudError, type AccountStatus } from '../../src/services/sync/syncStore';
 
 /** The server side of the stand-in cloud. Several connections can share one instance. */

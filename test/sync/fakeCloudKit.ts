@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CloudKitDirectory } from '../../modules/personal-cloud/src/cloudKitDirectory';
-import { createFileSyncStore } from '../../modules/personal-cloud/src/fileSyncStore';
+import { createFileSyncStore } from '../../src/services/sync/files/fileSyncStore';
 
 export const ACCOUNT_STATUS = {
   couldNotDetermine: 0,

@@ -1,4 +1,4 @@
-import { interceptRequests } from '../../modules/personal-cloud/src/cloudDirectory';
+import { interceptRequests } from '../../src/services/sync/files/cloudDirectory';
 
 /** Resolves once every promise chain that is not waiting for the network has run. */
 function flushMicrotasks() {

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { DriveDirectory } from '../../modules/personal-cloud/src/driveDirectory';
-import { createFileSyncStore } from '../../modules/personal-cloud/src/fileSyncStore';
+import { createFileSyncStore } from '../../src/services/sync/files/fileSyncStore';
 import { GoogleAccount } from '../../modules/personal-cloud/src/googleAccount';
 import { createMemoryStorage } from '../support/memoryStorage';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createFileSyncStore } from '../../modules/personal-cloud/src/fileSyncStore';
+import { createFileSyncStore } from '../../src/services/sync/files/fileSyncStore';
 import { Logbook } from '../../src/services/logbook/logbook';
 import { ReadingCommands } from '../../src/services/logbook/readingCommands';
 import { SettingsRepository } from '../../src/services/settings';
@@ -37,6 +37,7 @@ export function createDevice(directory, options = {}) {
     getNowMs,
     createId: randomUUID,
     reportError: () => undefined,
+    isInForeground: () => true,
     subscribeToForeground: foreground.subscribe,
     subscribeToReconnect: reconnect.subscribe,
     getRegionSettings: () => ({ regionCode: 'US', decimalSeparator: '.' }),
@@ -46,6 +47,7 @@ export function createDevice(directory, options = {}) {
   const settings = new SettingsRepository(storage);
   const syncEngine = new SyncEngine({ syncStore, logbook, commands, settings, adapters });
   return {
+    adapters,
     storage,
     foreground,
     reconnect,

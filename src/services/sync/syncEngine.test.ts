@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { MemoryDirectory } from '../../../dev/cloud/memoryDirectory';
-import { createFileSyncStore } from '../../../modules/personal-cloud/src/fileSyncStore';
+import { createFileSyncStore } from './files/fileSyncStore';
 import { buildReading } from '../../../test/support/buildReading';
 import {
   buildReadings,

@@ -37,7 +37,7 @@ interface SyncDependencies {
 export class SyncEngine {
   readonly store: StoreApi<SyncState>;
   private readonly mutex = new Mutex();
-  private readonly scheduler = new SyncScheduler(() => void this.syncNow());
+  private readonly scheduler: SyncScheduler;
   private readonly metadata: SyncMetadata;
   private readonly pendingChanges: PendingChanges;
   private abortController = new AbortController();
@@ -47,6 +47,7 @@ export class SyncEngine {
 
   constructor(private readonly dependencies: SyncDependencies) {
     const { logbook, settings, adapters } = dependencies;
+    this.scheduler = new SyncScheduler(adapters, () => void this.syncNow());
     this.metadata = new SyncMetadata(adapters.storage);
     this.pendingChanges = new PendingChanges(logbook, () => this.publishState());
     this.store = createStore<SyncState>(() => this.buildState());
@@ -61,8 +62,7 @@ export class SyncEngine {
 
   /** Also needed without a SyncStore, because each run purges expired tombstones. */
   start(): Unsubscribe {
-    const { logbook, adapters } = this.dependencies;
-    const stopScheduler = this.scheduler.start(logbook, adapters);
+    const stopScheduler = this.scheduler.start(this.dependencies.logbook);
     return () => {
       stopScheduler();
       this.abortRuns();
@@ -77,6 +77,11 @@ export class SyncEngine {
       return this.runAndPublish(signal);
     });
     return this.queuedSync;
+  }
+
+  /** For a screen that shows readings, when it opens. It only sets a timer. */
+  requestSync(): void {
+    this.scheduler.scheduleAfterNavigation();
   }
 
   async setSyncEnabled(syncEnabled: boolean): Promise<void> {

@@ -1,4 +1,3 @@
-import { pairs } from 'd3-array';
 import { MemoryDirectory } from '../../../dev/cloud/memoryDirectory';
 import { buildReading } from '../../../test/support/buildReading';
 import { createDevice } from '../../../test/sync/testDevice';
@@ -32,15 +31,15 @@ test('syncs one second after launch', async () => {
   expect(await countRunsDuring(1)).toBe(1);
 });
 
-test('doubles the retry delay up to five minutes', async () => {
+test('doubles the retry delay until the poll interval is shorter', async () => {
+  const startMs = Date.now();
   const attemptSeconds = [];
   getAccountStatus.mockImplementation(async () => {
-    attemptSeconds.push(Math.floor(Date.now() / 1000));
+    attemptSeconds.push(Math.floor((Date.now() - startMs) / 1000));
     throw new Error('Network is unavailable');
   });
-  await jest.advanceTimersByTimeAsync(1_000_000);
-  const delays = pairs(attemptSeconds, (previous, next) => next - previous);
-  expect(delays).toEqual([5, 10, 20, 40, 80, 160, 300, 300]);
+  await jest.advanceTimersByTimeAsync(200_000);
+  expect(attemptSeconds).toEqual([1, 6, 16, 36, 60, 120, 180]);
 });
 
 test('retries on reconnect without waiting for the backoff', async () => {
@@ -70,7 +69,22 @@ describe('after the launch sync', () => {
     await phone.commands.addReading(buildReading());
     await phone.commands.addReading(buildReading());
     expect(await countRunsDuring(999)).toBe(0);
-    expect(await countRunsDuring(600_000)).toBe(1);
+    expect(await countRunsDuring(30_000)).toBe(1);
+  });
+
+  test('syncs every minute in the foreground', async () => {
+    expect(await countRunsDuring(300_000)).toBe(5);
+  });
+
+  test('does not poll in the background', async () => {
+    phone.adapters.isInForeground = () => false;
+    expect(await countRunsDuring(300_000)).toBe(0);
+  });
+
+  test('syncs once after consecutive requestSync calls', async () => {
+    phone.syncEngine.requestSync();
+    phone.syncEngine.requestSync();
+    expect(await countRunsDuring(1000)).toBe(1);
   });
 
   test('does not sync after it is stopped', async () => {

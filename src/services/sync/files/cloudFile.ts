@@ -1,8 +1,8 @@
-import type { LogRecord } from '../../../src/domain/reading';
-import { parseRecordList, type RecordList } from '../../../src/services/recordList';
-import { serializeVersionedJson } from '../../../src/services/storage';
-import { selectWinningVersions } from '../../../src/services/sync/merge';
-import { splitIntoBatches } from '../../../src/services/sync/splitIntoBatches';
+import type { LogRecord } from '../../../domain/reading';
+import { parseRecordList, type RecordList } from '../../recordList';
+import { serializeVersionedJson } from '../../storage';
+import { selectWinningVersions } from '../merge';
+import { splitIntoBatches } from '../splitIntoBatches';
 import type { CloudDirectory } from './cloudDirectory';
 
 // With the longest notes a file is under 400 kB; a CloudKit record holds 1 MB.

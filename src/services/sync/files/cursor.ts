@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { FORMAT_VERSION, serializeVersionedJson } from '../../../src/services/storage';
+import { FORMAT_VERSION, serializeVersionedJson } from '../../storage';
 
 const cursorSchema = v.pipe(
   v.string(),

@@ -1,5 +1,5 @@
 import pTimeout from 'p-timeout';
-import { CloudError, type AccountStatus } from '../../../src/services/sync/syncStore';
+import { CloudError, type AccountStatus } from '../syncStore';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
 

@@ -1,5 +1,5 @@
 import { difference } from 'd3-array';
-import { CloudError, type PullPage, type SyncStore } from '../../../src/services/sync/syncStore';
+import { CloudError, type PullPage, type SyncStore } from '../syncStore';
 import { guardRequests, type CloudDirectory } from './cloudDirectory';
 import { isMergeable, readFiles, writeFiles } from './cloudFile';
 import { compactFiles } from './compaction';

@@ -1,7 +1,7 @@
-import type { LogRecord } from '../../../src/domain/reading';
-import { compareVersions } from '../../../src/domain/versioning';
-import { splitIntoBatches } from '../../../src/services/sync/splitIntoBatches';
-import type { CompactionScope } from '../../../src/services/sync/syncStore';
+import type { LogRecord } from '../../../domain/reading';
+import { compareVersions } from '../../../domain/versioning';
+import { splitIntoBatches } from '../splitIntoBatches';
+import type { CompactionScope } from '../syncStore';
 import type { CloudDirectory } from './cloudDirectory';
 import {
   getWinnersById,
