@@ -7,7 +7,12 @@ import { cloud, services, watch } from './devServices';
 async function readStoredReadings(): Promise<Timeline> {
   const rejectWrite = (): Promise<void> => Promise.reject(new Error('Storage is read-only'));
   const storage = { ...services.adapters.storage, setItem: rejectWrite, removeItem: rejectWrite };
-  const logbook = new Logbook({ ...services.adapters, storage });
+  const replicaStorage = {
+    ...services.adapters.replicaStorage,
+    setItem: rejectWrite,
+    removeItem: rejectWrite,
+  };
+  const logbook = new Logbook({ ...services.adapters, storage, replicaStorage });
   await logbook.loadRecords();
   return logbook.store.getState().timeline;
 }

@@ -5,6 +5,7 @@ import type { PlatformAdapters } from '../../src/services/platformAdapters';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileExchange } from './browserFileExchange';
 import { browserReportExporter } from './browserReportExporter';
+import { indexedDbStorage } from './indexedDbStorage';
 import { useHardwareKeys } from './keyboard';
 
 export const launchParameters = new URLSearchParams(location.search);
@@ -18,6 +19,7 @@ const uses24HourClock = !new Intl.DateTimeFormat(navigator.language, {
 
 export const browserAdapters = {
   ...commonAdapters,
+  replicaStorage: indexedDbStorage,
   getRegionSettings: () => ({ ...commonAdapters.getRegionSettings(), uses24HourClock }),
   // A browser's Date already follows the system.
   applyTimeZoneChange: () => undefined,

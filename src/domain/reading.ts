@@ -34,13 +34,27 @@ export const readingSchema = v.object({
 
 const purgedRecordSchema = v.object({ ...versionEntries, purged: v.literal(true) });
 
-export const logRecordSchema = v.union([readingSchema, purgedRecordSchema]);
+/** Keeps unknown fields, which a later release may have added. */
+export const logRecordSchema: v.GenericSchema<unknown, LogRecord> = v.union([
+  v.looseObject({ ...readingSchema.entries, purged: v.optional(v.literal(false)) }),
+  v.looseObject({ ...purgedRecordSchema.entries, valueMgdl: v.optional(v.never()) }),
+]);
+
+/** Also accepts enum values that a later release may have added. */
+export const newerEntrySchema = v.looseObject({
+  ...readingSchema.entries,
+  timing: v.string(),
+  source: v.string(),
+  syncState: v.string(),
+});
 
 /** A live reading, or its tombstone when `deleted` is true. */
 export type Reading = v.InferOutput<typeof readingSchema>;
 /** The id and timestamp of a deleted reading. It stops a stale device from restoring the reading. */
 export type PurgedRecord = v.InferOutput<typeof purgedRecordSchema>;
 export type LogRecord = Reading | PurgedRecord;
+/** A reading with an unknown enum value. It is preserved, but cannot be shown. */
+export type NewerEntry = v.InferOutput<typeof newerEntrySchema>;
 /** The fields that the user enters. */
 export type ReadingFields = Pick<
   Reading,
@@ -48,7 +62,7 @@ export type ReadingFields = Pick<
 >;
 
 export function isPurged(record: LogRecord): record is PurgedRecord {
-  return 'purged' in record;
+  return 'purged' in record && record.purged;
 }
 
 export function isLive(record: LogRecord): record is Reading & { deleted: false } {

@@ -41,14 +41,44 @@ function compareContent(left: LogRecord, right: LogRecord): number {
   return leftContent > rightContent ? 1 : -1;
 }
 
-/**
- * Orders two versions of one id: positive when `left` wins, negative when `right` wins, and zero
- * when they differ in `syncState` at most.
- */
-export function compareVersions(left: LogRecord, right: LogRecord): number {
+/** Like `compareVersions`, without the tie-break on content. */
+export function compareRecency(left: LogRecord, right: LogRecord): number {
   return (
     Date.parse(left.updatedAt) - Date.parse(right.updatedAt) ||
-    getDeletionRank(left) - getDeletionRank(right) ||
-    compareContent(left, right)
+    getDeletionRank(left) - getDeletionRank(right)
   );
+}
+
+/**
+ * Orders two versions of one id: positive when `left` wins, negative when `right` wins. It ignores
+ * `syncState` and every field added after release 1.0. That release strips such fields, so a copy
+ * that won by having them would be uploaded again after each of its compactions.
+ */
+export function compareVersions(left: LogRecord, right: LogRecord): number {
+  return compareRecency(left, right) || compareContent(left, right);
+}
+
+function addMissingFields(target: LogRecord, source: LogRecord): LogRecord {
+  const targetFields: Record<string, unknown> = target;
+  const missingEntries = Object.entries(source).filter(
+    ([name, value]) => value !== undefined && targetFields[name] === undefined,
+  );
+  return missingEntries.length > 0 ? { ...target, ...Object.fromEntries(missingEntries) } : target;
+}
+
+/** An edit on release 1.0 drops the offset, which still holds while `takenAt` is unchanged. */
+function inheritUtcOffset(winner: LogRecord, loser: LogRecord): LogRecord {
+  if (isPurged(winner) || isPurged(loser) || winner.takenAt !== loser.takenAt) return winner;
+  if (winner.utcOffsetMinutes !== undefined || loser.utcOffsetMinutes === undefined) return winner;
+  return { ...winner, utcOffsetMinutes: loser.utcOffsetMinutes };
+}
+
+/**
+ * Returns the winning version, with the fields that an older release stripped from it. The result
+ * is `current` itself when `incoming` adds nothing.
+ */
+export function mergeVersions(current: LogRecord, incoming: LogRecord): LogRecord {
+  const order = compareVersions(current, incoming);
+  if (order === 0) return addMissingFields(current, incoming);
+  return order > 0 ? inheritUtcOffset(current, incoming) : inheritUtcOffset(incoming, current);
 }

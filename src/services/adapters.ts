@@ -6,10 +6,14 @@ export type Unsubscribe = () => void;
 /** The outside dependencies of the data layer. */
 export interface CoreAdapters {
   storage: KeyValueStorage;
+  /** Holds a second copy of readings and settings. It must fail independently of `storage`. */
+  replicaStorage: KeyValueStorage;
   getNowMs: () => number;
   createId: () => string;
   reportError: ErrorReporter;
 }
+
+export type StorageAdapters = Pick<CoreAdapters, 'storage' | 'replicaStorage' | 'reportError'>;
 
 export interface LifecycleAdapters {
   isInForeground: () => boolean;

@@ -6,6 +6,7 @@ import { reportPreferencesSchema } from '../domain/reportPreferences';
 import { targetsSchema } from '../domain/targets';
 import { MEAL_TIMINGS } from '../domain/timingGuess';
 import { UNIT_MODES } from '../domain/units';
+import type { StorageAdapters } from './adapters';
 import {
   parseVersionedJson,
   serializeVersionedJson,
@@ -46,7 +47,11 @@ export class SettingsRepository {
   private readonly mutex = new Mutex();
   private isLoaded = false;
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  private readonly storage: KeyValueStorage;
+
+  constructor(adapters: StorageAdapters | KeyValueStorage) {
+    this.storage = 'storage' in adapters ? adapters.storage : adapters;
+  }
 
   /** Reads storage once. After a rejection, the next call reads again. */
   loadSettings(): Promise<void> {

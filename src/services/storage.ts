@@ -16,6 +16,7 @@ export const STORAGE_KEYS = {
   quarantinePrefix: 'tallydrop:quarantine:',
   corruptionNotice: 'tallydrop:damage-notice',
   settings: 'tallydrop:settings',
+  dataLossSignal: 'tallydrop:data-loss',
   /** Removed whenever local records are dropped, so that the next pull restores them. */
   syncCursor: 'tallydrop:sync:cursor',
 } as const;
@@ -42,15 +43,18 @@ export type VersionedDocument =
   | { status: 'newerVersion' }
   | { status: 'malformed' };
 
-export function parseVersionedJson(json: string): VersionedDocument {
+export function parseVersionedJson(
+  json: string,
+  supportedVersion = FORMAT_VERSION,
+): VersionedDocument {
   const result = v.safeParse(versionedJsonSchema, json);
   if (!result.success) return { status: 'malformed' };
-  if (result.output.version > FORMAT_VERSION) return { status: 'newerVersion' };
-  return { status: 'current', content: result.output };
+  const { version, ...content } = result.output;
+  return version > supportedVersion ? { status: 'newerVersion' } : { status: 'current', content };
 }
 
-export function serializeVersionedJson(content: object): string {
-  return JSON.stringify({ version: FORMAT_VERSION, ...content });
+export function serializeVersionedJson(content: object, version = FORMAT_VERSION): string {
+  return JSON.stringify({ version, ...content });
 }
 
 async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {

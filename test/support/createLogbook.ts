@@ -1,12 +1,12 @@
 import { Logbook } from '../../src/services/logbook/logbook';
 import { ReadingCommands } from '../../src/services/logbook/readingCommands';
+import { createStorageAdapters } from './memoryStorage';
 
 export function createLogbook(storage, getNowMs = () => Date.parse('2027-01-20T12:00:00Z')) {
   const logbook = new Logbook({
-    storage,
+    ...createStorageAdapters(storage),
     getNowMs,
     createId: () => crypto.randomUUID(),
-    reportError: () => undefined,
   });
   return {
     logbook,

@@ -8,3 +8,20 @@ export function createMemoryStorage(values = new Map()) {
     removeItem: async (key) => void values.delete(key),
   };
 }
+
+const replicasByValues = new WeakMap();
+
+/** Returns the replica that belongs to `storage.values`, so that it too outlives a restart. */
+export function getReplicaStorage({ values }) {
+  if (!replicasByValues.has(values)) replicasByValues.set(values, createMemoryStorage());
+  return replicasByValues.get(values);
+}
+
+export function createStorageAdapters(storage = createMemoryStorage()) {
+  return { storage, replicaStorage: getReplicaStorage(storage), reportError: () => undefined };
+}
+
+/** Concatenates the raw values of both copies. */
+export function joinStoredValues(storage) {
+  return [...storage.values.values(), ...getReplicaStorage(storage).values.values()].join('\n');
+}

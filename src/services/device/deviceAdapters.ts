@@ -6,6 +6,7 @@ import type { PlatformAdapters } from '../platformAdapters';
 import { commonAdapters } from './commonAdapters';
 import { deviceFileExchange } from './deviceFileExchange';
 import { deviceReportExporter } from './deviceReportExporter';
+import { fileStorage } from './fileStorage';
 import { SystemDatePicker } from './SystemDatePicker';
 import { useHardwareKeys } from './useHardwareKeys';
 
@@ -15,6 +16,7 @@ function useSystemTextScale(): number {
 
 export const deviceAdapters: PlatformAdapters = {
   ...commonAdapters,
+  replicaStorage: fileStorage,
   getScreenSize: () => Dimensions.get('screen'),
   applyTimeZoneChange: () => void reloadAppAsync('Time zone changed'),
   useSystemTextScale,

@@ -4,8 +4,9 @@ import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { isLive, logRecordSchema, type LogRecord, type Reading } from '../../domain/reading';
 import type { CoreAdapters, Unsubscribe } from '../adapters';
-import { StorageError } from '../storage';
+import { removeKeys, STORAGE_KEYS, StorageError } from '../storage';
 import { yieldToEventLoop } from '../yieldToEventLoop';
+import { DataLossSignal } from './dataLossSignal';
 import type { LogbookState } from './logbookState';
 import { getMonthKey } from './partitionFormat';
 import { PartitionRepository } from './partitionRepository';
@@ -17,12 +18,24 @@ const PARTITIONS_PER_BATCH = 12;
 
 type CommitListener = (records: readonly LogRecord[]) => void;
 
+export interface CommitOptions {
+  /** True for records from the cloud or a file, which count towards a month's lost readings. */
+  isRecoverySource?: boolean;
+}
+
+export interface CommitFailure {
+  records: LogRecord[];
+  error: unknown;
+}
+
 /** The single owner of stored readings. Every read and write passes through one queue. */
 export class Logbook {
   readonly store = createStore<LogbookState>(() => ({
     loadPhase: 'pending',
     timeline: [],
     loadFailure: undefined,
+    missingMonths: [],
+    hasKeyListingFailed: false,
     hasCorruptData: false,
     isCorruptionNoticePending: false,
   }));
@@ -30,11 +43,13 @@ export class Logbook {
   private readonly mutex = new Mutex();
   private readonly commitListeners = new Set<CommitListener>();
   private readonly quarantine: Quarantine;
-  private readonly repository: PartitionRepository;
+  private readonly dataLossSignal: DataLossSignal;
+  private repository: PartitionRepository;
   private activeLoad: Promise<void> | undefined;
   private hasKeyListingFailed = false;
 
   constructor(private readonly adapters: CoreAdapters) {
+    this.dataLossSignal = new DataLossSignal(adapters.storage);
     this.quarantine = new Quarantine(adapters.storage, adapters.createId);
     this.repository = new PartitionRepository(adapters.storage, this.quarantine);
   }
@@ -80,12 +95,46 @@ export class Logbook {
    * The one commit path. `buildRecords` runs inside the queue, so the records that it reads cannot
    * change before its result is stored. On rejection, a subset of the months may be stored.
    */
-  async commitRecords(buildRecords: () => readonly LogRecord[]): Promise<void> {
+  async commitRecords(
+    buildRecords: () => readonly LogRecord[],
+    _options: CommitOptions = {},
+  ): Promise<void> {
     await this.runAndPublish(async () => {
       const records = buildRecords().map((record) => v.parse(logRecordSchema, record));
       if (records.length === 0) return;
       await this.repository.writeRecords(records);
       this.commitListeners.forEach((listener) => listener(records));
+    });
+  }
+
+  /** Like `commitRecords`, but resolves to what could not be stored instead of rejecting. */
+  async tryCommitRecords(
+    buildRecords: () => readonly LogRecord[],
+    options: CommitOptions = {},
+  ): Promise<CommitFailure[]> {
+    let records: LogRecord[] = [];
+    try {
+      await this.commitRecords(() => (records = [...buildRecords()]), options);
+      return [];
+    } catch (error) {
+      return [{ records, error }];
+    }
+  }
+
+  /** Runs `handleLoss` if records were lost since it last resolved. It must not commit. */
+  consumeDataLoss(handleLoss: () => Promise<void>): Promise<void> {
+    return this.mutex.runExclusive(() => this.dataLossSignal.consume(handleLoss));
+  }
+
+  /** Removes every record from this device, and leaves nothing to upload. */
+  async eraseLocalRecords(): Promise<void> {
+    await this.discardUnreadableData();
+    await this.runAndPublish(async () => {
+      await removeKeys(this.adapters.storage, STORAGE_KEYS.partitionMarkerPrefix);
+      await removeKeys(this.adapters.storage, STORAGE_KEYS.partitionPrefix);
+      this.repository = new PartitionRepository(this.adapters.storage, this.quarantine);
+      this.dataLossSignal.raise();
+      await this.dataLossSignal.persist();
     });
   }
 

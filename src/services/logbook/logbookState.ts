@@ -1,5 +1,10 @@
-import type { Timeline } from '../../domain/timeline';
+import type { Timeline, TimeRange } from '../../domain/timeline';
 import type { LoadFailure } from './partitionRepository';
+
+/** A UTC month whose stored readings are not all in the timeline. */
+export interface MissingMonth extends TimeRange {
+  reason: LoadFailure | 'corrupt';
+}
 
 export interface LogbookState {
   /** In the `recent` phase, `timeline` holds at least the newest reading and the last 7 days. */
@@ -8,6 +13,10 @@ export interface LogbookState {
   timeline: Timeline;
   /** Set when stored readings are missing from `timeline` because they could not be loaded. */
   loadFailure: LoadFailure | undefined;
+  /** Oldest first. */
+  missingMonths: readonly MissingMonth[];
+  /** When true, any month may be missing. */
+  hasKeyListingFailed: boolean;
   hasCorruptData: boolean;
   isCorruptionNoticePending: boolean;
 }
@@ -25,4 +34,16 @@ export function isLogbookEmpty({ timeline, loadFailure, hasCorruptData }: Logboo
 export function isLogbookIncomplete(state: LogbookState): boolean {
   if (state.timeline.length === 0) return !isLogbookEmpty(state);
   return state.loadFailure !== undefined || state.isCorruptionNoticePending;
+}
+
+/** Returns the months in `range` that lack readings, whether or not the notice was dismissed. */
+export function selectMissingMonths(state: LogbookState, range: TimeRange): MissingMonth[] {
+  return state.missingMonths.filter(
+    ({ startMs, endMs }) => startMs < range.endMs && endMs > range.startMs,
+  );
+}
+
+/** Also true when the missing months are unknown. */
+export function isRangeIncomplete(state: LogbookState, range: TimeRange): boolean {
+  return state.hasKeyListingFailed || selectMissingMonths(state, range).length > 0;
 }

@@ -1,4 +1,4 @@
-import { createReading, isLive, type Reading, type ReadingFields } from '../../domain/reading';
+import { createReading, toTimestamp, type Reading, type ReadingFields } from '../../domain/reading';
 import {
   getNextTimestamp,
   isExpiredTombstone,
@@ -9,6 +9,8 @@ import { StorageError } from '../storage';
 import type { Logbook } from './logbook';
 
 export const MAX_READING_COUNT = 100_000;
+
+export class ReadingDeletedError extends Error {}
 
 /** Turns user actions into timestamped record versions and commits them. */
 export class ReadingCommands {
@@ -27,13 +29,12 @@ export class ReadingCommands {
     });
   }
 
-  /** Applies `changes` to the current version, or to `original` if it has since been deleted. */
-  editReading(original: Reading, changes: Partial<ReadingFields>): Promise<void> {
+  /** Applies `changes` to the current version. Rejects with ReadingDeletedError if there is none. */
+  editReading({ id }: Pick<Reading, 'id'>, changes: Partial<ReadingFields>): Promise<void> {
     return this.logbook.commitRecords(() => {
-      const current = this.logbook.getRecord(original.id) ?? original;
-      const base = isLive(current) ? current : original;
-      const updatedAt = getNextTimestamp(current, this.getNowMs());
-      return [{ ...base, ...changes, updatedAt, syncState: 'local' }];
+      const current = this.logbook.getLiveReading(id);
+      if (!current) throw new ReadingDeletedError(`Cannot edit deleted reading ${id}`);
+      return [this.buildNextVersion(current, changes)];
     });
   }
 
@@ -47,13 +48,17 @@ export class ReadingCommands {
     return deletedReading;
   }
 
-  restoreReading(deletedReading: Reading): Promise<void> {
-    return this.editReading(deletedReading, {});
+  /** Makes a deleted reading live again. If it is already live, its current fields are kept. */
+  restoreReading(lastLiveVersion: Reading, changes: Partial<ReadingFields> = {}): Promise<void> {
+    return this.logbook.commitRecords(() => {
+      const base = this.logbook.getLiveReading(lastLiveVersion.id) ?? lastLiveVersion;
+      return [this.buildNextVersion(base, changes)];
+    });
   }
 
   /** The timestamp is unchanged, so that a later edit from another device still wins. */
   async purgeExpiredTombstones(): Promise<void> {
-    await this.logbook.requireAllRecords();
+    await this.logbook.loadRecords();
     const nowMs = this.getNowMs();
     await this.logbook.commitRecords(() =>
       this.logbook
@@ -71,5 +76,26 @@ export class ReadingCommands {
         .getAllRecords()
         .map((record) => toPurgedRecord(record.id, getNextTimestamp(record, this.getNowMs()))),
     );
+  }
+
+  /**
+   * Purges exactly `ids`, with timestamps that supersede every version from before `purgedAtMs`.
+   * Repeating a call with the same arguments only finishes what is left.
+   */
+  async purgeRecords(ids: readonly string[], purgedAtMs = this.getNowMs()): Promise<void> {
+    await this.logbook.loadRecords();
+    await this.logbook.commitRecords(() =>
+      ids.flatMap((id) => {
+        const current = this.logbook.getRecord(id);
+        if (!current) return toPurgedRecord(id, toTimestamp(purgedAtMs));
+        if (isPurged(current) && Date.parse(current.updatedAt) >= purgedAtMs) return [];
+        return toPurgedRecord(id, getNextTimestamp(current, purgedAtMs));
+      }),
+    );
+  }
+
+  private buildNextVersion(base: Reading, changes: Partial<ReadingFields>): Reading {
+    const updatedAt = getNextTimestamp(this.logbook.getRecord(base.id) ?? base, this.getNowMs());
+    return { ...base, ...changes, updatedAt, syncState: 'local' };
   }
 }
