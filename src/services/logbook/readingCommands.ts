@@ -1,4 +1,10 @@
-import { createReading, toTimestamp, type Reading, type ReadingFields } from '../../domain/reading';
+import {
+  createReading,
+  isPurged,
+  toTimestamp,
+  type Reading,
+  type ReadingFields,
+} from '../../domain/reading';
 import {
   getNextTimestamp,
   isExpiredTombstone,
