@@ -11,6 +11,14 @@ export type Level = (typeof LEVELS)[number];
 /** Values below this limit carry the Low label. Their category stays Normal. */
 export const LOW_LIMIT_MGDL = 70;
 
+export const TIMING_GROUPS = ['preprandial', 'postprandial'] as const;
+/** Timings that share their thresholds, their upper target and their chart. */
+export type TimingGroup = (typeof TIMING_GROUPS)[number];
+
+export function getTimingGroup(timing: Timing): TimingGroup {
+  return timing === 'Fasting' || timing === 'BeforeMeal' ? 'preprandial' : 'postprandial';
+}
+
 /** The lowest whole mg/dL value of each raised category. */
 export interface Thresholds {
   preDiabetic: number;

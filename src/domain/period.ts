@@ -1,9 +1,11 @@
-import { applyFilter, EMPTY_FILTER, type ReadingFilter } from './readingFilter';
+import { greatest } from 'd3-array';
+import { TIMINGS, type Timing } from './reading';
 import { getRecentDaysRange, selectRange, type Timeline, type TimeRange } from './timeline';
 
 export const MIN_TREND_READING_COUNT = 3;
+export const DEFAULT_TREND_DAY_COUNT = 30;
 
-export type TimingFilter = ReadingFilter['timing'];
+export type TimingFilter = Timing | 'Any';
 
 /** The readings of the last `dayCount` local days that match `timing`. */
 export interface Period {
@@ -19,9 +21,16 @@ export function selectPeriod(timeline: Timeline, dayCount: number, nowMs: number
 }
 
 export function filterPeriod(period: Period, timing: TimingFilter): Period {
-  return { ...period, timing, readings: applyFilter(period.readings, { ...EMPTY_FILTER, timing }) };
+  if (timing === 'Any') return period;
+  const readings = period.readings.filter((reading) => reading.timing === timing);
+  return { ...period, timing, readings };
 }
 
 export function hasTrend({ readings }: Period): boolean {
   return readings.length >= MIN_TREND_READING_COUNT;
+}
+
+/** A tie goes to the earlier entry of `TIMINGS`. */
+export function findMostFrequentTiming(period: Period): Timing {
+  return greatest(TIMINGS, (timing) => filterPeriod(period, timing).readings.length) ?? TIMINGS[0];
 }

@@ -1,8 +1,8 @@
 import { mean } from 'd3-array';
-import { getCategory, isLow, type Category } from './category';
+import { getCategory, isLow, LEVELS, type Category, type Level } from './category';
 import type { Reading } from './reading';
 
-interface CategoryCounts {
+export interface CategoryCounts {
   byCategory: Record<Category, number>;
   /** Low readings are also counted as Normal. */
   lowCount: number;
@@ -17,4 +17,13 @@ export function countCategories(readings: readonly Reading[]): CategoryCounts {
   const byCategory = { Normal: 0, PreDiabetic: 0, Diabetic: 0 };
   for (const { valueMgdl, timing } of readings) byCategory[getCategory(valueMgdl, timing)] += 1;
   return { byCategory, lowCount: readings.filter(({ valueMgdl }) => isLow(valueMgdl)).length };
+}
+
+/** Splits the lows out of Normal, and omits levels without readings. The lowest level is first. */
+export function listLevelCounts({
+  byCategory,
+  lowCount,
+}: CategoryCounts): { level: Level; count: number }[] {
+  const byLevel = { ...byCategory, Low: lowCount, Normal: byCategory.Normal - lowCount };
+  return LEVELS.map((level) => ({ level, count: byLevel[level] })).filter(({ count }) => count > 0);
 }

@@ -1,120 +1,128 @@
-import { range, ticks } from 'd3-array';
-import type { Period } from '../../domain/period';
+import { pairs, range, ticks } from 'd3-array';
+import { getLevelRanges } from '../../domain/levelRanges';
 import { getDayStartMs } from '../../domain/timeline';
 import { fromMgdl, toMgdl } from '../../domain/units';
-import type { Formatter } from '../formatter';
-import { drawLimit, drawRule, type MarkStyle, type Point } from './chartMarks';
-import type { ChartScales } from './chartScales';
+import type { ChartLayout } from './chartLayout';
+import { createHorizontalLine, drawRules, type Point } from './chartMarks';
 import type { DrawingLabel, DrawingLayer } from './drawing';
 
 // In em.
-const LINE_HEIGHT = 1.1;
+const LINE_HEIGHT = 1.05;
 const HALF_DIGIT_HEIGHT = 0.35;
-const TICK_LENGTH = 0.4;
-const VALUE_LABEL_OFFSET = 0.55;
-const DATE_LABEL_WIDTH = 2.3;
-const DATE_TICK_SPACING = 3.6;
+const TICK_LENGTH = 0.25;
+const VALUE_LABEL_OFFSET = 0.45;
+const DATE_CHARACTER_WIDTH = 0.56;
+const DATE_LABEL_GAP = 0.5;
 
-const GRID_LINE_COUNT = 4;
+const GRID_LINE_COUNT = 5;
+/** The numbers of intervals that the time axis may have, most preferred first. */
+const DATE_INTERVAL_COUNTS = [6, 3, 2, 1];
 
-function createValueLabel(
-  text: string,
-  centerY: number,
-  { plot, size }: ChartScales,
-): DrawingLabel {
+interface DateTick {
+  x: number;
+  label: DrawingLabel;
+  labelWidth: number;
+}
+
+/** Returns the values worth a label, most important first, each rounded to what it displays. */
+function listLabelCandidates({
+  timing,
+  targetRange,
+  plot,
+  valueScale,
+  formatter: { unit },
+}: ChartLayout): number[] {
+  const { Normal, PreDiabetic, Diabetic } = getLevelRanges(timing, unit);
+  const minMgdl = valueScale.invert(plot.bottom);
+  const maxMgdl = valueScale.invert(plot.top);
+  const roundValues = ticks(fromMgdl(minMgdl, unit), fromMgdl(maxMgdl, unit), GRID_LINE_COUNT)
+    .map((value) => toMgdl(value, unit))
+    .filter((valueMgdl) => valueMgdl < Normal.minMgdl || valueMgdl > Diabetic.minMgdl)
+    .reverse();
+  const targetLimits = targetRange ? [targetRange.maxMgdl, targetRange.minMgdl] : [];
+  return [...targetLimits, PreDiabetic.minMgdl, Normal.minMgdl, Diabetic.minMgdl, ...roundValues]
+    .map((valueMgdl) => toMgdl(fromMgdl(valueMgdl, unit), unit))
+    .filter((valueMgdl) => valueMgdl >= minMgdl && valueMgdl <= maxMgdl);
+}
+
+/** A label is never moved: one that would overlap a more important label is omitted. */
+export function drawValueAxis(layout: ChartLayout): DrawingLayer {
+  const { plot, valueScale, formatter, style } = layout;
+  const { fontSize } = layout.size;
+  const axisTicks: { valueMgdl: number; y: number }[] = [];
+  for (const valueMgdl of listLabelCandidates(layout)) {
+    const y = valueScale(valueMgdl);
+    const hasRoom = axisTicks.every((tick) => Math.abs(tick.y - y) >= LINE_HEIGHT * fontSize);
+    if (hasRoom) axisTicks.push({ valueMgdl, y });
+  }
+  const tickExtent = { left: plot.left - TICK_LENGTH * fontSize, right: plot.left };
+  const gridLines = axisTicks.map(({ y }) => createHorizontalLine(plot, y));
+  const tickLines = axisTicks.map(({ y }) => createHorizontalLine(tickExtent, y));
   return {
+    paths: [
+      drawRules(gridLines, style.palette.hairline, style),
+      drawRules(tickLines, style.palette.controlBorder, style),
+    ],
+    labels: axisTicks.map(({ valueMgdl, y }) => ({
+      text: formatter.formatValue(valueMgdl),
+      x: plot.left - VALUE_LABEL_OFFSET * fontSize,
+      y: y + HALF_DIGIT_HEIGHT * fontSize,
+      textAnchor: 'end',
+    })),
+  };
+}
+
+/** The tick marks noon. Its label is centred on it, as far as the drawing's edges allow. */
+function createDateTick(
+  dayIndex: number,
+  { period, plot, size, timeScale, formatter }: ChartLayout,
+): DateTick {
+  const noonMs = new Date(getDayStartMs(period.range.startMs, dayIndex)).setHours(12);
+  const text = formatter.formatDate(noonMs, 'monthDay');
+  const labelWidth = text.length * DATE_CHARACTER_WIDTH * size.fontSize;
+  const x = timeScale(noonMs);
+  const label: DrawingLabel = {
     text,
-    x: plot.left - VALUE_LABEL_OFFSET * size.fontSize,
-    y: centerY + HALF_DIGIT_HEIGHT * size.fontSize,
-    textAnchor: 'end',
+    x: Math.max(labelWidth / 2, Math.min(x, size.width - labelWidth / 2)),
+    y: plot.bottom + (TICK_LENGTH + LINE_HEIGHT) * size.fontSize,
+    textAnchor: 'middle',
   };
+  return { x, label, labelWidth };
 }
 
-/** Labels every limit. A label that would overlap the one below moves up, on a leader line. */
-export function drawLimits(
-  scales: ChartScales,
-  formatter: Formatter,
-  style: MarkStyle,
-): DrawingLayer {
-  const { plot, size, bands, valueScale } = scales;
-  const limits = [
-    { valueMgdl: Math.min(...bands.map((band) => band.minMgdl)), bandIndex: 0 },
-    ...bands.map((band, bandIndex) => ({ valueMgdl: band.maxMgdl, bandIndex })),
-  ];
-  const layer: DrawingLayer = { paths: [], labels: [] };
-  let labelY = Infinity;
-  for (const { valueMgdl, bandIndex } of limits) {
-    const y = valueScale(valueMgdl);
-    labelY = Math.min(y, labelY - LINE_HEIGHT * size.fontSize);
-    const leaderStart: Point = [plot.left - TICK_LENGTH * size.fontSize, labelY];
-    layer.paths.push(drawLimit([leaderStart, [plot.left, y], [plot.right, y]], bandIndex, style));
-    layer.labels.push(createValueLabel(formatter.formatValue(valueMgdl), labelY, scales));
+function hasOverlap(dateTicks: DateTick[], fontSize: number): boolean {
+  return pairs(dateTicks).some(([left, right]) => {
+    const gap = right.label.x - left.label.x - (left.labelWidth + right.labelWidth) / 2;
+    return gap < DATE_LABEL_GAP * fontSize;
+  });
+}
+
+function selectDateTicks(layout: ChartLayout): DateTick[] {
+  const { fontSize } = layout.size;
+  const lastDayIndex = layout.period.dayCount - 1;
+  for (const intervalCount of DATE_INTERVAL_COUNTS) {
+    const dateTicks = range(intervalCount + 1).map((index) =>
+      createDateTick(Math.round((index * lastDayIndex) / intervalCount), layout),
+    );
+    if (!hasOverlap(dateTicks, fontSize)) return dateTicks;
   }
-  return layer;
+  // With large text, the first date fits only if it starts below the value labels.
+  const first = createDateTick(0, layout);
+  const last = createDateTick(lastDayIndex, layout);
+  const ends = [{ ...first, label: { ...first.label, x: first.labelWidth / 2 } }, last];
+  return lastDayIndex === 0 || hasOverlap(ends, fontSize) ? [last] : ends;
 }
 
-/** Draws round values of the display unit, above and below the span of `limitLabels`. */
-export function drawValueGrid(
-  scales: ChartScales,
-  limitLabels: DrawingLabel[],
-  formatter: Formatter,
-  style: MarkStyle,
-): DrawingLayer {
-  const { plot, size, valueScale } = scales;
-  const { unit } = formatter;
-  const limitBaselines = limitLabels.map((label) => label.y);
-  const reservedTop = Math.min(...limitBaselines) - LINE_HEIGHT * size.fontSize;
-  const reservedBottom = Math.max(...limitBaselines) + LINE_HEIGHT * size.fontSize;
-  const minValue = fromMgdl(valueScale.invert(plot.bottom), unit);
-  const maxValue = fromMgdl(valueScale.invert(plot.top), unit);
-
-  const layer: DrawingLayer = { paths: [], labels: [] };
-  for (const value of ticks(minValue, maxValue, GRID_LINE_COUNT)) {
-    const valueMgdl = toMgdl(value, unit);
-    const y = valueScale(valueMgdl);
-    const label = createValueLabel(formatter.formatValue(valueMgdl), y, scales);
-    if (label.y > reservedTop && label.y < reservedBottom) continue;
-    const start: Point = [plot.left, y];
-    layer.paths.push(drawRule([start, [plot.right, y]], style.palette.hairline, style));
-    layer.labels.push(label);
-  }
-  return layer;
-}
-
-/** Marks noon of evenly spaced days, counted back from the last. Each word gets its own line. */
-export function drawTimeAxis(
-  { plot, size, timeScale }: ChartScales,
-  period: Period,
-  formatter: Formatter,
-  style: MarkStyle,
-): DrawingLayer {
-  const { fontSize, width } = size;
-  const color = style.palette.controlBorder;
-  const dayWidth = (plot.right - plot.left) / period.dayCount;
-  // The cap keeps both ends labelled when large text leaves little width.
-  const maxDayStep = Math.max(1, period.dayCount - 1);
-  const dayStep = Math.min(maxDayStep, Math.ceil((DATE_TICK_SPACING * fontSize) / dayWidth));
-  const tickBottom = plot.bottom + TICK_LENGTH * fontSize;
-  const origin: Point = [plot.left, plot.bottom];
-
-  const layer: DrawingLayer = {
-    paths: [drawRule([origin, [plot.right, plot.bottom]], color, style)],
-    labels: [],
+export function drawTimeAxis(layout: ChartLayout): DrawingLayer {
+  const { plot, size, style } = layout;
+  const dateTicks = selectDateTicks(layout);
+  const tickLines = dateTicks.map(({ x }): Point[] => [
+    [x, plot.bottom],
+    [x, plot.bottom + TICK_LENGTH * size.fontSize],
+  ]);
+  const axisLine = createHorizontalLine(plot, plot.bottom);
+  return {
+    paths: [drawRules([axisLine, ...tickLines], style.palette.controlBorder, style)],
+    labels: dateTicks.map(({ label }) => label),
   };
-  for (const dayIndex of range(period.dayCount - 1, -1, -dayStep).reverse()) {
-    const noonMs = new Date(getDayStartMs(period.range.startMs, dayIndex)).setHours(12);
-    const x = timeScale(noonMs);
-    const tickStart: Point = [x, plot.bottom];
-    layer.paths.push(drawRule([tickStart, [x, tickBottom]], color, style));
-    const words = formatter.formatDate(noonMs, 'monthDay').split(/\s/);
-    for (const [lineIndex, text] of words.entries()) {
-      layer.labels.push({
-        text,
-        x: Math.min(x, width - (DATE_LABEL_WIDTH * fontSize) / 2),
-        y: tickBottom + (lineIndex + 1) * LINE_HEIGHT * fontSize,
-        textAnchor: 'middle',
-      });
-    }
-  }
-  return layer;
 }

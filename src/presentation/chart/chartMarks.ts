@@ -1,4 +1,5 @@
 import { line } from 'd3-shape';
+import type { Level } from '../../domain/category';
 import type { Palette } from '../tokens';
 import type { DrawingPath } from './drawing';
 
@@ -13,61 +14,116 @@ export interface Box {
 
 export interface MarkStyle {
   palette: Palette;
-  /** The width of the data line. Every other mark is sized relative to it. */
+  /** The width of the thickest line. Every other mark is sized relative to it. */
   lineWidth: number;
 }
 
+/** In line widths. The radii give each category's shape a similar area; a low is larger. */
+const MARKER_RADII: Record<Level, number> = {
+  Low: 2.3,
+  Normal: 1.4,
+  PreDiabetic: 1.7,
+  Diabetic: 1.6,
+};
+
+/** Relative path commands that start at the marker's centre. The shapes tell levels apart in grey. */
+const MARKER_SHAPES: Record<Level, (r: number) => string> = {
+  Low: (r) => `m0,${r}l${r},${-2 * r}h${-2 * r}z`,
+  Normal: (r) => `m${-r},0a${r},${r} 0 1 0 ${2 * r},0a${r},${r} 0 1 0 ${-2 * r},0z`,
+  PreDiabetic: (r) => `m0,${-r}l${r},${r}l${-r},${r}l${-r},${-r}z`,
+  Diabetic: (r) => `m0,${-r}l${r},${2 * r}h${-2 * r}z`,
+};
+
 const lineGenerator = line().digits(2);
 
+function roundCoordinate(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
 /** Segments are straight, because a curve would overshoot to values that were never measured. */
-function toPathData(points: Point[]): string {
-  return lineGenerator(points) ?? '';
+function toPathData(polylines: Point[][]): string {
+  return polylines.map((points) => lineGenerator(points)).join('');
 }
 
-export function drawRule(points: Point[], stroke: string, { lineWidth }: MarkStyle): DrawingPath {
-  return { d: toPathData(points), stroke, strokeWidth: lineWidth / 2 };
+/** Repeats `shape` in one path, so that a year of readings takes few native views. */
+function repeatShape(shape: string, centers: Point[]): string {
+  return centers.map(([x, y]) => `M${roundCoordinate(x)},${roundCoordinate(y)}${shape}`).join('');
 }
 
-export function drawBand(
-  { left, right, top, bottom }: Box,
-  bandIndex: number,
-  { palette }: MarkStyle,
+export function createHorizontalLine(
+  { left, right }: Pick<Box, 'left' | 'right'>,
+  y: number,
+): Point[] {
+  return [
+    [left, y],
+    [right, y],
+  ];
+}
+
+export function drawRules(
+  polylines: Point[][],
+  stroke: string,
+  { lineWidth }: MarkStyle,
 ): DrawingPath {
-  const { hero, fill } = palette.categories.Normal;
+  return { d: toPathData(polylines), stroke, strokeWidth: lineWidth / 3 };
+}
+
+/** The edges keep the band visible on a printer that drops pale fills. */
+export function drawBand(box: Box, style: MarkStyle): DrawingPath[] {
+  const { hero, border } = style.palette.categories.Normal;
+  const edges = [box.top, box.bottom].map((y) => createHorizontalLine(box, y));
+  return [
+    { d: `M${box.left},${box.top}H${box.right}V${box.bottom}H${box.left}Z`, fill: hero[0] },
+    drawRules(edges, border, style),
+  ];
+}
+
+export function drawTargetLines(
+  polylines: Point[][],
+  { palette, lineWidth }: MarkStyle,
+): DrawingPath {
   return {
-    d: `M${left},${top}H${right}V${bottom}H${left}Z`,
-    fill: bandIndex === 0 ? hero[0] : fill,
+    d: toPathData(polylines),
+    stroke: palette.text,
+    strokeWidth: lineWidth / 2,
+    strokeDasharray: [2 * lineWidth, 2 * lineWidth],
   };
 }
 
-/** The second band's limit is dashed, so that the bands differ in greyscale too. */
-export function drawLimit(points: Point[], bandIndex: number, style: MarkStyle): DrawingPath {
-  const dashLength = 2 * style.lineWidth;
+export function drawReadingLine(
+  polylines: Point[][],
+  { palette, lineWidth }: MarkStyle,
+): DrawingPath {
+  return { d: toPathData(polylines), stroke: palette.controlBorder, strokeWidth: lineWidth / 2 };
+}
+
+export function drawAverageLine(
+  polylines: Point[][],
+  { palette, lineWidth }: MarkStyle,
+): DrawingPath {
+  return { d: toPathData(polylines), stroke: palette.heading, strokeWidth: lineWidth };
+}
+
+export function drawMarkers(
+  level: Level,
+  centers: Point[],
+  { palette, lineWidth }: MarkStyle,
+): DrawingPath {
+  const { mark, border } =
+    level === 'Low' ? { mark: palette.low, border: palette.card } : palette.categories[level];
+  const shape = MARKER_SHAPES[level](roundCoordinate(MARKER_RADII[level] * lineWidth));
+  return { d: repeatShape(shape, centers), fill: mark, stroke: border, strokeWidth: lineWidth / 3 };
+}
+
+/** Upward arrows. The value axis reaches the Diabetic threshold, so every outlier is Diabetic. */
+export function drawOutlierMarkers(
+  centers: Point[],
+  { palette, lineWidth }: MarkStyle,
+): DrawingPath {
+  const r = roundCoordinate(2 * lineWidth);
   return {
-    ...drawRule(points, style.palette.categories.Normal.foreground, style),
-    strokeDasharray: bandIndex === 0 ? undefined : [dashLength, dashLength],
-  };
-}
-
-export function drawDataLine(points: Point[], { palette, lineWidth }: MarkStyle): DrawingPath {
-  return { d: toPathData(points), stroke: palette.controlBorder, strokeWidth: lineWidth };
-}
-
-/** Each dot is the round cap of a minimal segment, so a year of readings is one native view. */
-export function drawDots(points: Point[], diameter: number, { palette }: MarkStyle): DrawingPath {
-  const segments = points.map(([x, y]) => `M${x.toFixed(2)},${y.toFixed(2)}h0.01`);
-  return { d: segments.join(''), stroke: palette.link, strokeWidth: diameter };
-}
-
-export function drawLowMarkers(points: Point[], { palette, lineWidth }: MarkStyle): DrawingPath {
-  const radius = 2.5 * lineWidth;
-  const triangles = points.map(
-    ([x, y]) => `M${x - radius},${y - radius}H${x + radius}L${x},${y + radius}Z`,
-  );
-  return {
-    d: triangles.join(''),
-    fill: palette.low,
-    stroke: palette.card,
-    strokeWidth: lineWidth / 3,
+    d: repeatShape(`m0,${r}v${-2 * r}m${-r},${r}l${r},${-r}l${r},${r}`, centers),
+    stroke: palette.categories.Diabetic.mark,
+    strokeWidth: lineWidth,
   };
 }

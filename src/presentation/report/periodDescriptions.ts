@@ -1,8 +1,9 @@
-import { estimateA1c, MIN_A1C_DAY_COUNT } from '../../domain/a1c';
+import { msg } from '@lingui/core/macro';
 import type { Level } from '../../domain/category';
 import type { Period } from '../../domain/period';
 import { countCategories, getAverageMgdl } from '../../domain/statistics';
 import type { Formatter } from '../formatter';
+import { describeA1c as describeEstimate } from '../statistics/a1cDescriptions';
 import { wording } from '../wording';
 
 interface A1cDescription {
@@ -15,7 +16,7 @@ interface A1cDescription {
 export function describeDates({ range, dayCount }: Period, formatter: Formatter): string {
   const firstDay = formatter.formatDate(range.startMs, 'monthDayYear');
   const lastDay = formatter.formatDate(range.endMs - 1, 'monthDayYear');
-  return dayCount === 1 ? lastDay : wording.formatBetween(firstDay, lastDay);
+  return dayCount === 1 ? lastDay : formatter.formatMessage(msg`${firstDay} to ${lastDay}`);
 }
 
 /** Returns the average without its unit, or undefined when the period has no readings. */
@@ -24,18 +25,10 @@ export function formatAverage({ readings }: Period, formatter: Formatter): strin
   return averageMgdl === undefined ? undefined : formatter.formatValue(averageMgdl);
 }
 
-export function describeA1c({ readings, dayCount }: Period, formatter: Formatter): A1cDescription {
-  const text = wording.statistics;
-  if (dayCount < MIN_A1C_DAY_COUNT) {
-    return { value: undefined, caption: text.formatA1cRangeTooShort(dayCount) };
-  }
-  const estimate = estimateA1c(readings);
-  if (estimate.status === 'insufficientData') {
-    const caption = text.formatA1cShortfall(estimate.missingReadingCount, estimate.missingDayCount);
-    return { value: undefined, caption };
-  }
-  const value = text.formatPercent(formatter.localizeDecimal(estimate.percent.toFixed(1)));
-  return { value, caption: text.a1cDisclaimer };
+/** @deprecated Use statistics/a1cDescriptions. */
+export function describeA1c(period: Period, formatter: Formatter): A1cDescription {
+  const { percentage, caption, requirement } = describeEstimate(period, formatter);
+  return { value: percentage, caption: requirement ?? caption };
 }
 
 /** Low directly follows Normal, because its count is a part of the Normal count. */
