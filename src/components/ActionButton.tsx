@@ -6,6 +6,7 @@ import {
   BORDER_WIDTH,
   RADIUS,
   SPACE,
+  SPACIOUS_TARGET_SIZE,
   type Palette,
   type TextVariant,
 } from '../presentation/tokens';
@@ -13,6 +14,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { GradientFill } from './GradientFill';
 import { PressTarget, type PressTargetProps } from './PressTarget';
+
+const ICON_GAP = 6;
+const HORIZONTAL_PADDING = 3;
 
 type ButtonKind = 'primary' | 'outlined' | 'selected' | 'tinted' | 'destructive' | 'link';
 
@@ -26,6 +30,9 @@ export interface ActionButtonProps extends Omit<
   icon?: LucideIcon;
   textVariant?: TextVariant;
   isLeftAligned?: boolean;
+  isIconLast?: boolean;
+  /** The button's outer width. Enlarged text then shrinks to one line instead of wrapping. */
+  fitWidth?: number;
 }
 
 function getButtonColors(
@@ -54,12 +61,17 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
     icon,
     textVariant,
     isLeftAligned,
+    isIconLast,
+    fitWidth,
     style,
     ...targetProps
   } = props;
-  const { palette, isSpacious } = useAppearance();
+  const { palette, isSpacious, iconScale } = useAppearance();
   const { foreground, fill, border } = getButtonColors(kind, palette);
   const isPrimary = kind === 'primary';
+  const iconSize = isPrimary ? 26 : 22;
+  const reservedWidth =
+    2 * (BORDER_WIDTH + HORIZONTAL_PADDING) + (icon ? iconSize * iconScale + ICON_GAP : 0);
   return (
     <PressTarget
       {...targetProps}
@@ -69,15 +81,17 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
         isSpacious && styles.spacious,
         border !== undefined && [styles.bordered, { borderColor: border, backgroundColor: fill }],
         isLeftAligned && styles.leftAligned,
+        isIconLast && styles.iconLast,
         style,
       ]}
     >
       {isPrimary && <GradientFill colors={palette.action} style={styles.gradient} />}
-      {icon && <Icon icon={icon} color={foreground} size={isPrimary ? 26 : 22} />}
+      {icon && <Icon icon={icon} color={foreground} size={iconSize} />}
       <AppText
         variant={textVariant ?? (isPrimary ? 'action' : 'label')}
         color={foreground}
         isCentered={!isLeftAligned}
+        fitBox={fitWidth === undefined ? undefined : { width: fitWidth - reservedWidth }}
       >
         {label}
       </AppText>
@@ -90,11 +104,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: ICON_GAP,
     borderRadius: RADIUS.control,
   },
-  spacious: { minHeight: 72 },
-  bordered: { borderWidth: BORDER_WIDTH, paddingHorizontal: 3 },
+  spacious: { minHeight: SPACIOUS_TARGET_SIZE },
+  bordered: { borderWidth: BORDER_WIDTH, paddingHorizontal: HORIZONTAL_PADDING },
+  iconLast: { flexDirection: 'row-reverse' },
   leftAligned: {
     justifyContent: 'flex-start',
     gap: SPACE.sm,

@@ -2,18 +2,31 @@ import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useAppearance } from '../context/appearance';
-import { scaleTextSize } from '../presentation/metrics';
 import { expandUnitSymbols } from '../presentation/accessibilityText';
-import { TEXT_VARIANTS, type TextVariant } from '../presentation/tokens';
+import { scaleTextSize } from '../presentation/metrics';
+import { fitTextSize, getLineHeight, type TextBox } from '../presentation/textFit';
+import { FONT_FAMILY, TEXT_VARIANTS, type TextVariant } from '../presentation/tokens';
 
-const LINE_HEIGHT_RATIO = 1.25;
+export interface TextSegment {
+  text: string;
+  isMarked: boolean;
+}
 
 /** There is no `style` prop, so no caller can set a size below the minimum. */
 interface AppTextProps extends Pick<TextProps, 'role' | 'testID'> {
-  children: string;
+  children: string | readonly TextSegment[];
   variant?: TextVariant;
   color?: string;
   isCentered?: boolean;
+  /** Shrinks enlarged text to fit, where wrapping would move a control. */
+  fitBox?: TextBox;
+}
+
+function Segment({ text, isMarked }: TextSegment): ReactElement | string {
+  const { palette } = useAppearance();
+  if (!isMarked) return text;
+  const colors = { color: palette.onSelected, backgroundColor: palette.selected };
+  return <Text style={[styles.marked, colors]}>{text}</Text>;
 }
 
 export function AppText({
@@ -21,25 +34,29 @@ export function AppText({
   variant = 'body',
   color,
   isCentered,
+  fitBox,
   ...textProps
 }: AppTextProps): ReactElement {
   const { palette, textScale } = useAppearance();
+  const { i18n } = useLingui();
+  const isPlain = typeof children === 'string';
+  const text = isPlain ? children : children.map((segment) => segment.text).join('');
   const { size, fontFamily } = TEXT_VARIANTS[variant];
-  const fontSize = scaleTextSize(size, textScale);
-  const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_RATIO);
-  const accessibilityText = expandUnitSymbols(children, useLingui().i18n);
+  const scaledSize = scaleTextSize(size, textScale);
+  const fontSize = fitBox ? fitTextSize(text, scaledSize, fitBox) : scaledSize;
+  const accessibilityText = expandUnitSymbols(text, i18n);
   return (
     <Text
       {...textProps}
-      aria-label={accessibilityText === children ? undefined : accessibilityText}
+      aria-label={accessibilityText === text ? undefined : accessibilityText}
       allowFontScaling={false}
       style={[
         styles.text,
         isCentered && styles.centered,
-        { fontFamily, fontSize, lineHeight, color: color ?? palette.text },
+        { fontFamily, fontSize, lineHeight: getLineHeight(fontSize), color: color ?? palette.text },
       ]}
     >
-      {children}
+      {isPlain ? text : children.map((segment, index) => <Segment key={index} {...segment} />)}
     </Text>
   );
 }
@@ -52,4 +69,5 @@ export function Heading(props: AppTextProps): ReactElement {
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%' },
   centered: { textAlign: 'center' },
+  marked: { fontFamily: FONT_FAMILY.bold },
 });

@@ -2,15 +2,16 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance';
+import { useFormatter } from '../context/formatter';
 import { getCategory, isLow, type Level } from '../domain/category';
 import type { Measurement } from '../presentation/readingDescriptions';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../presentation/tokens';
-import { wording } from '../presentation/wording';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 export function LevelChip({ level }: { level: Level }): ReactElement {
   const { palette } = useAppearance();
+  const formatter = useFormatter();
   const { foreground, fill, border } =
     level === 'Low'
       ? { foreground: palette.onLow, fill: palette.low, border: palette.low }
@@ -19,7 +20,7 @@ export function LevelChip({ level }: { level: Level }): ReactElement {
     <View style={[styles.chip, { backgroundColor: fill, borderColor: border }]}>
       {level === 'Low' && <Icon icon={ArrowDown} color={foreground} size={18} />}
       <AppText variant="label" color={foreground}>
-        {wording.levels[level]}
+        {formatter.formatLevel(level)}
       </AppText>
     </View>
   );

@@ -16,6 +16,8 @@ interface ChoiceGroupProps<T> {
   getIcon?: (option: T) => LucideIcon;
   columnCount?: number;
   minCellWidth?: number;
+  /** The width of one choice. Each label then stays on one line. */
+  fitWidth?: number;
 }
 
 export function ChoiceGroup<T extends string | number>(props: ChoiceGroupProps<T>): ReactElement {
@@ -31,10 +33,10 @@ export function ChoiceGroup<T extends string | number>(props: ChoiceGroupProps<T
               key={option}
               role="radio"
               isChecked={isSelected}
-              isRepeatable
               kind={isSelected ? 'selected' : 'outlined'}
               icon={isSelected ? Check : decorativeIcon}
               label={props.getLabel(option)}
+              fitWidth={props.fitWidth}
               onPress={() => props.onSelect(option)}
               style={layout.grow}
             />

@@ -2,37 +2,66 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
 
-const GUARD_DURATION_MS = 650;
-const GUARD_RADIUS = 32;
+// One second between the taps, plus the time that the second finger press lasts.
+const GUARD_DURATION_MS = 1150;
+// Smaller than the gap between two controls, so the guard never covers a neighbour.
+const GUARD_MARGIN = 4;
 
-const useGuardStore = create<{ point: { x: number; y: number } | undefined }>(() => ({
-  point: undefined,
-}));
+interface Area {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
 
-export function guardAgainstDoubleTap({ nativeEvent }: GestureResponderEvent): void {
+const useGuardStore = create<{ area: Area | undefined }>(() => ({ area: undefined }));
+
+export function startDoubleTapGuard({ nativeEvent, currentTarget }: GestureResponderEvent): void {
   // A press from a keyboard or a screen reader has no position.
-  if (!nativeEvent.pageX) return;
-  useGuardStore.setState({ point: { x: nativeEvent.pageX, y: nativeEvent.pageY } });
+  if (!nativeEvent.pageX) return stopDoubleTapGuard();
+  const { left, top, width, height } = currentTarget.getBoundingClientRect();
+  useGuardStore.setState({
+    area: {
+      left: left - GUARD_MARGIN,
+      top: top - GUARD_MARGIN,
+      width: width + 2 * GUARD_MARGIN,
+      height: height + 2 * GUARD_MARGIN,
+    },
+  });
+}
+
+export function stopDoubleTapGuard(): void {
+  useGuardStore.setState({ area: undefined });
+}
+
+/** True for a second tap that a busy phone dispatched before it had drawn the guard. */
+export function isInsideDoubleTapGuard({ nativeEvent }: GestureResponderEvent): boolean {
+  const { area } = useGuardStore.getState();
+  if (!area || !nativeEvent.pageX) return false;
+  const x = nativeEvent.pageX - area.left;
+  const y = nativeEvent.pageY - area.top;
+  return x > 0 && x < area.width && y > 0 && y < area.height;
 }
 
 /**
- * Briefly covers the position of the last press, so that the second tap of a double tap cannot
- * reach a control that has just appeared there. The rest of the screen responds at once.
+ * Covers the area of the last pressed control, so that a second tap cannot reach whatever has
+ * appeared there. The rest of the screen responds at once, and a press there ends the guard.
  */
 export function DoubleTapGuard(): ReactElement | null {
-  const point = useGuardStore((state) => state.point);
+  const area = useGuardStore((state) => state.area);
   useEffect(() => {
-    if (!point) return undefined;
-    const timer = setTimeout(() => useGuardStore.setState({ point: undefined }), GUARD_DURATION_MS);
+    if (!area) return undefined;
+    const timer = setTimeout(stopDoubleTapGuard, GUARD_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [point]);
+  }, [area]);
 
-  if (!point) return null;
+  if (!area) return null;
   return (
     <View style={styles.viewport}>
       <View
+        testID="double-tap-guard"
         onStartShouldSetResponder={() => true}
-        style={[styles.guard, { left: point.x - GUARD_RADIUS, top: point.y - GUARD_RADIUS }]}
+        style={[styles.guard, area]}
       />
     </View>
   );
@@ -40,5 +69,5 @@ export function DoubleTapGuard(): ReactElement | null {
 
 const styles = StyleSheet.create({
   viewport: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
-  guard: { position: 'absolute', width: 2 * GUARD_RADIUS, height: 2 * GUARD_RADIUS },
+  guard: { position: 'absolute' },
 });

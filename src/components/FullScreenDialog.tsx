@@ -1,5 +1,5 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { wording } from '../presentation/wording';
 import { ActionButton } from './ActionButton';
 import { ModalLayer } from './ModalLayer';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
@@ -10,12 +10,13 @@ interface FullScreenDialogProps extends Omit<ScreenFrameProps, 'leadingAction' |
 }
 
 export function FullScreenDialog({ onCancel, ...frameProps }: FullScreenDialogProps): ReactElement {
+  const { t } = useLingui();
   return (
     <ModalLayer title={frameProps.title} onClose={onCancel}>
       <ScreenFrame
         {...frameProps}
         isModal
-        leadingAction={<ActionButton kind="link" label={wording.cancel} onPress={onCancel} />}
+        leadingAction={<ActionButton kind="link" label={t`Cancel`} onPress={onCancel} />}
       />
     </ModalLayer>
   );

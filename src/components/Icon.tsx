@@ -4,9 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { RADIUS, SPACE } from '../presentation/tokens';
 
-// Icons grow less than text, which needs the width more.
-const MAX_ICON_SCALE = 1.5;
-
 interface IconProps {
   icon: LucideIcon;
   color: string;
@@ -21,14 +18,10 @@ export const Icon = memo(function Icon({
   size = 22,
   testID,
 }: IconProps): ReactElement {
-  const { textScale } = useAppearance();
+  const { iconScale } = useAppearance();
   return (
     <View aria-hidden testID={testID}>
-      <IconShape
-        color={color}
-        size={size * Math.min(textScale, MAX_ICON_SCALE)}
-        strokeWidth={2.25}
-      />
+      <IconShape color={color} size={size * iconScale} strokeWidth={2.25} />
     </View>
   );
 });

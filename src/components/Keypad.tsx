@@ -1,12 +1,13 @@
+import { useLingui } from '@lingui/react/macro';
 import Delete from 'lucide-react-native/icons/delete';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { useFormatter } from '../context/formatter';
 import { useServices } from '../context/services';
 import type { KeypadKey } from '../domain/valueInput';
+import { getKeyVariant } from '../presentation/metrics';
 import { BORDER_WIDTH, RADIUS } from '../presentation/tokens';
-import { wording } from '../presentation/wording';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { layout } from './layoutStyles';
@@ -22,10 +23,6 @@ const TWO_KEY_ROWS: KeypadKey[][] = [
   ['1', '2', '3', '4', '5', 'erase'],
   ['6', '7', '8', '9', '0', 'decimal'],
 ];
-const ACCESSIBILITY_LABELS: Partial<Record<KeypadKey, string>> = {
-  decimal: wording.form.decimalKey,
-  erase: wording.form.eraseKey,
-};
 const MAX_ROW_HEIGHT = 112;
 
 interface KeypadProps {
@@ -34,14 +31,23 @@ interface KeypadProps {
   onKey: (key: KeypadKey) => void;
 }
 
-export function Keypad({ hasDecimalKey, hasTwoRows, onKey }: KeypadProps): ReactElement {
+export const Keypad = memo(function Keypad({
+  hasDecimalKey,
+  hasTwoRows,
+  onKey,
+}: KeypadProps): ReactElement {
+  const { t } = useLingui();
   const { palette, gap, textScale } = useAppearance();
   const { playKeyHaptic } = useServices().adapters;
   const { decimalSeparator } = useFormatter().region;
+  const accessibilityLabels: Partial<Record<KeypadKey, string>> = {
+    decimal: t`Decimal point`,
+    erase: t({ message: 'Erase', comment: 'Keypad key that removes the last digit' }),
+  };
 
   const renderKey = (key: KeypadKey): ReactElement => (
     <PressTarget
-      accessibilityLabel={ACCESSIBILITY_LABELS[key] ?? key}
+      accessibilityLabel={accessibilityLabels[key] ?? key}
       isRepeatable
       onPress={() => {
         playKeyHaptic();
@@ -52,13 +58,15 @@ export function Keypad({ hasDecimalKey, hasTwoRows, onKey }: KeypadProps): React
       {key === 'erase' ? (
         <Icon icon={Delete} color={palette.text} size={32} />
       ) : (
-        <AppText variant="key">{key === 'decimal' ? decimalSeparator : key}</AppText>
+        <AppText variant={getKeyVariant(textScale)}>
+          {key === 'decimal' ? decimalSeparator : key}
+        </AppText>
       )}
     </PressTarget>
   );
 
   return (
-    <View style={[layout.grow, { gap }]}>
+    <View testID="keypad" style={[layout.grow, { gap }]}>
       {(hasTwoRows ? TWO_KEY_ROWS : KEY_ROWS).map((keys, rowIndex) => (
         <View key={rowIndex} style={[styles.row, { gap, maxHeight: MAX_ROW_HEIGHT * textScale }]}>
           {keys.map((key) => (
@@ -70,7 +78,7 @@ export function Keypad({ hasDecimalKey, hasTwoRows, onKey }: KeypadProps): React
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row' },

@@ -15,10 +15,10 @@ export interface PageMessageProps {
 
 /** Explains why a screen has nothing to show, and what to do next. */
 export function PageMessage({ icon, title, hint }: PageMessageProps): ReactElement {
-  const { palette } = useAppearance();
+  const { palette, isStacked, isLandscapePhone } = useAppearance();
   return (
     <Panel style={styles.panel}>
-      <IconTile icon={icon} size={40} />
+      {!isStacked && !isLandscapePhone && <IconTile icon={icon} size={40} />}
       <Heading variant="title" isCentered>
         {title}
       </Heading>

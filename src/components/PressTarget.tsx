@@ -11,7 +11,7 @@ import {
 import { useAppearance } from '../context/appearance';
 import { expandUnitSymbols } from '../presentation/accessibilityText';
 import { MIN_TARGET_SIZE } from '../presentation/tokens';
-import { guardAgainstDoubleTap } from './DoubleTapGuard';
+import { isInsideDoubleTapGuard, startDoubleTapGuard, stopDoubleTapGuard } from './DoubleTapGuard';
 import { layout } from './layoutStyles';
 
 export interface PressTargetProps {
@@ -61,7 +61,9 @@ export function PressTarget(props: PressTargetProps): ReactElement {
       disabled={isDisabled}
       testID={props.testID}
       onPress={(event) => {
-        if (!isRepeatable) guardAgainstDoubleTap(event);
+        if (isInsideDoubleTapGuard(event)) return;
+        if (isRepeatable) stopDoubleTapGuard();
+        else startDoubleTapGuard(event);
         onPress();
       }}
       style={({ pressed }) => [

@@ -37,3 +37,13 @@ test.each([
     ),
   ).toBe(expectedText);
 });
+
+test.each(['TH', 'SA'])(
+  'the locale tag for region %s names the Gregorian calendar',
+  (regionCode) => {
+    const createFormat = jest.spyOn(Intl, 'DateTimeFormat');
+    new Formatter('mgdl', { regionCode }, TODAY_MS).formatDate(TODAY_MS, 'monthDayYear');
+    expect(createFormat.mock.lastCall[0]).toBe(`en-${regionCode}-u-ca-gregory`);
+    createFormat.mockRestore();
+  },
+);

@@ -21,6 +21,7 @@ const DATE_STYLES = {
   longMonthDayYear: { year: 'numeric', month: 'long', day: 'numeric' },
   weekdayMonthDay: { weekday: 'long', month: 'long', day: 'numeric' },
   shortWeekdayMonthDay: { weekday: 'short', month: 'short', day: 'numeric' },
+  shortWeekdayMonthDayYear: { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof DATE_STYLES;
@@ -90,9 +91,9 @@ export class Formatter {
 
   formatDate(epochMs: number, style: DateStyle): string {
     // A DateTimeFormat keeps the zone it was created in, so it gets the local date as UTC.
-    this.dateFormats[style] ??= new Intl.DateTimeFormat(this.i18n.locale, {
+    // Hermes on iOS ignores the `calendar` option, but passes on the locale's extension.
+    this.dateFormats[style] ??= new Intl.DateTimeFormat(`${this.i18n.locale}-u-ca-gregory`, {
       ...DATE_STYLES[style],
-      calendar: 'gregory',
       timeZone: 'UTC',
     });
     const date = new Date(epochMs);

@@ -1,6 +1,20 @@
-import { MIN_TEXT_SIZE, MIN_VALUE_SIZE, SPACE } from './tokens';
+import { getLineHeight } from './textFit';
+import {
+  BORDER_WIDTH,
+  MIN_TARGET_SIZE,
+  MIN_TEXT_SIZE,
+  MIN_VALUE_SIZE,
+  SPACE,
+  SPACIOUS_TARGET_SIZE,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from './tokens';
 
 const LARGE_TEXT_FACTOR = 1.2;
+// Icons grow less than text, which needs the width more.
+const MAX_ICON_SCALE = 1.5;
+const MAX_FULL_KEY_SCALE = 1.5;
+const FOOTER_TO_WINDOW_HEIGHT = 0.08;
 // Screen widths, in points per unit of text scale.
 const WIDTH_FOR_SYSTEM_SCALE = 190;
 const WIDTH_FOR_LONGEST_WORD = 150;
@@ -22,7 +36,12 @@ export interface MetricsInput {
 
 export interface Metrics {
   textScale: number;
+  iconScale: number;
   windowHeight: number;
+  /** Height of a button with a one-line label. */
+  controlHeight: number;
+  /** Height of a screen's main action. */
+  footerHeight: number;
   /** Horizontal margin of a screen, and padding of a card. */
   gutter: number;
   /** Distance between adjacent controls. */
@@ -68,9 +87,17 @@ export function computeMetrics(input: MetricsInput): Metrics {
     ? Math.min(width - 2 * gutter, MAX_TWO_COLUMN_WIDTH * textScale)
     : readableWidth;
   const columnWidth = isWide ? (fullWidth - gutter) / 2 : fullWidth;
+  const minButtonHeight = isSpacious ? SPACIOUS_TARGET_SIZE : MIN_TARGET_SIZE;
   return {
     textScale,
+    iconScale: Math.min(textScale, MAX_ICON_SCALE),
     windowHeight: height,
+    controlHeight: Math.max(minButtonHeight, getControlHeight('label', textScale)),
+    footerHeight: Math.max(
+      minButtonHeight,
+      getControlHeight('action', textScale),
+      Math.round(height * FOOTER_TO_WINDOW_HEIGHT),
+    ),
     gutter,
     gap: isShort ? 5 : gutter / 2,
     isShort,
@@ -88,6 +115,17 @@ export function computeMetrics(input: MetricsInput): Metrics {
 /** Every variant gains the points that body text gains, so headings stay within the screen. */
 export function scaleTextSize(baseSize: number, textScale: number): number {
   return Math.round(baseSize + MIN_TEXT_SIZE * (textScale - 1));
+}
+
+/** Returns the height of a bordered control that holds one line of `variant`. */
+export function getControlHeight(variant: TextVariant, textScale: number): number {
+  const lineHeight = getLineHeight(scaleTextSize(TEXT_VARIANTS[variant].size, textScale));
+  return Math.max(MIN_TARGET_SIZE, lineHeight + 2 * BORDER_WIDTH);
+}
+
+/** With large text, the digits give up their extra size so that every key stays in view. */
+export function getKeyVariant(textScale: number): TextVariant {
+  return textScale > MAX_FULL_KEY_SCALE ? 'action' : 'key';
 }
 
 export const VALUE_TRACKING_IN_EM = -0.03;

@@ -18,7 +18,10 @@ describe.each([
 
   test('gives all text a contrast of 7:1', () => {
     const pairs = [
-      ...cross([palette.text, palette.secondaryText, palette.heading, palette.link], surfaces),
+      ...cross(
+        [palette.text, palette.secondaryText, palette.heading, palette.link, palette.error],
+        surfaces,
+      ),
       ...cross([palette.onAction], palette.action),
       [palette.onSelected, palette.selected],
       [palette.onLow, palette.low],

@@ -140,6 +140,7 @@ export const BORDER_WIDTH = 1.5;
 export const MIN_TEXT_SIZE = 20;
 export const MIN_VALUE_SIZE = 48;
 export const MIN_TARGET_SIZE = 56;
+export const SPACIOUS_TARGET_SIZE = 72;
 
 export const FONT_FAMILY = {
   medium: 'Figtree_500Medium',

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppearance } from '../context/appearance';
+import { BORDER_WIDTH, RADIUS, SPACE } from '../presentation/tokens';
+import { ActionButton, type ActionButtonProps } from './ActionButton';
+import { AppText, Heading } from './AppText';
+import { ModalLayer } from './ModalLayer';
+import { Panel } from './Panel';
+import { useAnnouncement } from './useAnnouncement';
+
+const MAX_WIDTH = 480;
+
+export interface DialogContentProps {
+  title: string;
+  message: string;
+  /** Scrolls with the message, after it. */
+  children?: ReactNode;
+  /** Fixes the buttons' positions, counted from the last one, for a sequence of dialogs. */
+  isBottomAligned?: boolean;
+}
+
+interface DialogFrameProps extends DialogContentProps {
+  buttons: ActionButtonProps[];
+  /** Called by the system's back action. */
+  onClose: () => void;
+}
+
+/** A tap outside does not close it, because stray taps are common. */
+export function DialogFrame(props: DialogFrameProps): ReactElement {
+  const { title, message } = props;
+  const { palette, gutter, textScale, readableWidth, controlHeight } = useAppearance();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(`${title} ${message}`);
+  const width = Math.min(readableWidth, MAX_WIDTH * textScale);
+  const scrimStyle = {
+    justifyContent: props.isBottomAligned ? 'flex-end' : 'center',
+    paddingTop: insets.top + gutter,
+    paddingBottom: insets.bottom + gutter,
+    backgroundColor: palette.scrim,
+  } as const;
+  return (
+    <ModalLayer title={title} onClose={props.onClose}>
+      <View style={[styles.scrim, scrimStyle]}>
+        <Panel style={[styles.dialog, { width }]}>
+          <ScrollView
+            key={title}
+            tabIndex={0}
+            persistentScrollbar
+            contentContainerStyle={styles.text}
+          >
+            <Heading variant="title">{title}</Heading>
+            <AppText>{message}</AppText>
+            {props.children}
+          </ScrollView>
+          {props.buttons.map((button, index) => (
+            <ActionButton
+              key={index}
+              {...button}
+              fitWidth={width - 2 * (gutter + BORDER_WIDTH)}
+              style={{ height: controlHeight + SPACE.xs }}
+            />
+          ))}
+        </Panel>
+      </View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center' },
+  dialog: { flexShrink: 1, borderRadius: RADIUS.hero },
+  text: { gap: SPACE.sm, paddingVertical: SPACE.sm },
+});

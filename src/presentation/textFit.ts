@@ -1,0 +1,73 @@
+import { sum } from 'd3-array';
+import { MIN_TEXT_SIZE } from './tokens';
+
+const LINE_HEIGHT_RATIO = 1.25;
+// Advance widths in em, rounded up from Figtree's heaviest bundled weight.
+const CHARACTER_WIDTHS: [characters: string, widthInEm: number][] = [
+  [' \u00a0’', 0.24],
+  ['.,:!Iijlíł', 0.3],
+  ['()-frt', 0.41],
+  ['/sz', 0.48],
+  ['?aceknuvx', 0.57],
+  ['ACDGHKNOQUVXY', 0.79],
+  ['%Mmw', 0.88],
+  ['W', 1],
+];
+const WIDTH_BY_CHARACTER = new Map(
+  CHARACTER_WIDTHS.flatMap(([characters, widthInEm]) =>
+    Array.from(characters, (character) => [character, widthInEm] as const),
+  ),
+);
+const DEFAULT_WIDTH_IN_EM = 0.63;
+
+export interface TextBox {
+  width: number;
+  /** Undefined allows exactly one line. */
+  height?: number;
+}
+
+export function getLineHeight(fontSize: number): number {
+  return Math.ceil(fontSize * LINE_HEIGHT_RATIO);
+}
+
+/** Overestimates slightly. It lets a screen choose its layout without a measuring pass. */
+export function estimateTextWidth(text: string, fontSize: number): number {
+  return (
+    fontSize * sum(text, (character) => WIDTH_BY_CHARACTER.get(character) ?? DEFAULT_WIDTH_IN_EM)
+  );
+}
+
+function countLines(paragraph: string, fontSize: number, lineWidth: number): number {
+  const spaceWidth = estimateTextWidth(' ', fontSize);
+  let lineCount = 0;
+  let remainingWidth = 0;
+  for (const word of paragraph.split(' ')) {
+    const wordWidth = estimateTextWidth(word, fontSize);
+    if (spaceWidth + wordWidth <= remainingWidth) {
+      remainingWidth -= spaceWidth + wordWidth;
+    } else {
+      lineCount += Math.ceil(wordWidth / lineWidth);
+      remainingWidth = lineWidth - wordWidth;
+    }
+  }
+  return lineCount;
+}
+
+export function estimateTextHeight(text: string, fontSize: number, lineWidth: number): number {
+  const lineCount = sum(text.split('\n'), (paragraph) =>
+    countLines(paragraph, fontSize, lineWidth),
+  );
+  return lineCount * getLineHeight(fontSize);
+}
+
+/** Returns the largest size, from `preferredSize` down to the minimum, at which `text` fits. */
+export function fitTextSize(text: string, preferredSize: number, box: TextBox): number {
+  const { width, height = Infinity } = box;
+  const unbreakableParts = box.height === undefined ? [text] : text.split(/[ \n]/);
+  const widestInEm = Math.max(...unbreakableParts.map((part) => estimateTextWidth(part, 1)));
+  let fontSize = Math.min(preferredSize, Math.floor(width / widestInEm));
+  while (fontSize > MIN_TEXT_SIZE && estimateTextHeight(text, fontSize, width) > height) {
+    fontSize -= 1;
+  }
+  return Math.max(MIN_TEXT_SIZE, fontSize);
+}
