@@ -94,7 +94,11 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { root: './src/app', sitemap: false }],
-    'expo-localization',
+    // An app built with the iOS 27 SDK crashes at launch without a scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // A right-to-left layout would mirror the keypad and the charts.
+    ['expo-localization', { supportsRTL: false }],
+    './plugins/withAndroidRtlDisabled.ts',
     [
       'expo-splash-screen',
       {

@@ -47,6 +47,14 @@ test('disables over-the-air updates', async () => {
   expect(enabledValue).toBe('false');
 });
 
+test('disables right-to-left layout, whatever a library manifest declares', async () => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(await readAppManifest());
+  expect(application.$).toMatchObject({
+    'android:supportsRtl': 'false',
+    'tools:replace': 'android:supportsRtl',
+  });
+});
+
 test('allows system backups', async () => {
   expect(AndroidConfig.AllowBackup.getAllowBackupFromManifest(await readAppManifest())).toBe(true);
 });

@@ -23,9 +23,46 @@ describe('default build', () => {
     TALLYDROP_ICLOUD: undefined,
   });
 
+  function readAppDelegate() {
+    return readTextFile(directory, 'ios/Tallydrop/AppDelegate.swift');
+  }
+
   function readXcodeProject() {
     return readTextFile(directory, 'ios/Tallydrop.xcodeproj/project.pbxproj');
   }
+
+  test("declares a single scene with Expo's scene delegate", () => {
+    expect(readAppPlist(directory, 'Info.plist').UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+        ],
+      },
+    });
+  });
+
+  test('leaves starting React Native to the scene delegate', () => {
+    expect(readAppDelegate()).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(readAppDelegate()).not.toContain('startReactNative');
+  });
+
+  // A watch transfer launches the app in the background, where no scene connects.
+  test('forwards the launch to app delegate subscribers without a scene', () => {
+    const launchCall = 'application(application, didFinishLaunchingWithOptions: launchOptions)';
+    const superclassPath = 'node_modules/expo/ios/AppDelegates/ExpoAppDelegate.swift';
+    expect(readAppDelegate()).toContain(`super.${launchCall}`);
+    expect(readTextFile(superclassPath)).toContain(
+      `ExpoAppDelegateSubscriberManager.${launchCall}`,
+    );
+  });
+
+  test('disables right-to-left layout', () => {
+    const infoPlist = readAppPlist(directory, 'Info.plist');
+    expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+    // With any value for this key, expo-localization ignores supportsRTL.
+    expect(infoPlist).not.toHaveProperty('ExpoLocalization_forcesRTL');
+  });
 
   test('is entitled to the CloudKit container that Info.plist names', () => {
     const containerId = readAppPlist(directory, 'Info.plist').TallydropCloudContainerIdentifier;
