@@ -1,9 +1,11 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const { hermesGlobals, hermesProperties, hermesSyntax } = require('./eslint/hermesRestrictions');
 
 // A layer may import only the layers listed after it.
 const LAYERS = ['app', 'screens', 'components', 'context', 'presentation', 'services', 'domain'];
 const SHIPPED_PATHS = ['./src', './modules', './App.tsx', './index.ts'];
+const SHIPPED_FILES = ['{src,modules}/**/*.{ts,tsx}', 'App.tsx', 'index.ts'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
@@ -42,6 +44,15 @@ module.exports = defineConfig([
           ],
         },
       ],
+    },
+  },
+  {
+    files: SHIPPED_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', ...hermesGlobals],
+      'no-restricted-properties': ['error', ...hermesProperties],
+      'no-restricted-syntax': ['error', ...hermesSyntax],
     },
   },
 ]);

@@ -1,0 +1,53 @@
+import { spawnSync } from 'node:child_process';
+
+const MISSING_BUILT_INS = [
+  '[2, 1].toSorted();',
+  'Object.groupBy([1], String);',
+  'Array.fromAsync([]);',
+  'Buffer.from("a");',
+  'new Intl.RelativeTimeFormat("en");',
+  'new Intl.NumberFormat("en").formatToParts(1);',
+  'new Map().values().filter(Boolean);',
+  '"a".matchAll(/a/g).toArray();',
+];
+const ALLOWED_STATEMENTS = [
+  '[2, 1].findLast(Boolean);',
+  'Object.values({}).filter(Boolean);',
+  'Array.from(new Map().values()).filter(Boolean);',
+  'new Intl.PluralRules("en");',
+];
+const STATEMENTS = [...MISSING_BUILT_INS, ...ALLOWED_STATEMENTS];
+
+/** Lints one statement a line as `filePath`. ESLint cannot import its config inside Jest. */
+function listRejectedStatements(filePath) {
+  const { stdout } = spawnSync(
+    process.execPath,
+    ['node_modules/eslint/bin/eslint.js', '--format=json', '--stdin', '--stdin-filename', filePath],
+    { input: STATEMENTS.join('\n'), encoding: 'utf8' },
+  );
+  const [{ messages, fatalErrorCount }] = JSON.parse(stdout);
+  expect(fatalErrorCount).toBe(0);
+  return messages
+    .filter(({ ruleId }) => ruleId.startsWith('no-restricted-'))
+    .map(({ line }) => STATEMENTS[line - 1]);
+}
+
+describe('in shipped code', () => {
+  let rejectedStatements;
+
+  beforeAll(() => {
+    rejectedStatements = listRejectedStatements('src/domain/example.ts');
+  });
+
+  test.each(MISSING_BUILT_INS)('rejects a built-in that Hermes lacks: %s', (statement) => {
+    expect(rejectedStatements).toContain(statement);
+  });
+
+  test.each(ALLOWED_STATEMENTS)('allows %s', (statement) => {
+    expect(rejectedStatements).not.toContain(statement);
+  });
+});
+
+test('does not restrict scripts, which run in Node', () => {
+  expect(listRejectedStatements('scripts/example.ts')).toEqual([]);
+});
