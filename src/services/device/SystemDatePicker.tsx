@@ -2,6 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import type { DatePickerProps } from '../platformAdapters';
+import { commonAdapters } from './commonAdapters';
 
 export function SystemDatePicker({
   dateMs,
@@ -25,6 +26,10 @@ export function SystemDatePicker({
       maximumDate={new Date(maxDateMs)}
       onValueChange={handleValueChange}
       onDismiss={onClose}
+      onError={(error) => {
+        commonAdapters.reportError('datePicker.openDialog', error);
+        onClose();
+      }}
     />
   );
 }
