@@ -1,5 +1,5 @@
 import { buildPeriod, listDailyFields } from '../../test/support/periodFixtures';
-import { filterPeriod, hasTrend } from './period';
+import { filterPeriod, findMostFrequentTiming, hasTrend } from './period';
 
 test('7 days are today and the 6 days before it', () => {
   const included = ['2027-01-07T23:59:59Z', '2027-01-01T00:00:00Z'];
@@ -16,4 +16,9 @@ test('a timing filter keeps only that timing', () => {
 test('a trend needs 3 readings', () => {
   expect(hasTrend(buildPeriod(listDailyFields(2)))).toBe(false);
   expect(hasTrend(buildPeriod(listDailyFields(3)))).toBe(true);
+});
+
+test('finds the timing with most readings', () => {
+  const fields = ['Fasting', 'Bedtime', 'Bedtime'].map((timing) => ({ timing }));
+  expect(findMostFrequentTiming(buildPeriod(fields))).toBe('Bedtime');
 });

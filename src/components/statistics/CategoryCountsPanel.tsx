@@ -1,29 +1,42 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppearance } from '../../context/appearance';
+import { useFormatter } from '../../context/formatter';
 import type { Period } from '../../domain/period';
-import { describeLevelCounts } from '../../presentation/report/periodDescriptions';
-import { SPACE } from '../../presentation/tokens';
-import { wording } from '../../presentation/wording';
+import { countCategories } from '../../domain/statistics';
+import { listCategoryShares } from '../../presentation/statistics/categoryDescriptions';
+import { RADIUS, SPACE } from '../../presentation/tokens';
 import { AppText, Heading } from '../AppText';
 import { LevelChip } from '../CategoryChips';
 import { layout } from '../layoutStyles';
 import { Panel } from '../Panel';
+import { CategoryBar } from './CategoryBar';
 
 export function CategoryCountsPanel({ period }: { period: Period }): ReactElement {
-  const text = wording.statistics;
+  const { t } = useLingui();
+  const { palette } = useAppearance();
+  const counts = countCategories(period.readings);
+  const shares = listCategoryShares(counts, useFormatter());
   return (
     <Panel testID="category-counts" style={layout.grow}>
-      <Heading>{text.formatFilteredTitle(text.categories, period.timing)}</Heading>
-      {describeLevelCounts(period).map(({ level, count }) => (
-        <View
-          key={level}
-          accessible
-          style={[layout.wrappingRow, level === 'Low' && styles.subtotal]}
-        >
-          <LevelChip level={level} />
-          <View style={styles.count}>
-            <AppText variant={level === 'Low' ? 'label' : 'title'}>{count}</AppText>
+      <Heading>{t`By category`}</Heading>
+      <CategoryBar counts={counts} />
+      {shares.map(({ category, count, percentage, lowNote }) => (
+        <View key={category} accessible style={styles.category}>
+          <View style={layout.wrappingRow}>
+            <LevelChip level={category} />
+            <View style={styles.count}>
+              <AppText variant="heading">{`${count} (${percentage})`}</AppText>
+            </View>
           </View>
+          {lowNote !== undefined && (
+            <View style={[styles.lowNote, { backgroundColor: palette.low }]}>
+              <AppText variant="label" color={palette.onLow}>
+                {lowNote}
+              </AppText>
+            </View>
+          )}
         </View>
       ))}
     </Panel>
@@ -31,7 +44,14 @@ export function CategoryCountsPanel({ period }: { period: Period }): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  category: { gap: SPACE.xs },
   // Keeps a count on the right when large text wraps it below its chip.
   count: { marginLeft: 'auto', maxWidth: '100%' },
-  subtotal: { paddingLeft: SPACE.xl },
+  lowNote: {
+    alignSelf: 'flex-start',
+    marginLeft: SPACE.lg,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
+  },
 });

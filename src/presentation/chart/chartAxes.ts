@@ -2,6 +2,7 @@ import { pairs, range, ticks } from 'd3-array';
 import { getLevelRanges } from '../../domain/levelRanges';
 import { getDayStartMs } from '../../domain/timeline';
 import { fromMgdl, toMgdl } from '../../domain/units';
+import { estimateTextWidth } from '../textFit';
 import type { ChartLayout } from './chartLayout';
 import { createHorizontalLine, drawRules, type Point } from './chartMarks';
 import type { DrawingLabel, DrawingLayer } from './drawing';
@@ -11,7 +12,6 @@ const LINE_HEIGHT = 1.05;
 const HALF_DIGIT_HEIGHT = 0.35;
 const TICK_LENGTH = 0.25;
 const VALUE_LABEL_OFFSET = 0.45;
-const DATE_CHARACTER_WIDTH = 0.56;
 const DATE_LABEL_GAP = 0.5;
 
 const GRID_LINE_COUNT = 5;
@@ -79,7 +79,7 @@ function createDateTick(
 ): DateTick {
   const noonMs = new Date(getDayStartMs(period.range.startMs, dayIndex)).setHours(12);
   const text = formatter.formatDate(noonMs, 'monthDay');
-  const labelWidth = text.length * DATE_CHARACTER_WIDTH * size.fontSize;
+  const labelWidth = estimateTextWidth(text, size.fontSize);
   const x = timeScale(noonMs);
   const label: DrawingLabel = {
     text,

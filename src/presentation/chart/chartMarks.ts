@@ -34,6 +34,8 @@ const MARKER_SHAPES: Record<Level, (r: number) => string> = {
   Diabetic: (r) => `m0,${-r}l${r},${2 * r}h${-2 * r}z`,
 };
 
+const BAND_ALPHA_HEX = '33';
+
 const lineGenerator = line().digits(2);
 
 function roundCoordinate(value: number): number {
@@ -70,10 +72,13 @@ export function drawRules(
 
 /** The edges keep the band visible on a printer that drops pale fills. */
 export function drawBand(box: Box, style: MarkStyle): DrawingPath[] {
-  const { hero, border } = style.palette.categories.Normal;
+  const { mark, border } = style.palette.categories.Normal;
   const edges = [box.top, box.bottom].map((y) => createHorizontalLine(box, y));
   return [
-    { d: `M${box.left},${box.top}H${box.right}V${box.bottom}H${box.left}Z`, fill: hero[0] },
+    {
+      d: `M${box.left},${box.top}H${box.right}V${box.bottom}H${box.left}Z`,
+      fill: mark + BAND_ALPHA_HEX,
+    },
     drawRules(edges, border, style),
   ];
 }

@@ -1,44 +1,42 @@
-import { useState, type ReactElement } from 'react';
+import { useLingui } from '@lingui/react/macro';
+import { useMemo, useState, type ReactElement } from 'react';
 import { BackButton } from '../../components/BackButton';
-import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { usePeriod } from '../../components/statistics/usePeriod';
-import { useAppearance } from '../../context/appearance';
 import { StorageNotice } from '../../components/StorageNotice';
-import { hasTrend } from '../../domain/period';
-import { wording } from '../../presentation/wording';
-import { LogReadingButton } from '../LogReadingButton';
+import { useAppearance } from '../../context/appearance';
+import {
+  DEFAULT_TREND_DAY_COUNT,
+  filterPeriod,
+  hasTrend,
+  type Period,
+  type TimingFilter,
+} from '../../domain/period';
+import { RangeChoices } from './RangeChoices';
+import { TimingChoices } from './TimingChoices';
 import { TooFewReadingsMessage } from './TooFewReadingsMessage';
 import { TrendDetails } from './TrendDetails';
 
-const DAY_COUNTS = [7, 30, 90];
-const DEFAULT_DAY_COUNT = 30;
+function TrendResults({ period, timing }: { period: Period; timing: TimingFilter }): ReactElement {
+  const filteredPeriod = useMemo(() => filterPeriod(period, timing), [period, timing]);
+  if (!hasTrend(filteredPeriod)) return <TooFewReadingsMessage period={filteredPeriod} />;
+  return <TrendDetails period={period} filteredPeriod={filteredPeriod} />;
+}
 
+/** The choices come first, so that nothing they change can move them. */
 export function TrendsPage(): ReactElement {
-  const { isNarrow, isWide } = useAppearance();
-  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const { t } = useLingui();
+  const { gap } = useAppearance();
+  const [dayCount, setDayCount] = useState(DEFAULT_TREND_DAY_COUNT);
+  const [timing, setTiming] = useState<TimingFilter>('Any');
   const period = usePeriod(dayCount);
-  const hasTooFewReadings = period !== undefined && !hasTrend(period);
   return (
-    <ScreenFrame
-      title={wording.trends.title}
-      leadingAction={<BackButton />}
-      hasTwoColumns
-      footer={hasTooFewReadings && <LogReadingButton />}
-    >
+    <ScreenFrame title={t`Trends`} leadingAction={<BackButton />} hasTwoColumns contentGap={gap}>
+      <RangeChoices dayCount={dayCount} onSelect={setDayCount} />
+      <TimingChoices timing={timing} onSelect={setTiming} />
       <StorageNotice />
-      <ChoiceGroup
-        accessibilityLabel={wording.statistics.rangeGroup}
-        options={DAY_COUNTS}
-        selectedOption={dayCount}
-        onSelect={setDayCount}
-        getLabel={wording.statistics.formatDayCount}
-        columnCount={isNarrow && !isWide ? 2 : DAY_COUNTS.length}
-      />
-      {!period && <LoadingIndicator />}
-      {hasTooFewReadings && <TooFewReadingsMessage period={period} />}
-      {period && hasTrend(period) && <TrendDetails period={period} />}
+      {period ? <TrendResults period={period} timing={timing} /> : <LoadingIndicator />}
     </ScreenFrame>
   );
 }

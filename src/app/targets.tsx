@@ -1,0 +1,2 @@
+export { TargetsPage as default } from '../screens/targets/TargetsPage';
+export { ErrorBoundary } from '../screens/recovery/RecoveryPage';
