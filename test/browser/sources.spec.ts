@@ -51,6 +51,17 @@ test('each button opens the website of its own source', async ({ app, page }) =>
     .toEqual(['www.merckmanuals.com', 'diabetes.org', 'pmc.ncbi.nlm.nih.gov', 'www.ngsp.org']);
 });
 
+test('says so when a website cannot be opened', async ({ app, page }) => {
+  await app.launch({ path: '/sources' });
+  await page.evaluate(() => {
+    window.open = () => {
+      throw new Error('No handler for the URL');
+    };
+  });
+  await page.getByRole('button', { name: 'Open website' }).first().click();
+  await expect(app.getDialog()).toContainText('The website did not open');
+});
+
 const NARROWEST_CONFIGURATIONS = DISPLAY_CONFIGURATIONS.filter(
   ({ contextOptions }) => contextOptions.viewport.width === 320,
 );

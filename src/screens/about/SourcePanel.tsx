@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { Notice } from '../../components/Notice';
-import { useAsyncAction } from '../../context/useAsyncAction';
+import { MessageDialog } from '../../components/MessageDialog';
+import { useServices } from '../../context/services';
 import type { Citation } from './citations';
 import { TextSection, type TextSectionProps } from './TextSections';
 
@@ -15,11 +15,20 @@ interface SourcePanelProps extends Omit<TextSectionProps, 'children'> {
 
 export function SourcePanel({ title, paragraphs, citation }: SourcePanelProps): ReactElement {
   const { t } = useLingui();
+  const { reportError } = useServices().adapters;
+  const [hasOpenFailed, setHasOpenFailed] = useState(false);
   const { reference, url } = citation;
-  const [openWebsite, status] = useAsyncAction('sources.openWebsite', () => Linking.openURL(url));
+
+  function openWebsite(): void {
+    Linking.openURL(url).catch((error: unknown) => {
+      reportError('sources.openWebsite', error);
+      setHasOpenFailed(true);
+    });
+  }
+
   return (
     <TextSection title={title} paragraphs={paragraphs}>
-      <AppText variant="label">{t`Source: ${reference}`}</AppText>
+      <AppText>{t`Source: ${reference}`}</AppText>
       <ActionButton
         kind="tinted"
         icon={ExternalLink}
@@ -27,8 +36,12 @@ export function SourcePanel({ title, paragraphs, citation }: SourcePanelProps): 
         accessibilityLabel={t`Open website: ${reference}`}
         onPress={openWebsite}
       />
-      {status === 'failed' && (
-        <Notice message={t`The website did not open. Check that this device has a web browser.`} />
+      {hasOpenFailed && (
+        <MessageDialog
+          title={t`The website did not open`}
+          message={t`Check that this device has a web browser.`}
+          onClose={() => setHasOpenFailed(false)}
+        />
       )}
     </TextSection>
   );

@@ -37,7 +37,7 @@ export function SourcesPage(): ReactElement {
       <SourcePanel
         title={t`The A1C formula`}
         paragraphs={[
-          t`A1C in % = (average in mg/dL + 46.7) ÷ 28.7`,
+          t`To estimate A1C, Tallydrop adds 46.7 to your average in mg/dL, then divides by 28.7.`,
           t`The formula comes from a study of 507 people, each with about 2,700 measurements over 3 months. A logbook has far fewer, so your laboratory A1C may differ.`,
         ]}
         citation={CITATIONS.a1cFormula}
@@ -45,7 +45,7 @@ export function SourcesPage(): ReactElement {
       <SourcePanel
         title={t`A1C in mmol/mol`}
         paragraphs={[
-          t`A1C in mmol/mol = (A1C in % − 2.15) × 10.929`,
+          t`Tallydrop subtracts 2.15 from the A1C percentage, then multiplies by 10.929.`,
           t`This is the equation that links the two laboratory standards for A1C, with its numbers rounded.`,
         ]}
         citation={CITATIONS.a1cUnitConversion}

@@ -16,11 +16,11 @@ export const CITATIONS = {
   },
   a1cFormula: {
     reference:
-      'Nathan DM et al. “Translating the A1C Assay Into Estimated Average Glucose Values.” Diabetes Care, 2008; 31(8): 1473–1478.',
+      'Nathan DM et al. “Translating the A1C Assay Into Estimated Average Glucose Values.” Diabetes Care, August 2008.',
     url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC2742903',
   },
   a1cUnitConversion: {
-    reference: 'NGSP. “IFCC Standardization of HbA1c.”',
+    reference: 'NGSP. The master equation for NGSP and IFCC results.',
     url: 'https://www.ngsp.org/ifcc.asp',
   },
 } satisfies Record<string, Citation>;
