@@ -6,6 +6,9 @@ import { useReducedMotion } from '../context/useReducedMotion';
 // Puts Home under a deep link, so that Back always has a destination.
 export const unstable_settings = { anchor: 'index' };
 
+// These hold a draft. On iOS, a finger that slides off a key would otherwise swipe back.
+const DRAFT_ROUTES = ['log', 'reading/[id]', 'target-editor'];
+
 export default function RootLayout(): ReactElement {
   const { palette } = useAppearance();
   const animation = useReducedMotion() ? 'none' : 'default';
@@ -18,8 +21,9 @@ export default function RootLayout(): ReactElement {
       }}
     >
       <Stack.Screen name="index" />
-      {/* A finger that slides off a key must not discard the entry. */}
-      <Stack.Screen name="log" options={{ gestureEnabled: false }} />
+      {DRAFT_ROUTES.map((name) => (
+        <Stack.Screen key={name} name={name} options={{ gestureEnabled: false }} />
+      ))}
     </Stack>
   );
 }

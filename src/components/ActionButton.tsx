@@ -87,14 +87,16 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
     >
       {isPrimary && <GradientFill colors={palette.action} style={styles.gradient} />}
       {icon && <Icon icon={icon} color={foreground} size={iconSize} />}
-      <AppText
-        variant={textVariant ?? (isPrimary ? 'action' : 'label')}
-        color={foreground}
-        isCentered={!isLeftAligned}
-        fitBox={fitWidth === undefined ? undefined : { width: fitWidth - reservedWidth }}
-      >
-        {label}
-      </AppText>
+      {label !== '' && (
+        <AppText
+          variant={textVariant ?? (isPrimary ? 'action' : 'label')}
+          color={foreground}
+          isCentered={!isLeftAligned}
+          fitBox={fitWidth === undefined ? undefined : { width: fitWidth - reservedWidth }}
+        >
+          {label}
+        </AppText>
+      )}
     </PressTarget>
   );
 }

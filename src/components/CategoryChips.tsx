@@ -3,11 +3,26 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { useFormatter } from '../context/formatter';
-import { getCategory, isLow, type Level } from '../domain/category';
+import { getCategory, isLow, LEVELS, type Level } from '../domain/category';
 import type { Measurement } from '../presentation/readingDescriptions';
+import { estimateTextWidth } from '../presentation/textFit';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../presentation/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+const VERTICAL_PADDING = 2;
+
+export function useWidestChipSize(): { width: number; height: number } {
+  const { bodyTextSize, lineHeight } = useAppearance();
+  const formatter = useFormatter();
+  const labelWidths = LEVELS.map((level) =>
+    estimateTextWidth(formatter.formatLevel(level), bodyTextSize),
+  );
+  return {
+    width: Math.max(...labelWidths) + 2 * (SPACE.sm + BORDER_WIDTH),
+    height: lineHeight + 2 * (VERTICAL_PADDING + BORDER_WIDTH),
+  };
+}
 
 export function LevelChip({ level }: { level: Level }): ReactElement {
   const { palette } = useAppearance();
@@ -43,7 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     maxWidth: '100%',
     paddingHorizontal: SPACE.sm,
-    paddingVertical: 2,
+    paddingVertical: VERTICAL_PADDING,
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.hero,
   },

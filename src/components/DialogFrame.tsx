@@ -55,7 +55,8 @@ export function DialogFrame(props: DialogFrameProps): ReactElement {
           </ScrollView>
           {props.buttons.map((button, index) => (
             <ActionButton
-              key={index}
+              // Counted from the end, so that focus stays on Cancel when a button is added above it.
+              key={props.buttons.length - index}
               {...button}
               fitWidth={width - 2 * (gutter + BORDER_WIDTH)}
               style={{ height: controlHeight + SPACE.xs }}

@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useServices } from '../context/services';
 import type { Digit, KeypadKey } from '../domain/valueInput';
 
@@ -5,8 +7,8 @@ import type { Digit, KeypadKey } from '../domain/valueInput';
 const SEPARATOR_PATTERN = /^[.,/;:'<>-]$/;
 
 interface HardwareKeyListenerProps {
-  onKey: (key: KeypadKey) => void;
-  onEnter: () => void;
+  onKey?: (key: KeypadKey) => void;
+  onEnter?: () => void;
   onEscape: () => void;
 }
 
@@ -14,15 +16,19 @@ function isDigit(key: string): key is Digit {
   return /^\d$/.test(key);
 }
 
-/** Maps a hardware keyboard to the keypad. Mount at most one at a time. */
-export function HardwareKeyListener({ onKey, onEnter, onEscape }: HardwareKeyListenerProps): null {
+function ActiveKeyListener({ onKey, onEnter, onEscape }: HardwareKeyListenerProps): null {
   const { useHardwareKeys } = useServices().adapters;
   useHardwareKeys((key) => {
-    if (isDigit(key)) onKey(key);
-    else if (SEPARATOR_PATTERN.test(key)) onKey('decimal');
-    else if (key === 'Backspace') onKey('erase');
-    else if (key === 'Enter') onEnter();
+    if (isDigit(key)) onKey?.(key);
+    else if (SEPARATOR_PATTERN.test(key)) onKey?.('decimal');
+    else if (key === 'Backspace') onKey?.('erase');
+    else if (key === 'Enter') onEnter?.();
     else if (key === 'Escape') onEscape();
   });
   return null;
+}
+
+/** Maps a hardware keyboard to the keypad while its screen is on top. Mount at most one there. */
+export function HardwareKeyListener(props: HardwareKeyListenerProps): ReactElement | null {
+  return useIsFocused() ? <ActiveKeyListener {...props} /> : null;
 }

@@ -1,18 +1,22 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useLingui } from '@lingui/react/macro';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { getCategory, isLow } from '../domain/category';
+import type { ReadingFields } from '../domain/reading';
 import type { Measurement } from '../presentation/readingDescriptions';
 import { RADIUS, SPACE } from '../presentation/tokens';
-import { wording } from '../presentation/wording';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { GradientFill } from './GradientFill';
+import { Icon } from './Icon';
 import { layout } from './layoutStyles';
+import { useCareAdvice } from './useCareAdvice';
+
+const FRAME_WIDTH = 4;
 
 interface HeroSurfaceProps {
-  measurement: Measurement;
+  reading: ReadingFields;
   role?: 'status';
   contentStyle: ViewStyle;
   children: ReactNode;
@@ -22,38 +26,42 @@ export function useHeroForeground({ valueMgdl, timing }: Measurement): string {
   return useAppearance().palette.categories[getCategory(valueMgdl, timing)].heroForeground;
 }
 
-/** A card in the category's colour. A low reading is green, so it also gets a warning frame. */
+/** A card in the category's colour. A low reading is green, so a warning band leads it. */
 export function HeroSurface({
-  measurement,
+  reading,
   role,
   contentStyle,
   children,
 }: HeroSurfaceProps): ReactElement {
+  const { t } = useLingui();
   const { palette, gutter } = useAppearance();
-  const { hero } = palette.categories[getCategory(measurement.valueMgdl, measurement.timing)];
-  const lowFrame = isLow(measurement.valueMgdl) && {
-    borderWidth: 6,
-    borderColor: palette.low,
-    backgroundColor: palette.low,
-  };
+  const advice = useCareAdvice(reading);
+  const { hero, heroBorder } = palette.categories[getCategory(reading.valueMgdl, reading.timing)];
+  const isLowReading = isLow(reading.valueMgdl);
+  const hasWarning = isLowReading || advice !== undefined;
+  const borderColor = isLowReading ? palette.low : heroBorder;
+  const borderWidth = borderColor ? FRAME_WIDTH : 0;
+  const padding = gutter - borderWidth;
   return (
-    <View role={role} style={[styles.surface, { boxShadow: palette.shadow }, lowFrame]}>
-      {lowFrame && (
-        <View style={[layout.row, styles.band, { backgroundColor: palette.low }]}>
-          <Icon icon={TriangleAlert} color={palette.onLow} size={28} />
-          <AppText variant="title" color={palette.onLow}>
-            {wording.home.lowReading}
-          </AppText>
+    <View
+      role={role}
+      style={[
+        styles.surface,
+        { boxShadow: palette.shadow, borderColor, borderWidth, backgroundColor: borderColor },
+      ]}
+    >
+      {hasWarning && (
+        <View style={[styles.band, { backgroundColor: palette.low, paddingHorizontal: padding }]}>
+          {isLowReading && (
+            <View style={layout.row}>
+              <Icon icon={ArrowDown} color={palette.onLow} size={26} />
+              <AppText variant="title" color={palette.onLow}>{t`Low blood sugar`}</AppText>
+            </View>
+          )}
+          {advice !== undefined && <AppText color={palette.onLow}>{advice}</AppText>}
         </View>
       )}
-      <GradientFill
-        colors={hero}
-        style={[
-          styles.content,
-          { padding: lowFrame ? gutter - lowFrame.borderWidth : gutter },
-          contentStyle,
-        ]}
-      >
+      <GradientFill colors={hero} style={[styles.content, { padding }, contentStyle]}>
         {children}
       </GradientFill>
     </View>
@@ -62,6 +70,6 @@ export function HeroSurface({
 
 const styles = StyleSheet.create({
   surface: { flexGrow: 1, borderRadius: RADIUS.hero, overflow: 'hidden' },
-  band: { justifyContent: 'center', padding: SPACE.sm },
+  band: { paddingVertical: SPACE.sm },
   content: { flexGrow: 1, gap: SPACE.sm },
 });

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { SPACE } from '../presentation/tokens';
@@ -11,10 +11,11 @@ export interface PageMessageProps {
   icon: LucideIcon;
   title: string;
   hint: string;
+  children?: ReactNode;
 }
 
 /** Explains why a screen has nothing to show, and what to do next. */
-export function PageMessage({ icon, title, hint }: PageMessageProps): ReactElement {
+export function PageMessage({ icon, title, hint, children }: PageMessageProps): ReactElement {
   const { palette, isStacked, isLandscapePhone } = useAppearance();
   return (
     <Panel style={styles.panel}>
@@ -25,6 +26,7 @@ export function PageMessage({ icon, title, hint }: PageMessageProps): ReactEleme
       <AppText color={palette.secondaryText} isCentered>
         {hint}
       </AppText>
+      {children}
     </Panel>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { useFormatter } from '../context/formatter';
 import { fitValueSize, VALUE_TRACKING_IN_EM } from '../presentation/metrics';
+import type { TextBox } from '../presentation/textFit';
 import { FONT_FAMILY, SPACE } from '../presentation/tokens';
-import { wording } from '../presentation/wording';
 import { AppText } from './AppText';
 
 interface LargeNumberProps {
@@ -41,13 +41,14 @@ export function LargeNumber({
 
 export function SuffixedNumber({
   suffix,
+  suffixBox,
   ...props
-}: LargeNumberProps & { suffix: string }): ReactElement {
+}: LargeNumberProps & { suffix: string; suffixBox?: TextBox }): ReactElement {
   const { palette } = useAppearance();
   return (
     <View accessible style={styles.row}>
       <LargeNumber {...props} />
-      <AppText variant="label" color={props.color ?? palette.secondaryText}>
+      <AppText variant="label" color={props.color ?? palette.secondaryText} fitBox={suffixBox}>
         {suffix}
       </AppText>
     </View>
@@ -55,8 +56,8 @@ export function SuffixedNumber({
 }
 
 export function ReadingValue(props: LargeNumberProps): ReactElement {
-  const { unit } = useFormatter();
-  return <SuffixedNumber {...props} suffix={wording.units[unit]} />;
+  const { unitSymbol } = useFormatter();
+  return <SuffixedNumber {...props} suffix={unitSymbol} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,13 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../context/appearance';
 import { SPACE } from '../presentation/tokens';
 import { Heading } from './AppText';
 import { layout } from './layoutStyles';
+
+// Equal slots on both sides centre the title. A longer label widens its own slot.
+const MIN_ACTION_SLOT_WIDTH = 76;
 
 export interface ScreenFrameProps {
   title?: string;
@@ -25,7 +28,10 @@ export interface ScreenFrameProps {
   isCompact?: boolean;
   contentGap?: number;
   isModal?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  /** For a step that replaces its screen's content, outside a native modal. */
+  isDialog?: boolean;
+  /** With large text, leaves the title to screen readers, so that the content has its height. */
+  isTitleOptional?: boolean;
 }
 
 /** With large text, the title scrolls with the content instead of filling the header. */
@@ -33,9 +39,21 @@ export function ScrollingTitle({ title }: { title: string }): ReactElement | nul
   return useAppearance().isStacked ? <Heading variant="title">{title}</Heading> : null;
 }
 
-export function ScreenFrame({ scrollRef, ...props }: ScreenFrameProps): ReactElement {
+function getFooterMargin(bottomInset: number, gap: number): number {
+  return Math.max(bottomInset, gap + SPACE.xs);
+}
+
+/** Returns the height that the header, the content and the footer of a screen share. */
+export function useFrameHeight(): number {
+  const { windowHeight, gap } = useAppearance();
+  const insets = useSafeAreaInsets();
+  return windowHeight - insets.top - getFooterMargin(insets.bottom, gap);
+}
+
+export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   const { title, pinnedContent, footer, children, contentType = 'controls' } = props;
-  const { palette, gutter, gap, isStacked, isSpacious, fullWidth, readableWidth } = useAppearance();
+  const { palette, gutter, gap, isStacked, isSpacious, fullWidth, readableWidth, textScale } =
+    useAppearance();
   const insets = useSafeAreaInsets();
   const contentWidth = props.hasTwoColumns ? fullWidth : readableWidth;
   const column = [styles.column, { width: contentWidth + 2 * gutter, paddingHorizontal: gutter }];
@@ -44,25 +62,41 @@ export function ScreenFrame({ scrollRef, ...props }: ScreenFrameProps): ReactEle
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: Math.max(insets.bottom, footer ? gap + SPACE.xs : 0),
+    paddingBottom: footer ? getFooterMargin(insets.bottom, gap) : insets.bottom,
   };
   const contentSpacing = {
     gap: props.contentGap ?? gutter,
     paddingTop: gap,
     paddingBottom: footer ? gap : gutter,
   };
+  const actionSlot = !isStacked && { minWidth: MIN_ACTION_SLOT_WIDTH * textScale };
+  const dialogProps =
+    props.isDialog && ({ role: 'dialog', 'aria-modal': true, 'aria-label': title } as const);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[layout.fill, { backgroundColor: palette.page }]}
     >
-      <View role={props.isModal ? undefined : 'main'} style={[layout.fill, safeArea]}>
+      <View
+        role={props.isModal ? undefined : 'main'}
+        {...dialogProps}
+        style={[layout.fill, safeArea]}
+      >
         {title !== undefined && (
           <View style={[column, styles.header]}>
-            <View style={[styles.leading, !isStacked && layout.fill]}>{props.leadingAction}</View>
-            {!isStacked && <Heading variant="title">{title}</Heading>}
-            <View style={[styles.trailing, !isStacked && layout.fill]}>{props.trailingAction}</View>
+            <View style={[styles.leading, actionSlot]}>{props.leadingAction}</View>
+            {!isStacked && (
+              <View style={layout.fill}>
+                <Heading variant="title" isCentered>
+                  {title}
+                </Heading>
+              </View>
+            )}
+            {isStacked && props.isTitleOptional && (
+              <View accessible role="heading" aria-label={title} style={styles.hiddenTitle} />
+            )}
+            <View style={[styles.trailing, actionSlot]}>{props.trailingAction}</View>
           </View>
         )}
         <View style={styles.body}>
@@ -71,14 +105,13 @@ export function ScreenFrame({ scrollRef, ...props }: ScreenFrameProps): ReactEle
             <View style={[column, layout.fill]}>{children}</View>
           ) : (
             <ScrollView
-              ref={scrollRef}
               tabIndex={contentType === 'text' ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               persistentScrollbar
               style={isCentered && styles.contentSized}
               contentContainerStyle={[column, layout.grow, contentSpacing]}
             >
-              {title !== undefined && <ScrollingTitle title={title} />}
+              {title !== undefined && !props.isTitleOptional && <ScrollingTitle title={title} />}
               {children}
             </ScrollView>
           )}
@@ -93,6 +126,7 @@ const styles = StyleSheet.create({
   column: { alignSelf: 'center', maxWidth: '100%' },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   body: { flex: 1, justifyContent: 'center' },
+  hiddenTitle: { flex: 1, alignSelf: 'stretch' },
   contentSized: { flexGrow: 0 },
   leading: { alignItems: 'flex-start' },
   trailing: { alignItems: 'flex-end' },

@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
-  getChangedFields,
+  applyDraftKey,
+  clearDraftValue,
+  findDraftQuestion,
   resolveDraft,
   type Draft,
   type DraftContext,
@@ -8,89 +10,136 @@ import {
 } from '../domain/draft';
 import { findDuplicate } from '../domain/duplicates';
 import type { Reading, ReadingFields } from '../domain/reading';
-import { isMealTiming } from '../domain/timingGuess';
+import { resolveUnit } from '../domain/units';
+import type { KeypadKey, ValueInput } from '../domain/valueInput';
+import type { ValueQuestion } from '../domain/valueQuestion';
+import type { Unsubscribe } from '../services/adapters';
 import type { AppServices } from '../services/appServices';
-import { StorageError, type StorageErrorCode } from '../services/storage';
+import { storeEntry, type Entry } from '../services/entryStorage';
 
-const MIN_TABLET_SIDE = 600;
-
-export type SaveError = DraftError | StorageErrorCode | 'writeFailed';
-
-type SaveStatus =
+export type SaveStatus =
   | { phase: 'editing' }
-  | { phase: 'failed'; error: SaveError }
-  | { phase: 'confirmingDuplicate'; duplicate: Reading }
+  | { phase: 'refused'; error: DraftError }
+  | { phase: 'confirmingValue'; question: ValueQuestion }
+  | { phase: 'confirmingDuplicate'; duplicate: Reading; entry: Entry }
   | { phase: 'saving' }
-  | { phase: 'saved'; fields: ReadingFields };
+  | { phase: 'failed'; error: unknown; entry: Entry }
+  | { phase: 'saved'; id: string; fields: ReadingFields };
 
 export interface DraftState {
   draft: Draft;
   status: SaveStatus;
-  /** Applies `changes` and returns to the `editing` phase. */
-  updateDraft: (changes: Draft) => void;
-  saveDraft: (
-    context: Omit<DraftContext, 'nowMs'>,
-    options: { allowDuplicate: boolean },
-  ) => Promise<void>;
 }
 
-/** Creates the state of one form: a new entry, or an edit of `original`. */
-export function createDraftStore(services: AppServices, original?: Reading): StoreApi<DraftState> {
-  const { adapters, commands, logbook, settings } = services;
-  const id = original?.id ?? adapters.createId();
+const EDITING: SaveStatus = { phase: 'editing' };
 
-  function findNewDuplicate(fields: ReadingFields): Reading | undefined {
-    const { timeline } = logbook.store.getState();
+/** The state of one form: a new entry, or an edit of `original`. */
+export class DraftStore {
+  readonly store: StoreApi<DraftState>;
+  private readonly id: string;
+
+  constructor(
+    private readonly services: AppServices,
+    original?: Reading,
+  ) {
+    this.id = original?.id ?? services.adapters.createId();
+    this.store = createStore<DraftState>(() => ({ draft: { original }, status: EDITING }));
+  }
+
+  /** Keeps the untouched fields equal to the stored reading, which a sync can change. */
+  followStoredReading(): Unsubscribe {
+    const { logbook } = this.services;
+    return logbook.store.subscribe(() => {
+      const { draft } = this.store.getState();
+      const original = logbook.getLiveReading(this.id);
+      if (original && original !== draft.original)
+        this.store.setState({ draft: { ...draft, original } });
+    });
+  }
+
+  updateDraft(changes: Draft): void {
+    if (this.isLocked()) return;
+    this.store.setState(({ draft }) => ({ draft: { ...draft, ...changes }, status: EDITING }));
+  }
+
+  pressKey(key: KeypadKey): void {
+    this.updateDraft(applyDraftKey(this.store.getState().draft, key, this.getContext()));
+  }
+
+  clearValue(): void {
+    this.updateDraft(clearDraftValue(this.store.getState().draft));
+  }
+
+  /** Closes an error or a question, and keeps the draft. */
+  cancelSave(): void {
+    if (!this.isLocked()) this.setStatus(EDITING);
+  }
+
+  async saveDraft(): Promise<void> {
+    if (this.isLocked()) return;
+    const { draft } = this.store.getState();
+    const { unitMode, hasTypedReading } = this.services.settings.store.getState();
+    const canOfferOtherUnit = unitMode === 'auto' && hasTypedReading === false;
+    const question = findDraftQuestion(draft, this.getContext().unit, canOfferOtherUnit);
+    if (question) this.setStatus({ phase: 'confirmingValue', question });
+    else await this.validateAndStore(draft, this.getContext());
+  }
+
+  /** Saves with `answer` as the value. The draft and the unit change only if the save succeeds. */
+  async answerValueQuestion({ text, unit }: ValueInput): Promise<void> {
+    if (this.isLocked()) return;
+    const draft = { ...this.store.getState().draft, valueText: text };
+    await this.validateAndStore(draft, { ...this.getContext(), unit });
+  }
+
+  /** Stores an entry that was a duplicate or whose write failed, without asking again. */
+  async confirmEntry(entry: Entry): Promise<void> {
+    if (this.isLocked()) return;
+    const { adapters, logbook } = this.services;
+    this.setStatus({ phase: 'saving' });
+    try {
+      await storeEntry(this.services, entry);
+      const fields = logbook.getLiveReading(this.id) ?? entry.fields;
+      this.setStatus({ phase: 'saved', id: this.id, fields });
+    } catch (error) {
+      adapters.reportError('draft.storeEntry', error);
+      this.setStatus({ phase: 'failed', error, entry });
+    }
+  }
+
+  private async validateAndStore(draft: Draft, context: DraftContext): Promise<void> {
+    const resolution = resolveDraft(draft, context);
+    if ('error' in resolution) return this.setStatus({ phase: 'refused', ...resolution });
+
+    const meterUnit = context.unit === this.getContext().unit ? undefined : context.unit;
+    const entry = { id: this.id, fields: resolution.fields, original: draft.original, meterUnit };
+    const duplicate = this.findNewDuplicate(entry);
+    if (duplicate) this.setStatus({ phase: 'confirmingDuplicate', duplicate, entry });
+    else await this.confirmEntry(entry);
+  }
+
+  private findNewDuplicate({ id, fields, original }: Entry): Reading | undefined {
+    const { timeline } = this.services.logbook.store.getState();
     const duplicate = findDuplicate(timeline, { ...fields, id });
     const isAlreadyConfirmed = original && findDuplicate(timeline, original) === duplicate;
     return isAlreadyConfirmed ? undefined : duplicate;
   }
 
-  async function storeFields(fields: ReadingFields): Promise<void> {
-    if (original) {
-      const changes = getChangedFields(original, fields);
-      const isDeletedElsewhere = !logbook.getLiveReading(id);
-      if (isDeletedElsewhere || Object.keys(changes).length > 0)
-        await commands.editReading(original, changes);
-      return;
-    }
-    const { width, height } = adapters.getScreenSize();
-    const source = Math.min(width, height) >= MIN_TABLET_SIDE ? 'tablet' : 'phone';
-    await commands.addReading({ ...fields, id, source });
-    if (isMealTiming(fields.timing)) {
-      // The reading is stored, so a failure here must not be reported as a failed save.
-      settings.updateSettings({ lastTiming: fields.timing }).catch(() => undefined);
-    }
+  private getContext(): DraftContext {
+    const { adapters, environment, settings } = this.services;
+    const { unitMode, lastTiming } = settings.store.getState();
+    return {
+      unit: resolveUnit(unitMode, environment.store.getState().region.regionCode),
+      nowMs: adapters.getNowMs(),
+      lastMealTiming: lastTiming,
+    };
   }
 
-  return createStore<DraftState>((set, get) => {
-    const isLocked = (): boolean => ['saving', 'saved'].includes(get().status.phase);
-    return {
-      draft: { original },
-      status: { phase: 'editing' },
-      updateDraft: (changes) => {
-        if (isLocked()) return;
-        set({ draft: { ...get().draft, ...changes }, status: { phase: 'editing' } });
-      },
-      saveDraft: async (context, { allowDuplicate }) => {
-        if (isLocked()) return;
-        const resolution = resolveDraft(get().draft, { ...context, nowMs: adapters.getNowMs() });
-        if ('error' in resolution) return set({ status: { phase: 'failed', ...resolution } });
+  private isLocked(): boolean {
+    return ['saving', 'saved'].includes(this.store.getState().status.phase);
+  }
 
-        const { fields } = resolution;
-        const duplicate = findNewDuplicate(fields);
-        if (duplicate && !allowDuplicate) {
-          return set({ status: { phase: 'confirmingDuplicate', duplicate } });
-        }
-        set({ status: { phase: 'saving' } });
-        try {
-          await storeFields(fields);
-          set({ status: { phase: 'saved', fields: logbook.getLiveReading(id) ?? fields } });
-        } catch (cause) {
-          const error = cause instanceof StorageError ? cause.code : 'writeFailed';
-          set({ status: { phase: 'failed', error } });
-        }
-      },
-    };
-  });
+  private setStatus(status: SaveStatus): void {
+    this.store.setState({ status });
+  }
 }

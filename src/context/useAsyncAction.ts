@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useServices } from './services';
 
-type ActionStatus = 'idle' | 'running' | 'succeeded' | 'failed';
+export type ActionStatus = 'idle' | 'running' | 'succeeded' | 'failed';
 
 /** Turns the outcome of `action` into state, so that a screen can show a failure. */
 export function useAsyncAction<Arguments extends unknown[]>(

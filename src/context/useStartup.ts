@@ -16,8 +16,10 @@ const FONT_ASSETS = {
 export function useStartup(services: AppServices): boolean {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
-    const tasks = [loadAsync(FONT_ASSETS), loadInitialData(services)];
-    void Promise.allSettled(tasks).then(() => setIsReady(true));
+    const fontLoad = loadAsync(FONT_ASSETS).catch((error: unknown) =>
+      services.adapters.reportError('startup.loadFonts', error),
+    );
+    void Promise.all([fontLoad, loadInitialData(services)]).then(() => setIsReady(true));
   }, [services]);
   useEffect(() => (isReady ? startBackgroundWork(services) : undefined), [isReady, services]);
   return isReady;

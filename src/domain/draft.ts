@@ -1,4 +1,6 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { isNoteWithinLimit, normalizeNote } from './note';
+import { getOriginTime, getUtcOffsetMinutes } from './originTime';
 import {
   getTakenAtMs,
   toTimestamp,
@@ -15,6 +17,10 @@ import {
   parseValueInput,
   type KeypadKey,
 } from './valueInput';
+import { findValueQuestion, type ValueQuestion } from './valueQuestion';
+
+// A key pressed later than this belongs to a new attempt, which gets a new timing guess.
+const GUESS_TIMEOUT_MS = 5 * millisecondsInMinute;
 
 /** An unsaved entry or edit. An undefined field has not been touched. */
 export interface Draft {
@@ -24,7 +30,7 @@ export interface Draft {
   takenAtMs?: number;
   noteText?: string;
   /** Pins the timing guess, so that it cannot change between typing and saving. */
-  firstKeyAtMs?: number;
+  guessedAtMs?: number;
 }
 
 export interface DraftContext {
@@ -43,12 +49,19 @@ export function getDraftValueText({ valueText, original }: Draft, unit: Unit): s
 /** The first digit replaces a stored value, while Erase edits it. */
 export function applyDraftKey(draft: Draft, key: KeypadKey, context: DraftContext): Draft {
   const text = key === 'erase' ? getDraftValueText(draft, context.unit) : (draft.valueText ?? '');
-  const firstKeyAtMs = draft.firstKeyAtMs ?? context.nowMs;
-  return { ...draft, valueText: applyValueKey(text, key), firstKeyAtMs };
+  const valueText = applyValueKey(text, key);
+  if (valueText === '') return clearDraftValue(draft);
+  const { guessedAtMs = context.nowMs } = draft;
+  const isGuessStale = context.nowMs - guessedAtMs > GUESS_TIMEOUT_MS;
+  return { ...draft, valueText, guessedAtMs: isGuessStale ? context.nowMs : guessedAtMs };
+}
+
+export function clearDraftValue(draft: Draft): Draft {
+  return { ...draft, valueText: '', guessedAtMs: undefined };
 }
 
 export function getDraftTiming(draft: Draft, context: DraftContext): Timing {
-  const guessAtMs = draft.takenAtMs ?? draft.firstKeyAtMs ?? context.nowMs;
+  const guessAtMs = draft.takenAtMs ?? draft.guessedAtMs ?? context.nowMs;
   const guess = guessTiming(new Date(guessAtMs).getHours(), context.lastMealTiming);
   return draft.timing ?? draft.original?.timing ?? guess;
 }
@@ -78,6 +91,32 @@ export function getPreviewValueMgdl(draft: Draft, unit: Unit): number | undefine
   return getDraftValueMgdl(draft, unit);
 }
 
+export function findDraftQuestion(
+  draft: Draft,
+  unit: Unit,
+  canOfferOtherUnit: boolean,
+): ValueQuestion | undefined {
+  if (!draft.valueText) return undefined;
+  const isNewValue = getDraftValueMgdl(draft, unit) !== draft.original?.valueMgdl;
+  return findValueQuestion({ text: draft.valueText, unit }, { canOfferOtherUnit, isNewValue });
+}
+
+/** Correcting the time of a reading from another zone does not change where it was taken. */
+export function getDraftTimeFields(
+  { original, takenAtMs }: Draft,
+  nowMs: number,
+): Pick<ReadingFields, 'takenAt' | 'utcOffsetMinutes'> {
+  if (original && (takenAtMs === undefined || takenAtMs === getTakenAtMs(original))) {
+    return { takenAt: original.takenAt, utcOffsetMinutes: original.utcOffsetMinutes };
+  }
+  const epochMs = takenAtMs ?? nowMs;
+  const isFromOtherZone = original && getOriginTime(original);
+  return {
+    takenAt: toTimestamp(epochMs),
+    utcOffsetMinutes: isFromOtherZone ? original.utcOffsetMinutes : getUtcOffsetMinutes(epochMs),
+  };
+}
+
 export function resolveDraft(draft: Draft, context: DraftContext): DraftResolution {
   const { original, takenAtMs, noteText } = draft;
   const valueMgdl = getDraftValueMgdl(draft, context.unit);
@@ -87,13 +126,11 @@ export function resolveDraft(draft: Draft, context: DraftContext): DraftResoluti
   }
   if (noteText !== undefined && !isNoteWithinLimit(noteText)) return { error: 'noteTooLong' };
 
-  const untouchedTakenAt = original?.takenAt ?? toTimestamp(context.nowMs);
-  const isTimeUnchanged = takenAtMs === undefined || takenAtMs === Date.parse(untouchedTakenAt);
   return {
     fields: {
       valueMgdl,
       timing: getDraftTiming(draft, context),
-      takenAt: isTimeUnchanged ? untouchedTakenAt : toTimestamp(takenAtMs),
+      ...getDraftTimeFields(draft, context.nowMs),
       note: noteText === undefined ? original?.note : normalizeNote(noteText),
     },
   };
@@ -108,8 +145,13 @@ export function getChangedFields(original: Reading, fields: ReadingFields): Part
   );
 }
 
+/** A note or a chosen time takes effort to enter again, unlike a number. */
+export function hasNoteOrChosenTime({ noteText = '', takenAtMs }: Draft): boolean {
+  return normalizeNote(noteText) !== undefined || takenAtMs !== undefined;
+}
+
 export function hasUnsavedEdits(draft: Draft, context: DraftContext): boolean {
-  if (!draft.original) return Boolean(draft.valueText || draft.noteText);
+  if (!draft.original) return Boolean(draft.valueText) || hasNoteOrChosenTime(draft);
   const resolution = resolveDraft(draft, context);
   if ('error' in resolution) return true;
   return Object.keys(getChangedFields(draft.original, resolution.fields)).length > 0;

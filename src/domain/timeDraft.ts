@@ -1,80 +1,79 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import {
   applyMeridiem,
+  applyTimeKey,
   findInstants,
   getMeridiem,
   getTimeOfDay,
   isTooFarInFuture,
+  MERIDIEMS,
   parseTimeDigits,
+  toTimeDigits,
   type Meridiem,
   type TimeOfDay,
 } from './timeInput';
 import { getDayStartMs } from './timeline';
+import type { KeypadKey } from './valueInput';
 
-export const OCCURRENCES = ['first', 'second'] as const;
-
-/** The state of the time editor. */
+/** The state of the time editor. It holds no AM or PM: the user chooses that to finish. */
 export interface TimeDraft {
-  initialMs: number;
+  /** Undefined when the editor opens with a day but no time. */
+  initialMs: number | undefined;
+  uses24HourClock: boolean;
   dayStartMs: number;
-  /** The time in effect until `digits` are typed. */
-  baseTime: TimeOfDay;
+  /** Undefined until a key is pressed. */
   digits: string | undefined;
-  /** Undefined on a 24-hour clock. */
-  meridiem: Meridiem | undefined;
-  /** Selects between the two instants of a time that a clock change repeats. */
-  occurrence: (typeof OCCURRENCES)[number];
 }
 
-export type TimeError = 'invalidTime' | 'skippedTime' | 'futureTime';
-export type TimeResolution = { error: TimeError } | { takenAtMs: number };
+export type TimeError = 'invalidTime' | 'missingMeridiem' | 'skippedTime' | 'futureTime';
 
-function isSameMinute(minuteStartMs: number | undefined, epochMs: number): boolean {
-  return minuteStartMs === Math.floor(epochMs / millisecondsInMinute) * millisecondsInMinute;
+export type TimeResolution =
+  | { status: 'invalid'; error: TimeError }
+  | { status: 'unchanged' }
+  | { status: 'changed'; takenAtMs: number }
+  /** A clock change repeated the time. */
+  | { status: 'repeated'; firstMs: number; secondMs: number };
+
+export function getDraftDigits({ digits, initialMs, uses24HourClock }: TimeDraft): string {
+  if (digits !== undefined || initialMs === undefined) return digits ?? '';
+  return toTimeDigits(getTimeOfDay(initialMs), uses24HourClock);
 }
 
-export function createTimeDraft(initialMs: number, uses24HourClock: boolean): TimeDraft {
-  const baseTime = getTimeOfDay(initialMs);
-  const [, secondInstantMs] = findInstants(initialMs, baseTime);
-  return {
-    initialMs,
-    dayStartMs: getDayStartMs(initialMs),
-    baseTime,
-    digits: undefined,
-    meridiem: uses24HourClock ? undefined : getMeridiem(baseTime),
-    occurrence: isSameMinute(secondInstantMs, initialMs) ? 'second' : 'first',
-  };
+/** The first digit replaces the initial time, while Erase edits it. */
+export function applyTimeDraftKey(draft: TimeDraft, key: KeypadKey): TimeDraft {
+  const digits = key === 'erase' ? getDraftDigits(draft) : (draft.digits ?? '');
+  return { ...draft, digits: applyTimeKey(digits, key) };
 }
 
-export function getDraftTimeOfDay(draft: TimeDraft): TimeOfDay | undefined {
-  return draft.digits === undefined
-    ? draft.baseTime
-    : parseTimeDigits(draft.digits, draft.meridiem);
+/** Returns what the digits can mean. Hours 0 and 13 to 23 mean one time on any clock. */
+export function listPossibleTimes(draft: TimeDraft): TimeOfDay[] {
+  const time = parseTimeDigits(getDraftDigits(draft));
+  if (!time) return [];
+  const isAmbiguous = !draft.uses24HourClock && time.hour >= 1 && time.hour <= 12;
+  return isAmbiguous ? MERIDIEMS.map((meridiem) => applyMeridiem(time, meridiem)) : [time];
 }
 
-/** Follows a time typed in 24-hour form. Undefined on a 24-hour clock. */
-export function getDraftMeridiem(draft: TimeDraft): Meridiem | undefined {
-  const time = getDraftTimeOfDay(draft);
-  return draft.meridiem && time ? getMeridiem(time) : draft.meridiem;
+function isUnchanged({ initialMs, digits, dayStartMs }: TimeDraft, time: TimeOfDay): boolean {
+  if (initialMs === undefined || digits !== undefined) return false;
+  return dayStartMs === getDayStartMs(initialMs) && time.hour === getTimeOfDay(initialMs).hour;
 }
 
-export function selectMeridiem(draft: TimeDraft, meridiem: Meridiem): TimeDraft {
-  const time = getDraftTimeOfDay(draft);
-  if (!time) return { ...draft, meridiem };
-  return { ...draft, meridiem, baseTime: applyMeridiem(time, meridiem), digits: undefined };
-}
+export function resolveTimeDraft(
+  draft: TimeDraft,
+  meridiem: Meridiem | undefined,
+  nowMs: number,
+): TimeResolution {
+  const [time, otherTime] = listPossibleTimes(draft).filter(
+    (candidate) => meridiem === undefined || getMeridiem(candidate) === meridiem,
+  );
+  if (!time) return { status: 'invalid', error: 'invalidTime' };
+  if (otherTime) return { status: 'invalid', error: 'missingMeridiem' };
+  if (isUnchanged(draft, time)) return { status: 'unchanged' };
 
-export function isRepeatedTime(draft: TimeDraft): boolean {
-  const time = getDraftTimeOfDay(draft);
-  return time !== undefined && findInstants(draft.dayStartMs, time).length > 1;
-}
-
-/** Resolves to `initialMs`, seconds included, when the draft still shows that minute. */
-export function resolveTimeDraft(draft: TimeDraft, nowMs: number): TimeResolution {
-  const time = getDraftTimeOfDay(draft);
-  if (!time) return { error: 'invalidTime' };
-  const takenAtMs = findInstants(draft.dayStartMs, time).at(draft.occurrence === 'first' ? 0 : -1);
-  if (takenAtMs === undefined) return { error: 'skippedTime' };
-  if (isSameMinute(takenAtMs, draft.initialMs)) return { takenAtMs: draft.initialMs };
-  return isTooFarInFuture(takenAtMs, nowMs) ? { error: 'futureTime' } : { takenAtMs };
+  const [firstMs, secondMs] = findInstants(draft.dayStartMs, time);
+  if (firstMs === undefined) return { status: 'invalid', error: 'skippedTime' };
+  if (isTooFarInFuture(firstMs, nowMs)) return { status: 'invalid', error: 'futureTime' };
+  if (secondMs === undefined || isTooFarInFuture(secondMs, nowMs)) {
+    return { status: 'changed', takenAtMs: firstMs };
+  }
+  return { status: 'repeated', firstMs, secondMs };
 }

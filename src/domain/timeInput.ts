@@ -41,12 +41,17 @@ export function splitTimeDigits(digits: string): [hourText: string, minuteText: 
   return digits.length <= 2 ? [digits, '00'] : [digits.slice(0, -2), digits.slice(-2)];
 }
 
-/** `meridiem` is undefined on a 24-hour clock. Hours 0 and 13 to 23 are unambiguous without it. */
-export function parseTimeDigits(digits: string, meridiem?: Meridiem): TimeOfDay | undefined {
+export function toTimeDigits({ hour, minute }: TimeOfDay, uses24HourClock: boolean): string {
+  const hourText = uses24HourClock ? String(hour).padStart(2, '0') : String(hour % 12 || 12);
+  return hourText + String(minute).padStart(2, '0');
+}
+
+/** Reads `digits` as a 24-hour time. */
+export function parseTimeDigits(digits: string): TimeOfDay | undefined {
   const [hourText, minuteText] = splitTimeDigits(digits);
   const time = { hour: Number(hourText), minute: Number(minuteText) };
   if (!/^\d{1,2}$/.test(hourText) || time.hour > 23 || time.minute > 59) return undefined;
-  return meridiem && time.hour >= 1 && time.hour <= 12 ? applyMeridiem(time, meridiem) : time;
+  return time;
 }
 
 /**

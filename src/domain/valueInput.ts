@@ -36,18 +36,3 @@ export function parseCompleteValueInput(input: ValueInput): number | undefined {
     input.unit === 'mgdl' ? Number(input.text) * 10 <= MAX_MGDL : !/\.\d/.test(input.text);
   return isPrefix ? undefined : parseValueInput(input);
 }
-
-/** Returns the valid values that a blocked input may have meant: missing decimal, other unit. */
-export function suggestCorrections({ text, unit }: ValueInput): ValueInput[] {
-  const candidates: ValueInput[] = [];
-  if (unit === 'mmol' && !text.includes('.')) {
-    candidates.push({ text: `${text.slice(0, -1)}.${text.slice(-1)}`, unit });
-  }
-  candidates.push({ text, unit: unit === 'mmol' ? 'mgdl' : 'mmol' });
-
-  return candidates.flatMap((candidate) => {
-    const valueMgdl = parseValueInput(candidate);
-    if (valueMgdl === undefined) return [];
-    return { text: toValueText(valueMgdl, candidate.unit), unit: candidate.unit };
-  });
-}

@@ -1,45 +1,97 @@
-import { MAX_MGDL, toValueText, type Unit } from '../domain/units';
+import type { DisplayHeights } from './keypadLayout';
 import { fitValueSize, getValueWidthInEm, type Metrics } from './metrics';
-import { BORDER_WIDTH, MIN_VALUE_SIZE } from './tokens';
+import { estimateTextHeight, estimateTextWidth } from './textFit';
+import { BORDER_WIDTH, MIN_TEXT_SIZE, MIN_VALUE_SIZE, SPACE } from './tokens';
 
-// Rendered sizes at text scale 1, margins included.
-const UNIT_WIDTHS: Record<Unit, number> = { mgdl: 72, mmol: 82 };
-const WIDEST_CHIP_WIDTH = 138;
-const CHIP_ROW_HEIGHT = 33;
-const HORIZONTAL_PADDING = 10;
-const NUMBER_ROW_HEIGHT_IN_EM = 1.32;
+export const DISPLAY_PADDING = 10;
+const NUMBER_ROW_HEIGHT_IN_EM = 1.25;
 const NUMBER_TO_WINDOW_HEIGHT = 0.08;
+// Height for a larger error text would come out of the keys.
+const MAX_RESERVED_ERROR_SIZE = 28;
+const MIN_DISPLAY_HEIGHT = MIN_VALUE_SIZE * NUMBER_ROW_HEIGHT_IN_EM + 2 * BORDER_WIDTH;
 
-export interface DisplayLayout {
-  numberSize: { preferredSize: number; maxWidth: number };
-  minHeight: number;
-  horizontalPadding: number;
+interface Size {
+  width: number;
+  height: number;
 }
 
-/**
- * Sizes the pinned display for the widest valid value and chip. Its height is then the same for
- * every value, so the keys never move under the user's finger.
- */
-export function computeDisplayLayout(metrics: Metrics, unit: Unit): DisplayLayout {
-  const { fullWidth, windowHeight, textScale } = metrics;
-  const horizontalPadding = metrics.isSpacious ? metrics.gutter : HORIZONTAL_PADDING;
-  const widestText = toValueText(MAX_MGDL, unit);
-  const maxWidth =
-    fullWidth - 2 * (horizontalPadding + BORDER_WIDTH) - UNIT_WIDTHS[unit] * textScale;
-  const widthBesideChip = maxWidth - WIDEST_CHIP_WIDTH * textScale;
-  const isChipBeside =
-    widthBesideChip >= getValueWidthInEm(widestText) * MIN_VALUE_SIZE * textScale;
+/** The largest content of a display. Sizing for it keeps the keys still, whatever is shown. */
+export interface DisplayContent {
+  widestNumber: string;
+  suffix: string;
+  /** Shown beside the number or, failing that, below it. */
+  accessorySize: Size;
+  /** Each can replace the number. */
+  errorMessages: string[];
+}
 
-  const sizeForWindow = windowHeight * NUMBER_TO_WINDOW_HEIGHT * Math.min(textScale, 2);
-  const preferredSize = fitValueSize(
-    widestText,
-    sizeForWindow,
-    isChipBeside ? widthBesideChip : maxWidth,
-  );
-  const chipRowHeight = isChipBeside ? 0 : CHIP_ROW_HEIGHT * textScale;
+export interface DisplayLayout {
+  /** The area inside the border and the padding. */
+  contentBox: Size;
+  numberSize: number;
+  accessoryPosition: 'beside' | 'below' | 'hidden';
+}
+
+function getContentWidth(displayWidth: number): number {
+  return displayWidth - 2 * (DISPLAY_PADDING + BORDER_WIDTH);
+}
+
+/** Lays out `content` with no limit on its height. */
+function computeNaturalLayout(
+  { widestNumber, suffix, accessorySize }: DisplayContent,
+  { textScale, bodyTextSize, windowHeight }: Metrics,
+  displayWidth: number,
+): { numberSize: number; accessoryRowHeight: number } {
+  const suffixWidth = estimateTextWidth(suffix, bodyTextSize) + SPACE.sm;
+  const numberWidth = getContentWidth(displayWidth) - suffixWidth;
+  const widthBesideAccessory = numberWidth - accessorySize.width;
+  const isBeside =
+    widthBesideAccessory >= getValueWidthInEm(widestNumber) * MIN_VALUE_SIZE * textScale;
+  const sizeForWindow =
+    Math.max(MIN_VALUE_SIZE, windowHeight * NUMBER_TO_WINDOW_HEIGHT) * Math.min(textScale, 2);
   return {
-    numberSize: { preferredSize, maxWidth },
-    minHeight: Math.ceil(preferredSize * NUMBER_ROW_HEIGHT_IN_EM + chipRowHeight),
-    horizontalPadding,
+    numberSize: fitValueSize(
+      widestNumber,
+      sizeForWindow,
+      isBeside ? widthBesideAccessory : numberWidth,
+    ),
+    accessoryRowHeight: isBeside ? 0 : accessorySize.height + SPACE.sm,
+  };
+}
+
+export function computeDisplayHeights(
+  content: DisplayContent,
+  metrics: Metrics,
+  displayWidth: number,
+): DisplayHeights {
+  const { numberSize, accessoryRowHeight } = computeNaturalLayout(content, metrics, displayWidth);
+  const getHeight = (fontSize: number, errorFontSize: number): number => {
+    const errorHeights = content.errorMessages.map((message) =>
+      estimateTextHeight(message, errorFontSize, getContentWidth(displayWidth)),
+    );
+    const numberHeight = Math.ceil(fontSize * NUMBER_ROW_HEIGHT_IN_EM) + accessoryRowHeight;
+    return Math.max(numberHeight, ...errorHeights) + 2 * BORDER_WIDTH;
+  };
+  const preferredErrorSize = Math.min(MAX_RESERVED_ERROR_SIZE, metrics.bodyTextSize);
+  return {
+    requiredHeight: getHeight(MIN_VALUE_SIZE, MIN_TEXT_SIZE),
+    preferredHeight: getHeight(numberSize, preferredErrorSize) + SPACE.md,
+  };
+}
+
+export function computeDisplayLayout(
+  content: DisplayContent,
+  metrics: Metrics,
+  display: Size,
+): DisplayLayout {
+  const { numberSize, accessoryRowHeight } = computeNaturalLayout(content, metrics, display.width);
+  const height = Math.max(MIN_DISPLAY_HEIGHT, display.height) - 2 * BORDER_WIDTH;
+  const fitsBelow = display.height >= MIN_DISPLAY_HEIGHT + accessoryRowHeight;
+  const numberRowHeight = fitsBelow ? height - accessoryRowHeight : height;
+  const wrappedPosition = fitsBelow ? 'below' : 'hidden';
+  return {
+    contentBox: { width: getContentWidth(display.width), height },
+    numberSize: Math.min(numberSize, Math.floor(numberRowHeight / NUMBER_ROW_HEIGHT_IN_EM)),
+    accessoryPosition: accessoryRowHeight === 0 ? 'beside' : wrappedPosition,
   };
 }

@@ -4,7 +4,13 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Level } from '../domain/category';
 import type { Timing } from '../domain/reading';
-import { getMeridiem, getTimeOfDay, type TimeOfDay } from '../domain/timeInput';
+import {
+  getMeridiem,
+  getTimeOfDay,
+  splitTimeDigits,
+  toTimeDigits,
+  type TimeOfDay,
+} from '../domain/timeInput';
 import { getDayStartMs } from '../domain/timeline';
 import { toValueText, type Unit } from '../domain/units';
 import type { RegionSettings } from '../services/adapters';
@@ -74,9 +80,8 @@ export class Formatter {
   }
 
   /** Returns the hour and minute without AM or PM. */
-  formatClockDigits({ hour, minute }: TimeOfDay): string {
-    const hourText = this.region.uses24HourClock ? padTwoDigits(hour) : String(hour % 12 || 12);
-    return `${hourText}:${padTwoDigits(minute)}`;
+  formatClockDigits(time: TimeOfDay): string {
+    return splitTimeDigits(toTimeDigits(time, this.region.uses24HourClock)).join(':');
   }
 
   formatTimeOfDay(time: TimeOfDay): string {
@@ -103,21 +108,31 @@ export class Formatter {
 
   /** For example "Today, Jan 7" or "Monday, Dec 28, 2026". */
   formatDay(epochMs: number): string {
-    const isThisYear =
-      new Date(epochMs).getFullYear() === new Date(this.todayStartMs).getFullYear();
     const dayName = this.getRelativeDayName(epochMs) ?? this.formatDate(epochMs, 'weekday');
-    const date = this.formatDate(epochMs, isThisYear ? 'monthDay' : 'monthDayYear');
+    const date = this.formatMonthDay(epochMs);
     return this.formatMessage(msg`${dayName}, ${date}`);
   }
 
+  /** For example "Yesterday" or "Dec 28, 2026". */
+  formatShortDay(epochMs: number): string {
+    return this.getRelativeDayName(epochMs) ?? this.formatMonthDay(epochMs);
+  }
+
   /** For example "Today, 7:42 AM" or "Monday, Jan 4, 7:42 AM". */
-  formatDayAndTime(epochMs: number, separator = ', '): string {
+  formatDayAndTime(epochMs: number): string {
     const day = this.getRelativeDayName(epochMs) ?? this.formatDay(epochMs);
-    return day + separator + this.formatClockTime(epochMs);
+    return `${day}, ${this.formatClockTime(epochMs)}`;
   }
 
   formatElapsedTime(epochMs: number, nowMs: number): string {
     return this.formatMessage(getElapsedTimeMessage(epochMs, nowMs));
+  }
+
+  /** Adds the year unless it is the current one. */
+  private formatMonthDay(epochMs: number): string {
+    const isThisYear =
+      new Date(epochMs).getFullYear() === new Date(this.todayStartMs).getFullYear();
+    return this.formatDate(epochMs, isThisYear ? 'monthDay' : 'monthDayYear');
   }
 
   private getRelativeDayName(epochMs: number): string | undefined {
@@ -126,10 +141,6 @@ export class Formatter {
     const isYesterday = dayStartMs === getDayStartMs(this.todayStartMs, -1);
     return isYesterday ? this.formatMessage(msg`Yesterday`) : undefined;
   }
-}
-
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
 }
 
 function getElapsedTimeMessage(epochMs: number, nowMs: number): MessageDescriptor {

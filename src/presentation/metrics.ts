@@ -22,7 +22,7 @@ const WIDTH_FOR_TWO_COLUMNS = 640;
 const MAX_ONE_COLUMN_WIDTH = 680;
 const MAX_TWO_COLUMN_WIDTH = 1040;
 // Column widths, in points per unit of text scale.
-const WIDTH_FOR_ROWS = 280;
+export const WIDTH_FOR_ROWS = 280;
 const WIDTH_FOR_ICONS = 330;
 const SHORT_WINDOW_HEIGHT = 760;
 const LANDSCAPE_PHONE_HEIGHT = 500;
@@ -37,6 +37,9 @@ export interface MetricsInput {
 export interface Metrics {
   textScale: number;
   iconScale: number;
+  bodyTextSize: number;
+  /** Height of one line of body text. */
+  lineHeight: number;
   windowHeight: number;
   /** Height of a button with a one-line label. */
   controlHeight: number;
@@ -87,10 +90,13 @@ export function computeMetrics(input: MetricsInput): Metrics {
     ? Math.min(width - 2 * gutter, MAX_TWO_COLUMN_WIDTH * textScale)
     : readableWidth;
   const columnWidth = isWide ? (fullWidth - gutter) / 2 : fullWidth;
+  const bodyTextSize = scaleTextSize(MIN_TEXT_SIZE, textScale);
   const minButtonHeight = isSpacious ? SPACIOUS_TARGET_SIZE : MIN_TARGET_SIZE;
   return {
     textScale,
     iconScale: Math.min(textScale, MAX_ICON_SCALE),
+    bodyTextSize,
+    lineHeight: getLineHeight(bodyTextSize),
     windowHeight: height,
     controlHeight: Math.max(minButtonHeight, getControlHeight('label', textScale)),
     footerHeight: Math.max(
@@ -110,6 +116,10 @@ export function computeMetrics(input: MetricsInput): Metrics {
     fullWidth,
     columnWidth,
   };
+}
+
+export function getCellWidth(rowWidth: number, columnCount: number, gap: number): number {
+  return (rowWidth - (columnCount - 1) * gap) / columnCount;
 }
 
 /** Every variant gains the points that body text gains, so headings stay within the screen. */

@@ -4,7 +4,8 @@ import { TIMINGS } from '../domain/reading';
 import { fromMgdl } from '../domain/units';
 import { Formatter } from './formatter';
 import { getGaugePosition } from './gaugeGeometry';
-import { describeMeasurement, explainLevel } from './readingDescriptions';
+import { explainLevel } from './levelExplanation';
+import { describeMeasurement } from './readingDescriptions';
 
 const ALL_MEASUREMENTS = cross(range(20, 601), TIMINGS, (valueMgdl, timing) => ({
   valueMgdl,

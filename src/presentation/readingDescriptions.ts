@@ -1,27 +1,32 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import { getLevel, type Level } from '../domain/category';
 import { getLevelRanges } from '../domain/levelRanges';
+import { getOriginTime } from '../domain/originTime';
 import { getTakenAtMs, type Reading, type ReadingFields, type Timing } from '../domain/reading';
-import { fromMgdl } from '../domain/units';
 import type { Formatter } from './formatter';
-import { wording } from './wording';
 
 export type Measurement = Pick<Reading, 'valueMgdl' | 'timing'>;
 
-/** A low reading is spoken as "Low" alone, because no sentence may call it normal. */
+/** A low reading is described as "Low" alone, because no sentence may call it normal. */
 export function describeMeasurement(
   { valueMgdl, timing }: Measurement,
   formatter: Formatter,
 ): string {
-  const level = wording.levels[getLevel(valueMgdl, timing)];
-  return `${formatter.formatValueWithUnitName(valueMgdl)}, ${level}, ${wording.timings[timing]}`;
+  return [
+    formatter.formatValueWithUnitName(valueMgdl),
+    formatter.formatLevel(getLevel(valueMgdl, timing)),
+    formatter.formatTiming(timing),
+  ].join(', ');
 }
 
 export function describeHistoryRow(reading: Reading, formatter: Formatter): string {
+  const { note } = reading;
   return [
     describeMeasurement(reading, formatter),
     formatter.formatClockTime(getTakenAtMs(reading)),
-    reading.source === 'watch' && wording.reading.loggedOnWatch,
-    reading.note && wording.form.formatNoteLabel(reading.note),
+    reading.source === 'watch' && formatter.formatMessage(msg`Logged on the watch`),
+    note && formatter.formatMessage(msg`Note: ${note}`),
   ]
     .filter(Boolean)
     .join(', ');
@@ -31,30 +36,31 @@ export function describeHistoryRow(reading: Reading, formatter: Formatter): stri
 export function summarizeReading(fields: ReadingFields, formatter: Formatter): string {
   const value = formatter.formatValueWithUnit(fields.valueMgdl);
   const takenAt = formatter.formatDayAndTime(getTakenAtMs(fields));
-  return `${value}, ${wording.timings[fields.timing]}, ${takenAt}`;
+  return `${value}, ${formatter.formatTiming(fields.timing)}, ${takenAt}`;
+}
+
+/** Returns undefined unless the reading was taken in another time zone. */
+export function describeOriginTime(
+  reading: Pick<Reading, 'takenAt' | 'utcOffsetMinutes'>,
+  formatter: Formatter,
+): string | undefined {
+  const origin = getOriginTime(reading);
+  if (!origin) return undefined;
+  const time = formatter.formatTimeOfDay(origin.time);
+  const date = formatter.formatDate(origin.dateMs, 'monthDay');
+  return formatter.formatMessage(msg`It was ${time} on ${date} where this was taken.`);
+}
+
+function getRangeMessage(level: Level, timing: Timing, formatter: Formatter): MessageDescriptor {
+  const ranges = getLevelRanges(timing, formatter.unit);
+  const limit = formatter.formatValue(ranges.Normal.minMgdl);
+  if (level === 'Low') return msg`below ${limit}`;
+  const min = formatter.formatValue(ranges[level].minMgdl);
+  const max = formatter.formatValue(ranges[level].maxMgdl);
+  return level === 'Diabetic' ? msg`${min} or more` : msg`${min} to ${max}`;
 }
 
 /** For example "100 to 125". */
 export function describeLevelRange(level: Level, timing: Timing, formatter: Formatter): string {
-  const ranges = getLevelRanges(timing, formatter.unit);
-  if (level === 'Low') return wording.formatBelow(formatter.formatValue(ranges.Normal.minMgdl));
-  const min = formatter.formatValue(ranges[level].minMgdl);
-  if (level === 'Diabetic') return wording.formatAtLeast(min);
-  return wording.formatBetween(min, formatter.formatValue(ranges[level].maxMgdl));
-}
-
-export function explainLevel({ valueMgdl, timing }: Measurement, formatter: Formatter): string {
-  const { unit } = formatter;
-  const level = getLevel(valueMgdl, timing);
-  // 199 mg/dL is Pre-Diabetic, yet it rounds to 11.1 mmol/L, where the next level starts.
-  const { maxMgdl } = getLevelRanges(timing, unit)[level];
-  if (fromMgdl(valueMgdl, unit) > fromMgdl(maxMgdl, unit)) {
-    return wording.reading.formatRoundedExplanation(
-      timing,
-      formatter.formatValue(valueMgdl),
-      level,
-    );
-  }
-  const range = describeLevelRange(level, timing, formatter);
-  return wording.reading.formatExplanation(timing, range, level);
+  return formatter.formatMessage(getRangeMessage(level, timing, formatter));
 }

@@ -22,7 +22,7 @@ const DEFAULT_WIDTH_IN_EM = 0.63;
 
 export interface TextBox {
   width: number;
-  /** Undefined allows exactly one line. */
+  /** Undefined allows no wrapping, and the height of one line at the preferred size. */
   height?: number;
 }
 
@@ -62,8 +62,8 @@ export function estimateTextHeight(text: string, fontSize: number, lineWidth: nu
 
 /** Returns the largest size, from `preferredSize` down to the minimum, at which `text` fits. */
 export function fitTextSize(text: string, preferredSize: number, box: TextBox): number {
-  const { width, height = Infinity } = box;
-  const unbreakableParts = box.height === undefined ? [text] : text.split(/[ \n]/);
+  const { width, height = getLineHeight(preferredSize) } = box;
+  const unbreakableParts = text.split(box.height === undefined ? '\n' : /[ \n]/);
   const widestInEm = Math.max(...unbreakableParts.map((part) => estimateTextWidth(part, 1)));
   let fontSize = Math.min(preferredSize, Math.floor(width / widestInEm));
   while (fontSize > MIN_TEXT_SIZE && estimateTextHeight(text, fontSize, width) > height) {

@@ -9,6 +9,7 @@ interface CategoryColors {
   mark: string;
   hero: Gradient;
   heroForeground: string;
+  heroBorder?: string;
 }
 
 export interface Palette {
@@ -84,6 +85,9 @@ export const LIGHT_PALETTE: Palette = {
   },
 };
 
+// Darkened amber is brown, so dark surfaces stay neutral and the text and border carry the colour.
+const DARK_HERO: Gradient = ['#262528', '#1B1A1C'];
+
 export const DARK_PALETTE: Palette = {
   page: '#161112',
   card: '#241C1D',
@@ -108,27 +112,30 @@ export const DARK_PALETTE: Palette = {
   categories: {
     Normal: {
       foreground: '#A9EDBF',
-      fill: '#10291A',
+      fill: '#1B1A1C',
       border: '#45B872',
       mark: '#45B872',
-      hero: ['#1B5632', '#123D23'],
-      heroForeground: '#F0FDF4',
+      hero: DARK_HERO,
+      heroForeground: '#A9EDBF',
+      heroBorder: '#45B872',
     },
     PreDiabetic: {
       foreground: '#FDDC8B',
-      fill: '#33260A',
+      fill: '#1B1A1C',
       border: '#E8A317',
       mark: '#F5B42A',
-      hero: ['#694806', '#4D3304'],
-      heroForeground: '#FFF8E1',
+      hero: DARK_HERO,
+      heroForeground: '#FFD75E',
+      heroBorder: '#F5B42A',
     },
     Diabetic: {
       foreground: '#FFC2BE',
-      fill: '#3A1416',
+      fill: '#1B1A1C',
       border: '#F0656A',
       mark: '#E5484D',
-      hero: ['#74282B', '#541A1D'],
-      heroForeground: '#FFF1F0',
+      hero: DARK_HERO,
+      heroForeground: '#FFB3AE',
+      heroBorder: '#F0656A',
     },
   },
 };

@@ -1,20 +1,22 @@
+import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { ActionButton, type ActionButtonProps } from '../components/ActionButton';
 import { useAppearance } from '../context/appearance';
-import { wording } from '../presentation/wording';
 import { openLog } from './navigation';
 
 export function LogReadingButton(
-  props: Pick<ActionButtonProps, 'style' | 'textVariant'>,
+  props: Pick<ActionButtonProps, 'style' | 'textVariant' | 'fitWidth'>,
 ): ReactElement {
-  const { isNarrow } = useAppearance();
+  const { t } = useLingui();
+  const { isNarrow, readableWidth } = useAppearance();
   return (
     <ActionButton
+      fitWidth={readableWidth}
       {...props}
       kind="primary"
       icon={isNarrow ? undefined : Plus}
-      label={wording.logReading}
+      label={t`Log reading`}
       onPress={openLog}
     />
   );

@@ -4,6 +4,11 @@ export function openLog(): void {
   router.navigate('/log');
 }
 
+/** Opens Log on the day of an existing reading, asking for the time first. */
+export function openLogForSameDay(readingId: string): void {
+  router.navigate({ pathname: '/log', params: { sameDayAsId: readingId } });
+}
+
 export function openReading(id: string): void {
   router.navigate({ pathname: '/reading/[id]', params: { id } });
 }

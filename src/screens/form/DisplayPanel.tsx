@@ -1,39 +1,89 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { layout } from '../../components/layoutStyles';
+import { AppText } from '../../components/AppText';
 import { Panel } from '../../components/Panel';
+import { SuffixedNumber } from '../../components/ReadingValue';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppearance } from '../../context/appearance';
-import { useFormatter } from '../../context/formatter';
-import { computeDisplayLayout, type DisplayLayout } from '../../presentation/displayLayout';
+import { DISPLAY_PADDING, type DisplayLayout } from '../../presentation/displayLayout';
+import { fitValueSize, getValueWidthInEm } from '../../presentation/metrics';
+import { estimateTextWidth } from '../../presentation/textFit';
+import { BORDER_WIDTH, MIN_TEXT_SIZE, SPACE } from '../../presentation/tokens';
 
-export function useDisplayLayout(): DisplayLayout {
-  return computeDisplayLayout(useAppearance(), useFormatter().unit);
+interface DisplayPanelProps {
+  layout: DisplayLayout;
+  /** The typed number. While it is empty, `placeholder` is shown. */
+  text: string;
+  suffix: string;
+  placeholder: string;
+  /** Replaces all other content, so that no control moves. */
+  errorMessage?: string;
+  accessory?: ReactNode;
+  testID: string;
 }
 
-/** Shows what the keypad has typed. */
-export function DisplayPanel({
-  hasError,
-  children,
-}: {
-  hasError: boolean;
-  children: ReactNode;
-}): ReactElement {
+function DisplayNumber({ layout, text, suffix, testID }: DisplayPanelProps): ReactElement {
+  const lineWidth = layout.contentBox.width - SPACE.sm;
+  // An overlong number takes width from the suffix, so that both stay on one line.
+  const maxWidth = lineWidth - estimateTextWidth(suffix, MIN_TEXT_SIZE);
+  const numberWidth = fitValueSize(text, layout.numberSize, maxWidth) * getValueWidthInEm(text);
+  return (
+    <SuffixedNumber
+      testID={testID}
+      text={text}
+      preferredSize={layout.numberSize}
+      maxWidth={maxWidth}
+      suffix={suffix}
+      suffixBox={{ width: lineWidth - numberWidth }}
+    />
+  );
+}
+
+function DisplayBody(props: DisplayPanelProps): ReactElement {
+  const { layout, errorMessage } = props;
   const { palette } = useAppearance();
-  const { minHeight, horizontalPadding } = useDisplayLayout();
+  if (errorMessage !== undefined) {
+    return (
+      <AppText role="alert" variant="label" color={palette.error} fitBox={layout.contentBox}>
+        {errorMessage}
+      </AppText>
+    );
+  }
+  return (
+    <>
+      {props.text === '' ? (
+        <AppText variant="label" color={palette.secondaryText} fitBox={layout.contentBox}>
+          {props.placeholder}
+        </AppText>
+      ) : (
+        <DisplayNumber {...props} />
+      )}
+      {layout.accessoryPosition !== 'hidden' && props.accessory}
+    </>
+  );
+}
+
+/** Shows and announces what the keypad has typed. Its height never changes. */
+export function DisplayPanel(props: DisplayPanelProps): ReactElement {
+  const { layout, errorMessage } = props;
+  const { palette } = useAppearance();
+  useAnnouncement(errorMessage ?? props.text);
   return (
     <Panel
       style={[
-        layout.wrappingRow,
         styles.panel,
-        { minHeight, paddingHorizontal: horizontalPadding, paddingVertical: 0 },
-        hasError && { borderColor: palette.error },
+        layout.accessoryPosition === 'beside' ? styles.row : styles.column,
+        { height: layout.contentBox.height + 2 * BORDER_WIDTH },
+        errorMessage !== undefined && { borderColor: palette.error },
       ]}
     >
-      {children}
+      <DisplayBody {...props} />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { alignContent: 'center', rowGap: 0, columnGap: 0 },
+  panel: { gap: 0, paddingVertical: 0, paddingHorizontal: DISPLAY_PADDING },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  column: { alignItems: 'flex-start', justifyContent: 'center' },
 });

@@ -1,19 +1,21 @@
+import { useLingui } from '@lingui/react/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
-import { CategoryChips } from '../../components/CategoryChips';
+import { LevelChip } from '../../components/CategoryChips';
 import { Icon } from '../../components/Icon';
 import { HeroSurface, useHeroForeground } from '../../components/HeroSurface';
 import { ReadingValue } from '../../components/ReadingValue';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useTargetStatusText } from '../../components/statistics/useTargetStatusText';
+import { useCareAdvice } from '../../components/useCareAdvice';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
-import { isLow } from '../../domain/category';
+import { getLevel } from '../../domain/category';
 import { getTakenAtMs, type ReadingFields } from '../../domain/reading';
 import { describeMeasurement } from '../../presentation/readingDescriptions';
-import { wording } from '../../presentation/wording';
 
 const DISPLAY_DURATION_MS = 1100;
 const VALUE_TO_WINDOW_HEIGHT = 0.12;
@@ -30,15 +32,21 @@ export function SavedConfirmation({
   showsDate,
   onFinish,
 }: SavedConfirmationProps): ReactElement {
-  const { windowHeight, readableWidth, gutter, isStacked } = useAppearance();
+  const { t } = useLingui();
+  const { windowHeight, readableWidth, gutter, isStacked, isLandscapePhone } = useAppearance();
   const formatter = useFormatter();
   const foreground = useHeroForeground(fields);
+  const advice = useCareAdvice(fields);
+  const targetStatus = useTargetStatusText(fields);
+  const level = getLevel(fields.valueMgdl, fields.timing);
   const takenAtMs = getTakenAtMs(fields);
   const date =
     showsDate && `${formatter.formatDay(takenAtMs)}, ${formatter.formatClockTime(takenAtMs)}`;
 
   useAnnouncement(
-    [wording.form.saved, describeMeasurement(fields, formatter), date].filter(Boolean).join('. '),
+    [t`Saved`, describeMeasurement(fields, formatter), targetStatus, date, advice]
+      .filter(Boolean)
+      .join('. '),
     { outlivesScreen: true },
   );
   useEffect(() => {
@@ -47,13 +55,13 @@ export function SavedConfirmation({
   }, [onFinish]);
 
   return (
-    <ScreenFrame>
-      <HeroSurface role="status" measurement={fields} contentStyle={styles.content}>
-        {!isStacked && !isLow(fields.valueMgdl) && (
+    <ScreenFrame contentType="text">
+      <HeroSurface role="status" reading={fields} contentStyle={styles.content}>
+        {!isStacked && !isLandscapePhone && level !== 'Low' && (
           <Icon icon={CircleCheck} color={foreground} size={56} />
         )}
         <Heading variant="display" color={foreground}>
-          {wording.form.saved}
+          {t`Saved`}
         </Heading>
         <ReadingValue
           text={formatter.formatValue(fields.valueMgdl)}
@@ -61,10 +69,15 @@ export function SavedConfirmation({
           maxWidth={readableWidth - 2 * gutter}
           color={foreground}
         />
-        <CategoryChips {...fields} />
+        {level !== 'Low' && <LevelChip level={level} />}
         <AppText variant="heading" color={foreground} isCentered>
-          {wording.timings[fields.timing]}
+          {formatter.formatTiming(fields.timing)}
         </AppText>
+        {targetStatus && (
+          <AppText variant="label" color={foreground} isCentered>
+            {targetStatus}
+          </AppText>
+        )}
         {date && (
           <AppText variant="label" color={foreground} isCentered>
             {date}

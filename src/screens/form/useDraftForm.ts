@@ -1,34 +1,29 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { createDraftStore, type DraftState } from '../../context/draftStore';
+import { DraftStore, type DraftState } from '../../context/draftStore';
 import { useFormatter } from '../../context/formatter';
 import { useEnvironment, useServices, useSettings } from '../../context/services';
-import { applyDraftKey, type DraftContext } from '../../domain/draft';
+import type { DraftContext } from '../../domain/draft';
 import type { Reading } from '../../domain/reading';
-import type { KeypadKey } from '../../domain/valueInput';
 
-export interface DraftForm extends Omit<DraftState, 'saveDraft'> {
+/** A view that replaces the form until it is closed. */
+export type FormStep = 'timing' | 'more' | 'time' | 'note';
+
+export interface DraftForm extends DraftState {
+  actions: DraftStore;
   context: DraftContext;
-  pressKey: (key: KeypadKey) => void;
-  saveDraft: () => void;
-  confirmDuplicate: () => void;
+  step: FormStep | undefined;
+  setStep: (step: FormStep | undefined) => void;
 }
 
 export function useDraftForm(original?: Reading): DraftForm {
   const services = useServices();
-  const [store] = useState(() => createDraftStore(services, original));
-  const state = useStore(store);
+  const [actions] = useState(() => new DraftStore(services, original));
+  const [step, setStep] = useState<FormStep>();
   const context: DraftContext = {
     unit: useFormatter().unit,
     nowMs: useEnvironment((environment) => environment.nowMs),
     lastMealTiming: useSettings((settings) => settings.lastTiming),
   };
-  return {
-    ...state,
-    context,
-    // Reads the store, because two keys can arrive before one render.
-    pressKey: (key) => state.updateDraft(applyDraftKey(store.getState().draft, key, context)),
-    saveDraft: () => void state.saveDraft(context, { allowDuplicate: false }),
-    confirmDuplicate: () => void state.saveDraft(context, { allowDuplicate: true }),
-  };
+  return { ...useStore(actions.store), actions, context, step, setStep };
 }

@@ -1,3 +1,5 @@
+import { useLingui } from '@lingui/react/macro';
+import { msg } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -11,33 +13,32 @@ import { IconTile } from '../../components/Icon';
 import { PressTarget } from '../../components/PressTarget';
 import { useAppearance } from '../../context/appearance';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../../presentation/tokens';
-import { wording } from '../../presentation/wording';
 
 const DESTINATIONS = [
-  { href: '/history', label: wording.history.title, icon: ClipboardList },
-  { href: '/trends', label: wording.trends.title, icon: ChartLine },
-  { href: '/report', label: wording.report.title, icon: FileText },
-  { href: '/settings', label: wording.settings.title, icon: Settings },
+  { href: '/history', label: msg`History`, icon: ClipboardList },
+  { href: '/trends', label: msg`Trends`, icon: ChartLine },
+  { href: '/report', label: msg`Report`, icon: FileText },
+  { href: '/settings', label: msg`Settings`, icon: Settings },
 ];
 
 export function HomeMenu(): ReactElement {
-  const { palette, isStacked, gutter } = useAppearance();
+  const { t } = useLingui();
+  const { palette, isStacked, isSpacious } = useAppearance();
   const tileStyle = {
     backgroundColor: palette.card,
     borderColor: palette.controlBorder,
-    padding: gutter - SPACE.xs,
   };
   return (
     <ControlGrid>
       {DESTINATIONS.map(({ href, label, icon }) => (
         <PressTarget
           key={href}
-          accessibilityLabel={label}
+          accessibilityLabel={t(label)}
           onPress={() => router.navigate(href)}
-          style={[styles.tile, isStacked && styles.stackedTile, tileStyle]}
+          style={[styles.tile, isSpacious && !isStacked && styles.spaciousTile, tileStyle]}
         >
-          <IconTile icon={icon} />
-          <AppText variant="heading">{label}</AppText>
+          <IconTile icon={icon} size={24} />
+          <AppText variant="heading">{t(label)}</AppText>
         </PressTarget>
       ))}
     </ControlGrid>
@@ -46,10 +47,13 @@ export function HomeMenu(): ReactElement {
 
 const styles = StyleSheet.create({
   tile: {
+    flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.xs,
+    gap: SPACE.sm,
+    padding: SPACE.sm,
+    minHeight: 68,
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.card,
   },
-  stackedTile: { flexDirection: 'row', gap: SPACE.md },
+  spaciousTile: { flexDirection: 'column', gap: SPACE.xs, padding: SPACE.md },
 });

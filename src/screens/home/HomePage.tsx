@@ -1,67 +1,99 @@
+import { useLingui } from '@lingui/react/macro';
 import Droplet from 'lucide-react-native/icons/droplet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Heading } from '../../components/AppText';
 import { PageMessage } from '../../components/PageMessage';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { StorageNotice } from '../../components/StorageNotice';
 import { TwoColumns } from '../../components/TwoColumns';
 import { useAppearance } from '../../context/appearance';
-import { useFormatter } from '../../context/formatter';
-import { useLogbookState } from '../../context/services';
-import { SPACE } from '../../presentation/tokens';
-import { wording } from '../../presentation/wording';
+import { useEnvironment, useLogbookState } from '../../context/services';
+import { findLastReading } from '../../domain/timeline';
 import { isLogbookEmpty } from '../../services/logbook/logbookState';
+import { ImportButton } from '../import/ImportButton';
 import { LogReadingButton } from '../LogReadingButton';
+import { ChangeCard } from './ChangeCard';
+import { HomeChart } from './HomeChart';
+import { HomeHeader } from './HomeHeader';
 import { HomeMenu } from './HomeMenu';
 import { LastReadingHero } from './LastReadingHero';
+import { OptionalContent } from './OptionalContent';
+import { TodayReadings } from './TodayReadings';
+
+function EmptyLogbookMessage(): ReactElement {
+  const { t } = useLingui();
+  return (
+    <PageMessage
+      icon={Droplet}
+      title={t`No readings yet`}
+      hint={t`Tap the red button and type the number on your meter.`}
+    >
+      <ImportButton kind="link" />
+    </PageMessage>
+  );
+}
 
 export function HomePage(): ReactElement {
-  const { palette, isStacked, isLandscapePhone, isWide, isSpacious, gap } = useAppearance();
-  const formatter = useFormatter();
-  const lastReading = useLogbookState((state) => state.timeline[0]);
+  const { palette, isWide, isSpacious, isLandscapePhone, gap, columnWidth, footerHeight } =
+    useAppearance();
+  const nowMs = useEnvironment((state) => state.nowMs);
+  const lastReading = useLogbookState((state) => findLastReading(state.timeline, nowMs));
   const isEmpty = useLogbookState(isLogbookEmpty);
-  const isLogPinned = isStacked || (isLandscapePhone && !isWide);
+
+  const summary = (
+    <>
+      {lastReading && (
+        <View>
+          <LastReadingHero reading={lastReading} />
+        </View>
+      )}
+      {isEmpty && <EmptyLogbookMessage />}
+    </>
+  );
+  // It lies where Log has Save, so that neither a second tap nor its guard can reach a digit.
   const logButton = (
     <LogReadingButton
-      style={[styles.logButton, isSpacious && styles.tallLogButton, { boxShadow: palette.shadow }]}
+      style={[
+        { minHeight: footerHeight, boxShadow: palette.shadow },
+        !isLandscapePhone && styles.tallButton,
+      ]}
     />
   );
   return (
-    <ScreenFrame hasTwoColumns isCompact contentGap={gap} footer={isLogPinned && logButton}>
-      <View style={{ paddingTop: gap }}>
-        <AppText color={palette.secondaryText}>
-          {formatter.formatDate(formatter.todayStartMs, isStacked ? 'monthDay' : 'weekdayMonthDay')}
-        </AppText>
-        <Heading variant="display">{wording.appName}</Heading>
-      </View>
+    <ScreenFrame hasTwoColumns contentGap={gap} footer={logButton}>
+      <HomeHeader lastReading={lastReading} />
       <StorageNotice />
-      <TwoColumns
-        first={
-          <>
-            {lastReading && <LastReadingHero reading={lastReading} />}
-            {isEmpty && (
-              <PageMessage
-                icon={Droplet}
-                title={wording.home.emptyTitle}
-                hint={wording.home.emptyHint}
-              />
-            )}
-          </>
-        }
-        second={
-          <View style={[styles.actions, !isWide && { paddingTop: gap }]}>
-            {!isLogPinned && logButton}
-            <HomeMenu />
-          </View>
-        }
-      />
+      {isWide ? (
+        <TwoColumns
+          first={
+            <>
+              {summary}
+              {isSpacious && <TodayReadings width={columnWidth} />}
+            </>
+          }
+          second={
+            <>
+              <HomeMenu />
+              <ChangeCard />
+              {isSpacious && <HomeChart width={columnWidth} />}
+            </>
+          }
+        />
+      ) : (
+        <>
+          {summary}
+          {!isEmpty && (
+            <OptionalContent>
+              <ChangeCard />
+            </OptionalContent>
+          )}
+          <HomeMenu />
+        </>
+      )}
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACE.sm },
-  logButton: { minHeight: 76 },
-  tallLogButton: { flexGrow: 1, minHeight: 180 },
+  tallButton: { height: 76 },
 });

@@ -1,27 +1,32 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { CategoryChips } from '../../components/CategoryChips';
+import { LevelChip } from '../../components/CategoryChips';
 import { Icon } from '../../components/Icon';
 import { HeroSurface, useHeroForeground } from '../../components/HeroSurface';
 import { layout } from '../../components/layoutStyles';
 import { PressTarget } from '../../components/PressTarget';
 import { ReadingValue } from '../../components/ReadingValue';
 import { TIMING_ICONS } from '../../components/timingIcons';
+import { useTargetStatusText } from '../../components/statistics/useTargetStatusText';
+import { useCareAdvice } from '../../components/useCareAdvice';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import { useEnvironment, useLogbookState } from '../../context/services';
+import { getLevel } from '../../domain/category';
 import { getTakenAtMs, type Reading } from '../../domain/reading';
 import { getAverageMgdl } from '../../domain/statistics';
+import { isTooFarInFuture } from '../../domain/timeInput';
 import { getRecentDaysRange, selectRange } from '../../domain/timeline';
 import { describeMeasurement } from '../../presentation/readingDescriptions';
 import { RADIUS, SPACE } from '../../presentation/tokens';
-import { wording } from '../../presentation/wording';
 import { openReading } from '../navigation';
 
 const VALUE_TO_WINDOW_HEIGHT = 0.105;
 
 function useRecentFigures(): { label: string; value: string }[] {
+  const { t } = useLingui();
   const formatter = useFormatter();
   const timeline = useLogbookState((state) => state.timeline);
   const today = selectRange(timeline, getRecentDaysRange(1, formatter.todayStartMs));
@@ -29,25 +34,39 @@ function useRecentFigures(): { label: string; value: string }[] {
     selectRange(timeline, getRecentDaysRange(7, formatter.todayStartMs)),
   );
   const average =
-    averageMgdl === undefined ? wording.home.noAverage : formatter.formatValueWithUnit(averageMgdl);
+    averageMgdl === undefined
+      ? t({ message: 'None', context: 'average' })
+      : formatter.formatValueWithUnit(averageMgdl);
   return [
-    { label: wording.today, value: wording.formatReadingCount(today.length) },
-    { label: wording.home.weekAverage, value: average },
+    { label: t`Today`, value: formatter.formatReadingCount(today.length) },
+    { label: t`7-day average`, value: average },
   ];
 }
 
 export function LastReadingHero({ reading }: { reading: Reading }): ReactElement {
-  const { palette, textScale, windowHeight, columnWidth, gutter } = useAppearance();
+  const { t } = useLingui();
+  const { palette, iconScale, windowHeight, columnWidth, gutter } = useAppearance();
   const formatter = useFormatter();
   const foreground = useHeroForeground(reading);
   const figures = useRecentFigures();
+  const advice = useCareAdvice(reading);
+  const targetStatus = useTargetStatusText(reading);
+  const level = getLevel(reading.valueMgdl, reading.timing);
+  const takenAtMs = getTakenAtMs(reading);
+  const caption = t`Last reading`;
   const elapsedTime = useEnvironment(({ nowMs }) =>
-    formatter.formatElapsedTime(getTakenAtMs(reading), nowMs),
+    isTooFarInFuture(takenAtMs, nowMs)
+      ? formatter.formatDayAndTime(takenAtMs)
+      : formatter.formatElapsedTime(takenAtMs, nowMs),
   );
   const accessibilityLabel = [
-    `${wording.home.lastReading}: ${describeMeasurement(reading, formatter)}, ${elapsedTime}`,
+    `${caption}: ${describeMeasurement(reading, formatter)}, ${elapsedTime}`,
+    advice,
+    targetStatus,
     ...figures.map(({ label, value }) => `${label}: ${value}`),
-  ].join('. ');
+  ]
+    .filter(Boolean)
+    .join('. ');
 
   return (
     <PressTarget
@@ -57,17 +76,17 @@ export function LastReadingHero({ reading }: { reading: Reading }): ReactElement
       onPress={() => openReading(reading.id)}
       style={styles.target}
     >
-      <HeroSurface measurement={reading} contentStyle={styles.content}>
+      <HeroSurface reading={reading} contentStyle={styles.content}>
         <View style={layout.wrappingRow}>
           <AppText variant="label" color={foreground}>
-            {wording.home.lastReading}
+            {caption}
           </AppText>
           <AppText color={foreground}>{elapsedTime}</AppText>
         </View>
         <View>
           <ReadingValue
             text={formatter.formatValue(reading.valueMgdl)}
-            preferredSize={windowHeight * VALUE_TO_WINDOW_HEIGHT * textScale}
+            preferredSize={windowHeight * VALUE_TO_WINDOW_HEIGHT * iconScale}
             maxWidth={columnWidth - 2 * gutter}
             color={foreground}
           />
@@ -75,11 +94,16 @@ export function LastReadingHero({ reading }: { reading: Reading }): ReactElement
             <View style={layout.row}>
               <Icon icon={TIMING_ICONS[reading.timing]} color={foreground} size={26} />
               <AppText variant="heading" color={foreground}>
-                {wording.timings[reading.timing]}
+                {formatter.formatTiming(reading.timing)}
               </AppText>
             </View>
-            <CategoryChips {...reading} />
+            {level !== 'Low' && <LevelChip level={level} />}
           </View>
+          {targetStatus && (
+            <AppText variant="label" color={foreground}>
+              {targetStatus}
+            </AppText>
+          )}
         </View>
         <View style={[layout.wrappingRow, styles.figures, { backgroundColor: palette.heroInset }]}>
           {figures.map(({ label, value }) => (

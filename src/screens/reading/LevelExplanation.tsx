@@ -1,59 +1,55 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { CategoryChips } from '../../components/CategoryChips';
+import { LevelChip } from '../../components/CategoryChips';
 import { Panel } from '../../components/Panel';
+import { useTargetStatusText } from '../../components/statistics/useTargetStatusText';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
-import { LEVELS } from '../../domain/category';
-import { getGaugePosition } from '../../presentation/gaugeGeometry';
-import { explainLevel, type Measurement } from '../../presentation/readingDescriptions';
-import { SPACE } from '../../presentation/tokens';
+import { getLevel } from '../../domain/category';
+import { TIMINGS } from '../../domain/reading';
+import { explainLevel } from '../../presentation/levelExplanation';
+import type { Measurement } from '../../presentation/readingDescriptions';
+import { estimateTextHeight } from '../../presentation/textFit';
+import { BORDER_WIDTH, SPACE } from '../../presentation/tokens';
+import { LevelGauge } from './LevelGauge';
 
-const MARKER_SIZE = 28;
-
-export function LevelExplanation(measurement: Measurement): ReactElement {
-  const { palette } = useAppearance();
+/** Its height is the same for every timing, so choosing one never moves the choices below it. */
+export function LevelExplanation({
+  measurement,
+  width,
+}: {
+  measurement: Measurement;
+  width: number;
+}): ReactElement {
+  const { valueMgdl } = measurement;
+  const { gap, gutter, bodyTextSize, lineHeight } = useAppearance();
   const formatter = useFormatter();
+  const targetStatus = useTargetStatusText(measurement);
+  const contentWidth = width - 2 * (gutter + BORDER_WIDTH);
+  const sentenceHeights = TIMINGS.map((timing) =>
+    estimateTextHeight(explainLevel({ valueMgdl, timing }, formatter), bodyTextSize, contentWidth),
+  );
   return (
-    <Panel style={styles.panel}>
-      <CategoryChips {...measurement} />
-      <View aria-hidden style={styles.gauge}>
-        {LEVELS.map((level) => (
-          <View
-            key={level}
-            style={[
-              styles.segment,
-              { backgroundColor: level === 'Low' ? palette.low : palette.categories[level].mark },
-            ]}
-          />
-        ))}
-        <View
-          style={[
-            styles.marker,
-            {
-              left: `${getGaugePosition(measurement) * 100}%`,
-              backgroundColor: palette.card,
-              borderColor: palette.text,
-            },
-          ]}
-        />
+    <Panel style={{ gap: gap / 2, paddingVertical: gutter - SPACE.xs }}>
+      <View style={styles.chip}>
+        <LevelChip level={getLevel(valueMgdl, measurement.timing)} />
       </View>
-      <AppText>{explainLevel(measurement, formatter)}</AppText>
+      <LevelGauge measurement={measurement} width={contentWidth} />
+      <View style={{ minHeight: Math.max(...sentenceHeights) }}>
+        <AppText>{explainLevel(measurement, formatter)}</AppText>
+      </View>
+      {targetStatus !== undefined && (
+        <View style={{ height: lineHeight }}>
+          <AppText variant="label" fitBox={{ width: contentWidth }}>
+            {targetStatus}
+          </AppText>
+        </View>
+      )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, justifyContent: 'space-evenly' },
-  gauge: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, height: MARKER_SIZE },
-  segment: { flex: 1, height: MARKER_SIZE / 2, borderRadius: MARKER_SIZE / 4 },
-  marker: {
-    position: 'absolute',
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    marginLeft: -MARKER_SIZE / 2,
-    borderRadius: MARKER_SIZE / 2,
-    borderWidth: 5,
-  },
+  chip: { alignItems: 'flex-start' },
 });

@@ -1,85 +1,79 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
-import Watch from 'lucide-react-native/icons/watch';
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
-import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { IconTile } from '../../components/Icon';
-import { layout } from '../../components/layoutStyles';
-import { Notice } from '../../components/Notice';
-import { useFormatter } from '../../context/formatter';
-import { useServices } from '../../context/services';
-import { useUndoStore } from '../../context/undoStore';
-import { useAsyncAction } from '../../context/useAsyncAction';
-import { getDraftTiming, hasUnsavedEdits } from '../../domain/draft';
+import { useLogbookState, useServices } from '../../context/services';
+import { hasUnsavedEdits } from '../../domain/draft';
 import type { Reading } from '../../domain/reading';
-import { summarizeReading } from '../../presentation/readingDescriptions';
-import { wording } from '../../presentation/wording';
-import { ReadingForm } from '../form/ReadingForm';
+import { EntryScreen } from '../form/EntryScreen';
+import { FormOverlay } from '../form/FormOverlay';
+import { FormSteps } from '../form/FormSteps';
 import { useDiscardDialog } from '../form/useDiscardDialog';
-import { useDraftForm } from '../form/useDraftForm';
-import { LevelExplanation } from './LevelExplanation';
+import { useDraftForm, type DraftForm } from '../form/useDraftForm';
+import { DeletedReadingScreen } from './DeletedReadingScreen';
+import { ReadingOverview } from './ReadingOverview';
+import { useReadingDeletion } from './useReadingDeletion';
 
-export function ReadingEditor({ reading }: { reading: Reading }): ReactElement {
-  const { commands } = useServices();
-  const formatter = useFormatter();
-  const form = useDraftForm(reading);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const text = wording.reading;
+interface MainViewProps {
+  form: DraftForm;
+  /** The newest live version. */
+  reading: Reading;
+  title: string;
+  showsKeypad: boolean;
+  onChangeValue: () => void;
+}
 
-  const [deleteReading, deleteStatus] = useAsyncAction('reading.deleteReading', async () => {
-    setIsConfirmingDelete(false);
-    const deletedReading = await commands.deleteReading(reading.id);
-    if (deletedReading) useUndoStore.setState({ deletedReading });
-  });
-
-  const isFinished = form.status.phase === 'saved' || deleteStatus === 'succeeded';
-  const discardDialog = useDiscardDialog(!isFinished && hasUnsavedEdits(form.draft, form.context));
+function MainView({ showsKeypad, ...props }: MainViewProps): ReactElement {
+  const { form, reading, title } = props;
+  const { logbook } = useServices();
+  const deletion = useReadingDeletion(reading);
+  const isLive = useLogbookState(() => logbook.getLiveReading(reading.id) !== undefined);
+  const isDeletedHere = deletion.status === 'succeeded';
+  const discardDialog = useDiscardDialog(
+    !isDeletedHere && hasUnsavedEdits(form.draft, form.context),
+  );
   // Navigates after the render that disables the discard dialog.
   useEffect(() => {
-    if (deleteStatus === 'succeeded') router.dismissTo('/history');
-  }, [deleteStatus]);
+    if (isDeletedHere) router.dismissTo('/history');
+  }, [isDeletedHere]);
 
-  const deleteDialog = isConfirmingDelete && (
-    <ConfirmDialog
-      title={text.deleteTitle}
-      message={summarizeReading(reading, formatter)}
-      confirmLabel={text.delete}
-      onConfirm={deleteReading}
-      onCancel={() => setIsConfirmingDelete(false)}
-    />
-  );
+  if (!isLive && !isDeletedHere && deletion.status !== 'running') {
+    return (
+      <>
+        <DeletedReadingScreen reading={reading} title={title} />
+        {discardDialog}
+      </>
+    );
+  }
   return (
-    <ReadingForm
-      form={form}
-      title={text.title}
-      leadingAction={<BackButton />}
-      explanation={
-        <LevelExplanation
-          valueMgdl={reading.valueMgdl}
-          timing={getDraftTiming(form.draft, form.context)}
-        />
-      }
-      dialog={discardDialog ?? deleteDialog}
-      onEscape={router.back}
-      onSaved={router.back}
-    >
-      {reading.source === 'watch' && (
-        <View style={layout.row}>
-          <IconTile icon={Watch} size={22} />
-          <AppText>{text.loggedOnWatch}</AppText>
-        </View>
+    <>
+      {/* The keypad view has no Delete, which a finger aiming for Erase could hit. */}
+      {showsKeypad ? (
+        <EntryScreen form={form} title={title} leadingAction={<BackButton />} />
+      ) : (
+        <ReadingOverview {...props} onDelete={deletion.requestDeletion} />
       )}
-      {deleteStatus === 'failed' && <Notice message={text.deleteFailed} />}
-      <ActionButton
-        kind="destructive"
-        icon={Trash}
-        label={text.delete}
-        onPress={() => setIsConfirmingDelete(true)}
+      {discardDialog ?? deletion.dialog ?? <FormOverlay form={form} onEscape={router.back} />}
+    </>
+  );
+}
+
+export function ReadingEditor({ initialReading }: { initialReading: Reading }): ReactElement {
+  const { t } = useLingui();
+  const form = useDraftForm(initialReading);
+  const { draft, actions } = form;
+  const [isKeypadRequested, setIsKeypadRequested] = useState(false);
+  useEffect(() => actions.followStoredReading(), [actions]);
+  const title = t`Reading`;
+  return (
+    <FormSteps form={form} title={title} onSaved={router.back}>
+      <MainView
+        form={form}
+        reading={draft.original ?? initialReading}
+        title={title}
+        showsKeypad={isKeypadRequested || draft.valueText !== undefined}
+        onChangeValue={() => setIsKeypadRequested(true)}
       />
-    </ReadingForm>
+    </FormSteps>
   );
 }

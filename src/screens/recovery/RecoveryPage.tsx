@@ -1,21 +1,23 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ErrorBoundaryProps } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { FooterButton } from '../../components/FooterButton';
 import { PageMessage, type PageMessageProps } from '../../components/PageMessage';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import { wording } from '../../presentation/wording';
+import { useServices } from '../../context/services';
 import { returnHome } from '../navigation';
 
 export function RecoveryPage({
   onGoHome = returnHome,
   ...message
 }: PageMessageProps & { onGoHome?: () => void }): ReactElement {
+  const { t } = useLingui();
   return (
     <ScreenFrame
       contentType="text"
-      footer={<FooterButton label={wording.goHome} onPress={onGoHome} />}
+      footer={<FooterButton label={t`Go to Home`} onPress={onGoHome} />}
     >
       <PageMessage {...message} />
     </ScreenFrame>
@@ -23,22 +25,26 @@ export function RecoveryPage({
 }
 
 export function NotFoundPage(): ReactElement {
+  const { t } = useLingui();
   return (
     <RecoveryPage
       icon={Compass}
-      title={wording.problems.notFoundTitle}
-      hint={wording.problems.notFoundHint}
+      title={t`We could not find that page`}
+      hint={t`Your readings are safe.`}
     />
   );
 }
 
 /** Each route exports it under this name, so that the stack survives a crash in one screen. */
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { reportError } = useServices().adapters;
+  useEffect(() => reportError('screen.render', error), [error, reportError]);
+  const { t } = useLingui();
   return (
     <RecoveryPage
       icon={TriangleAlert}
-      title={wording.problems.crashTitle}
-      hint={wording.problems.crashHint}
+      title={t`Something went wrong`}
+      hint={t`Your saved readings are safe.`}
       onGoHome={() => {
         returnHome();
         // Home itself may be the screen that crashed.

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { layout } from '../../components/layoutStyles';
 import { PressTarget } from '../../components/PressTarget';
 import { useAppearance } from '../../context/appearance';
 import { RADIUS } from '../../presentation/tokens';
-import { wording } from '../../presentation/wording';
 
 const THUMB_SIZE = 26;
 
@@ -51,6 +51,7 @@ interface SwitchRowProps extends RowLabelProps {
 
 /** The whole row is the target: the platform switch is smaller than the minimum size. */
 export function SwitchRow({ isOn, onChange, ...labelProps }: SwitchRowProps): ReactElement {
+  const { t } = useLingui();
   const { palette } = useAppearance();
   const trackStyle = {
     alignItems: isOn ? 'flex-end' : 'flex-start',
@@ -67,7 +68,7 @@ export function SwitchRow({ isOn, onChange, ...labelProps }: SwitchRowProps): Re
     >
       <RowLabel {...labelProps} />
       <View style={layout.row}>
-        <AppText>{isOn ? wording.on : wording.off}</AppText>
+        <AppText>{isOn ? t`On` : t`Off`}</AppText>
         <View style={[styles.track, trackStyle]}>
           <View
             style={[

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Info from 'lucide-react-native/icons/info';
@@ -6,27 +7,23 @@ import type { ReactElement } from 'react';
 import { BackButton } from '../../components/BackButton';
 import { TitledPanel } from '../../components/Panel';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import { wording } from '../../presentation/wording';
 import { DeleteAllPanel } from './DeleteAllPanel';
 import { LinkRow } from './OptionRows';
-import { TextSizePanel, UnitsPanel } from './PreferencePanels';
+import { DisplayOptionsPanel, UnitsPanel } from './PreferencePanels';
 import { SyncPanel } from './SyncPanel';
 
 export function SettingsPage(): ReactElement {
+  const { t } = useLingui();
   return (
-    <ScreenFrame title={wording.settings.title} leadingAction={<BackButton />}>
+    <ScreenFrame title={t`Settings`} leadingAction={<BackButton />}>
       <UnitsPanel />
-      <TextSizePanel />
+      <DisplayOptionsPanel />
       <SyncPanel />
-      <TitledPanel title={wording.settings.information} icon={Droplet}>
-        <LinkRow
-          icon={Info}
-          label={wording.about.title}
-          onPress={() => router.navigate('/about')}
-        />
+      <TitledPanel title={t`This app`} icon={Droplet}>
+        <LinkRow icon={Info} label={t`About`} onPress={() => router.navigate('/about')} />
         <LinkRow
           icon={ShieldCheck}
-          label={wording.privacy.title}
+          label={t`Privacy`}
           onPress={() => router.navigate('/privacy')}
         />
       </TitledPanel>

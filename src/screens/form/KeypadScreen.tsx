@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Keypad } from '../../components/Keypad';
+import { layout } from '../../components/layoutStyles';
+import { ScreenFrame, useFrameHeight, type ScreenFrameProps } from '../../components/ScreenFrame';
+import { TwoColumns } from '../../components/TwoColumns';
+import { useAppearance } from '../../context/appearance';
+import type { KeypadKey } from '../../domain/valueInput';
+import {
+  computeDisplayHeights,
+  computeDisplayLayout,
+  type DisplayContent,
+  type DisplayLayout,
+} from '../../presentation/displayLayout';
+import {
+  computeKeypadLayout,
+  type KeypadArrangement,
+  type KeypadLayout,
+} from '../../presentation/keypadLayout';
+
+export function useKeypadLayout(
+  content: DisplayContent,
+): KeypadLayout & { displayLayout: DisplayLayout } {
+  const metrics = useAppearance();
+  const keypadLayout = computeKeypadLayout(metrics, useFrameHeight(), (displayWidth) =>
+    computeDisplayHeights(content, metrics, displayWidth),
+  );
+  return {
+    ...keypadLayout,
+    displayLayout: computeDisplayLayout(content, metrics, keypadLayout.display),
+  };
+}
+
+interface KeypadScreenProps extends Pick<
+  ScreenFrameProps,
+  'title' | 'leadingAction' | 'trailingAction' | 'footer' | 'isDialog'
+> {
+  arrangement: KeypadArrangement;
+  display: ReactNode;
+  /** At most `fieldRowCount` rows of controls. */
+  fields: ReactNode;
+  hasDecimalKey: boolean;
+  /** A stable function keeps the keys from rendering again at each press. */
+  onKey: (key: KeypadKey) => void;
+}
+
+/** Arranges a display, fields and the keypad as `useKeypadLayout` sized them. */
+export function KeypadScreen(props: KeypadScreenProps): ReactElement {
+  const { arrangement, display, fields, hasDecimalKey, onKey, ...frameProps } = props;
+  const { gap } = useAppearance();
+  const isLandscape = arrangement === 'landscape';
+  const keypad = <Keypad hasDecimalKey={hasDecimalKey} hasTwoRows={isLandscape} onKey={onKey} />;
+  return (
+    <ScreenFrame {...frameProps} hasTwoColumns isCompact isTitleOptional contentGap={gap}>
+      {isLandscape ? (
+        <View style={[styles.row, { gap }]}>
+          <View style={layout.fill}>{display}</View>
+          <View style={[layout.fill, { gap }]}>{fields}</View>
+        </View>
+      ) : (
+        display
+      )}
+      {arrangement === 'column' && fields}
+      {arrangement === 'twoColumns' ? <TwoColumns first={fields} second={keypad} /> : keypad}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+});

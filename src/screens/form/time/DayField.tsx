@@ -1,0 +1,85 @@
+import { useLingui } from '@lingui/react/macro';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, type ActionButtonProps } from '../../../components/ActionButton';
+import { ChoiceGroup } from '../../../components/ChoiceGroup';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useAppearance } from '../../../context/appearance';
+import { useFormatter } from '../../../context/formatter';
+import { getDayStartMs } from '../../../domain/timeline';
+import { getCellWidth } from '../../../presentation/metrics';
+
+interface DayFieldProps {
+  dayStartMs: number;
+  width: number;
+  /** Takes one row: the day between two arrows. */
+  isFolded: boolean;
+  onChange: (dayStartMs: number) => void;
+  onPickDate: () => void;
+}
+
+function DayButton({ width, ...buttonProps }: ActionButtonProps & { width: number }): ReactElement {
+  return <ActionButton {...buttonProps} kind="tinted" fitWidth={width} style={{ width }} />;
+}
+
+export function DayField({
+  dayStartMs,
+  width,
+  isFolded,
+  onChange,
+  onPickDate,
+}: DayFieldProps): ReactElement {
+  const { t } = useLingui();
+  const { gap, controlHeight } = useAppearance();
+  const formatter = useFormatter();
+  const { todayStartMs } = formatter;
+  const day = formatter.formatShortDay(dayStartMs);
+  const stepWidth = isFolded ? controlHeight : getCellWidth(width, 3, gap);
+  useAnnouncement(formatter.formatDay(dayStartMs));
+  return (
+    <>
+      {!isFolded && (
+        <ChoiceGroup
+          accessibilityLabel={t`Day`}
+          options={[getDayStartMs(todayStartMs, -1), todayStartMs]}
+          selectedOption={dayStartMs}
+          onSelect={onChange}
+          getLabel={(option) => formatter.formatShortDay(option)}
+          fitWidth={getCellWidth(width, 2, gap)}
+        />
+      )}
+      <View style={[styles.row, { gap }]}>
+        <DayButton
+          icon={ChevronLeft}
+          label={isFolded ? '' : t`Earlier`}
+          accessibilityLabel={t`Day earlier`}
+          width={stepWidth}
+          isRepeatable
+          onPress={() => onChange(getDayStartMs(dayStartMs, -1))}
+        />
+        <DayButton
+          label={isFolded ? day : t`Pick date`}
+          accessibilityLabel={isFolded ? t`Pick date: ${day}` : undefined}
+          width={width - 2 * (stepWidth + gap)}
+          onPress={onPickDate}
+        />
+        <DayButton
+          icon={ChevronRight}
+          isIconLast
+          label={isFolded ? '' : t`Later`}
+          accessibilityLabel={t`Day later`}
+          width={stepWidth}
+          isRepeatable
+          isDisabled={dayStartMs >= todayStartMs}
+          onPress={() => onChange(getDayStartMs(dayStartMs, 1))}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+});
