@@ -1,64 +1,54 @@
 import { Mutex } from 'async-mutex';
-import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
-import { timestampSchema } from '../domain/reading';
-import { reportPreferencesSchema } from '../domain/reportPreferences';
-import { targetsSchema } from '../domain/targets';
-import { MEAL_TIMINGS } from '../domain/timingGuess';
-import { UNIT_MODES } from '../domain/units';
 import type { StorageAdapters } from './adapters';
+import { ReplicaWriter } from './replicaWriter';
 import {
-  parseVersionedJson,
-  serializeVersionedJson,
-  STORAGE_KEYS,
-  StorageError,
-  type KeyValueStorage,
-} from './storage';
+  applySettingsChanges,
+  DEFAULT_SETTINGS,
+  isCompleteDocument,
+  parseSettingsDocument,
+  selectValidFields,
+  serializeSettingsDocument,
+  toSettings,
+  type Settings,
+  type SettingsDocument,
+} from './settingsFormat';
+import { STORAGE_KEYS, StorageError, type KeyValueStorage } from './storage';
 
-const settingsSchema = v.object({
-  unitMode: v.fallback(v.picklist(UNIT_MODES), 'auto'),
-  largeText: v.fallback(v.boolean(), false),
-  lastTiming: v.fallback(v.picklist(MEAL_TIMINGS), 'BeforeMeal'),
-  // An unreadable choice must not start uploads that the user had switched off.
-  syncEnabled: v.fallback(v.boolean(), false),
-  lastSyncAt: v.fallback(v.nullable(timestampSchema), null),
-  /** Null until `initializeTypedReadingFlag` has run. */
-  hasTypedReading: v.fallback(v.nullable(v.boolean()), null),
-  targets: v.fallback(v.nullable(targetsSchema), null),
-  reportPreferences: v.fallback(reportPreferencesSchema, {}),
-});
+export type { Settings };
 
-export type Settings = v.InferOutput<typeof settingsSchema>;
-
-const FALLBACK_SETTINGS: Settings = v.parse(settingsSchema, {});
-const FIRST_LAUNCH_SETTINGS: Settings = { ...FALLBACK_SETTINGS, syncEnabled: true };
-
-function parseSettings(json: string): Settings {
-  const document = parseVersionedJson(json);
-  if (document.status === 'newerVersion') {
-    throw new StorageError('newerVersion', `${STORAGE_KEYS.settings} has a newer format version`);
-  }
-  if (document.status === 'malformed') return FALLBACK_SETTINGS;
-  return v.parse(settingsSchema, document.content);
-}
+/** Null for an absent value, and undefined for a failed read. */
+type StoredJson = string | null | undefined;
 
 export class SettingsRepository {
-  readonly store = createStore<Settings>(() => FALLBACK_SETTINGS);
+  readonly store = createStore<Settings>(() => DEFAULT_SETTINGS);
   private readonly mutex = new Mutex();
+  private readonly replicaWriter: ReplicaWriter;
+  private document: SettingsDocument = {};
   private isLoaded = false;
 
-  private readonly storage: KeyValueStorage;
+  private readonly adapters: StorageAdapters;
 
   constructor(adapters: StorageAdapters | KeyValueStorage) {
-    this.storage = 'storage' in adapters ? adapters.storage : adapters;
+    this.adapters =
+      'storage' in adapters
+        ? adapters
+        : { storage: adapters, replicaStorage: adapters, reportError: () => undefined };
+    this.replicaWriter = new ReplicaWriter(this.adapters);
   }
 
   /** Reads storage once. After a rejection, the next call reads again. */
   loadSettings(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       if (this.isLoaded) return;
-      const json = await this.storage.getItem(STORAGE_KEYS.settings);
-      this.store.setState(json === null ? FIRST_LAUNCH_SETTINGS : parseSettings(json));
+      const primaryJson = await this.readJson(this.adapters.storage);
+      const primary = parseSettingsDocument(primaryJson);
+      if (primaryJson && isCompleteDocument(primary)) {
+        this.publishDocument(primary);
+        this.replicaWriter.enqueueWrite(STORAGE_KEYS.settings, primaryJson);
+      } else {
+        await this.recoverSettings(primaryJson);
+      }
       this.isLoaded = true;
     });
   }
@@ -66,10 +56,61 @@ export class SettingsRepository {
   /** Publishes `changes` only after they are stored. */
   async updateSettings(changes: Partial<Settings>): Promise<void> {
     await this.loadSettings();
+    const allChanges =
+      'syncEnabled' in changes ? { ...changes, isResetNoticePending: false } : changes;
     await this.mutex.runExclusive(async () => {
-      const settings = { ...this.store.getState(), ...changes };
-      await this.storage.setItem(STORAGE_KEYS.settings, serializeVersionedJson(settings));
-      this.store.setState(settings);
+      const document = applySettingsChanges(this.document, allChanges);
+      await this.writeDocument(document);
+      this.document = document;
+      this.store.setState(allChanges);
     });
+  }
+
+  /** Resolves once every queued write to the replica has been attempted. */
+  flushReplica(): Promise<void> {
+    return this.replicaWriter.flushWrites();
+  }
+
+  /** Takes each field from the primary copy if it is valid there, and otherwise from the replica. */
+  private async recoverSettings(primaryJson: StoredJson): Promise<void> {
+    const replicaJson = await this.readJson(this.adapters.replicaStorage);
+    if (primaryJson === null && replicaJson === null) {
+      return this.publishDocument({ ...DEFAULT_SETTINGS, syncEnabled: true });
+    }
+    const primary = parseSettingsDocument(primaryJson);
+    const replica = parseSettingsDocument(replicaJson);
+    const validFields = { ...selectValidFields(replica), ...selectValidFields(primary) };
+    const isSyncChoiceLost = validFields.syncEnabled === undefined;
+    if (isSyncChoiceLost && primaryJson === undefined) {
+      throw new StorageError('unreadable', `Neither copy of ${STORAGE_KEYS.settings} is readable`);
+    }
+    if (isSyncChoiceLost) validFields.isResetNoticePending = true;
+    this.publishDocument({ ...DEFAULT_SETTINGS, ...replica, ...primary, ...validFields });
+
+    // A copy whose read failed may be the newer one, so only a later update overwrites it.
+    if (primaryJson === undefined || replicaJson === undefined) return;
+    await this.writeDocument(this.document).catch((error: unknown) =>
+      this.adapters.reportError('settings.repairCopies', error),
+    );
+  }
+
+  private async readJson(storage: KeyValueStorage): Promise<StoredJson> {
+    try {
+      return await storage.getItem(STORAGE_KEYS.settings);
+    } catch (error) {
+      this.adapters.reportError('settings.readCopy', error);
+      return undefined;
+    }
+  }
+
+  private async writeDocument(document: SettingsDocument): Promise<void> {
+    const json = serializeSettingsDocument(document);
+    await this.adapters.storage.setItem(STORAGE_KEYS.settings, json);
+    this.replicaWriter.enqueueWrite(STORAGE_KEYS.settings, json);
+  }
+
+  private publishDocument(document: SettingsDocument): void {
+    this.document = document;
+    this.store.setState(toSettings(document));
   }
 }

@@ -12,11 +12,11 @@ export const FORMAT_VERSION = 1;
 
 export const STORAGE_KEYS = {
   partitionPrefix: 'tallydrop:readings:',
-  partitionMarkerPrefix: 'tallydrop:exists:',
   quarantinePrefix: 'tallydrop:quarantine:',
-  corruptionNotice: 'tallydrop:damage-notice',
   settings: 'tallydrop:settings',
   dataLossSignal: 'tallydrop:data-loss',
+  legacyMarkerPrefix: 'tallydrop:exists:',
+  legacyCorruptionNotice: 'tallydrop:damage-notice',
   /** Removed whenever local records are dropped, so that the next pull restores them. */
   syncCursor: 'tallydrop:sync:cursor',
 } as const;

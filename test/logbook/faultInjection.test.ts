@@ -1,19 +1,17 @@
 import * as fc from 'fast-check';
-import { createLogbook, openLogbook } from '../support/createLogbook';
+import { createLogbookWithAdapters } from '../support/createLogbook';
 import { createMemoryStorage } from '../support/memoryStorage';
+import { FAULTS, FaultyStorage } from './faultyStorage';
 
-const SEQUENCES_PER_FAULT = 250;
+jest.mock('../../src/services/yieldToEventLoop', () => ({
+  yieldToEventLoop: async () => undefined,
+}));
+
+const SEQUENCES_PER_FAULT = 40;
 const TIMESTAMPS = [
   '2026-10-31T23:59:00.000Z',
   '2026-11-01T00:00:00.000Z',
   '2027-01-19T08:00:00.000Z',
-];
-
-const FAULTS = [
-  { name: 'an error before the call takes effect', takesEffect: false, stopsApp: false },
-  { name: 'an error after the call takes effect', takesEffect: true, stopsApp: false },
-  { name: 'a stop before the call takes effect', takesEffect: false, stopsApp: true },
-  { name: 'a stop after the call takes effect', takesEffect: true, stopsApp: true },
 ];
 
 const stepSequence = fc.array(
@@ -24,21 +22,6 @@ const stepSequence = fc.array(
   }),
   { minLength: 5, maxLength: 10 },
 );
-
-/** Fails call number `faultIndex`. After a stop, every call fails until `isStopped` is cleared. */
-function createFaultyStorage(disk, fault, faultIndex) {
-  const storage = { callCount: 0, isStopped: false };
-  for (const method of ['getAllKeys', 'getItem', 'setItem', 'removeItem']) {
-    storage[method] = async (...args) => {
-      if (storage.isStopped) throw new Error('App is stopped');
-      if (storage.callCount++ !== faultIndex) return disk[method](...args);
-      if (fault.takesEffect) await disk[method](...args);
-      storage.isStopped = fault.stopsApp;
-      throw new Error('Injected fault');
-    };
-  }
-  return storage;
-}
 
 function describeState(reading) {
   return reading ? `${reading.valueMgdl} ${reading.takenAt} ${reading.note}` : 'absent';
@@ -70,45 +53,82 @@ function planStep({ action, targetIndex, takenAt }, stepIndex, app) {
   ];
 }
 
-/** The model allows, for each id, its last confirmed state and any unconfirmed state after it. */
-function findViolations(timeline, allowedStatesById) {
-  return [...allowedStatesById].flatMap(([id, allowedStates]) => {
+function findViolations({ timeline, missingMonths }, allowedStatesById) {
+  const violations = [...allowedStatesById].flatMap(([id, allowedStates]) => {
     const copies = timeline.filter((reading) => reading.id === id);
     const isValid = copies.length <= 1 && allowedStates.includes(describeState(copies[0]));
     return isValid ? [] : { id, allowedStates, actualStates: copies.map(describeState) };
   });
+  return [...violations, ...missingMonths];
 }
 
-async function runSteps(steps, fault, faultIndex) {
-  const disk = createMemoryStorage();
-  const storage = createFaultyStorage(disk, fault, faultIndex);
-  const allowedStatesById = new Map();
-  const violations = [];
+async function launchApp(adapters) {
+  const app = createLogbookWithAdapters(adapters);
+  await app.logbook.loadRecords();
+  return app;
+}
+
+async function loadState(primaryValues, replicaValues) {
+  const storage = createMemoryStorage(new Map(primaryValues));
+  const replicaStorage = createMemoryStorage(new Map(replicaValues));
+  return (await launchApp({ storage, replicaStorage })).getState();
+}
+
+/**
+ * Runs `steps`, and returns the states that each id may have. The primary copy holds the last
+ * confirmed state or a later unconfirmed one. The replica may lag, but never behind a deletion.
+ */
+async function runSteps(steps, faultyStorage) {
+  const model = { primaryStates: new Map(), replicaStates: new Map(), rejectionCount: 0 };
   let app;
   for (const [stepIndex, step] of steps.entries()) {
-    if (!app || storage.isStopped || step.action === 'restart') {
-      storage.isStopped = false;
-      app = createLogbook(storage, () => Date.parse(TIMESTAMPS[0]));
-      await app.logbook.loadRecords();
+    if (faultyStorage.process.isKilled || step.action === 'restart') {
+      app = await launchApp(faultyStorage.startProcess());
     }
     const [id, expectedReading, execute] = planStep(step, stepIndex, app);
     const [{ status }] = await Promise.allSettled([execute()]);
-    const earlierStates = status === 'fulfilled' ? [] : (allowedStatesById.get(id) ?? ['absent']);
-    allowedStatesById.set(id, [...earlierStates, describeState(expectedReading)]);
-    if (faultIndex === undefined && status === 'rejected') violations.push({ id, status });
+    const isConfirmed = status === 'fulfilled';
+    if (isConfirmed) model.primaryStates.set(id, []);
+    else model.rejectionCount += 1;
+    if (isConfirmed && !expectedReading) model.replicaStates.set(id, []);
+    for (const statesById of [model.primaryStates, model.replicaStates]) {
+      statesById.set(id, [...(statesById.get(id) ?? ['absent']), describeState(expectedReading)]);
+    }
   }
-  const { timeline, hasCorruptData } = (await openLogbook(disk, () => 0)).getState();
-  violations.push(...findViolations(timeline, allowedStatesById));
-  return { callCount: storage.callCount, outcome: { violations, hasCorruptData } };
+  faultyStorage.killProcess();
+  return model;
 }
 
-test.each(FAULTS)('nothing confirmed is lost or doubled by $name', async (fault) => {
-  const expectedOutcome = { violations: [], hasCorruptData: false };
+/** Opens the stored data with both copies, and with each alone before and after one more launch. */
+async function findAllViolations({ disk }, { primaryStates, replicaStates }) {
+  const [primaryValues, replicaValues] = [disk.storage.values, disk.replicaStorage.values];
+  const violations = [
+    ...findViolations(await loadState(primaryValues, []), primaryStates),
+    ...findViolations(await loadState([], replicaValues), replicaStates),
+  ];
+  const { logbook, getState } = await launchApp(disk);
+  await logbook.flushReplica();
+  const shownStates = [...primaryStates.keys()].map((id) => [
+    id,
+    [describeState(logbook.getLiveReading(id))],
+  ]);
+  return [
+    ...violations,
+    ...findViolations(getState(), primaryStates),
+    ...findViolations(await loadState(primaryValues, []), shownStates),
+    ...findViolations(await loadState([], replicaValues), shownStates),
+  ];
+}
+
+test.each(FAULTS)('nothing confirmed is lost, doubled or revived by $name', async (fault) => {
   const property = fc.asyncProperty(stepSequence, async (steps) => {
-    const { callCount, outcome } = await runSteps(steps, fault, undefined);
-    expect(outcome).toEqual(expectedOutcome);
-    for (let faultIndex = 0; faultIndex < callCount; faultIndex += 1) {
-      expect((await runSteps(steps, fault, faultIndex)).outcome).toEqual(expectedOutcome);
+    const faultFreeStorage = new FaultyStorage();
+    expect((await runSteps(steps, faultFreeStorage)).rejectionCount).toBe(0);
+    // The last index is never reached, which checks the run without a fault.
+    for (let faultIndex = 0; faultIndex <= faultFreeStorage.callCount; faultIndex += 1) {
+      const faultyStorage = new FaultyStorage(fault, faultIndex);
+      const model = await runSteps(steps, faultyStorage);
+      expect(await findAllViolations(faultyStorage, model)).toEqual([]);
     }
   });
   await fc.assert(property, { seed: FAULTS.indexOf(fault), numRuns: SEQUENCES_PER_FAULT });

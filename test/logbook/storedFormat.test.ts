@@ -2,7 +2,7 @@ import { SettingsRepository } from '../../src/services/settings';
 // Frozen: every later release must open this file as it is.
 import fixture from '../fixtures/storage-v1.json';
 import { openLogbook } from '../support/createLogbook';
-import { createMemoryStorage } from '../support/memoryStorage';
+import { createMemoryStorage, createStorageAdapters } from '../support/memoryStorage';
 
 function createVersion1Storage() {
   return createMemoryStorage(new Map(Object.entries(fixture)));
@@ -26,7 +26,7 @@ test('version 1 readings are shown with no notice', async () => {
 });
 
 test('version 1 settings open whole', async () => {
-  const settings = new SettingsRepository(createVersion1Storage());
+  const settings = new SettingsRepository(createStorageAdapters(createVersion1Storage()));
   await settings.loadSettings();
   expect(settings.store.getState()).toMatchObject({
     unitMode: 'mmol',

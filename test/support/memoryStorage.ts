@@ -12,7 +12,7 @@ export function createMemoryStorage(values = new Map()) {
 const replicasByValues = new WeakMap();
 
 /** Returns the replica that belongs to `storage.values`, so that it too outlives a restart. */
-export function getReplicaStorage({ values }) {
+export function getReplicaStorage({ values = new Map() }) {
   if (!replicasByValues.has(values)) replicasByValues.set(values, createMemoryStorage());
   return replicasByValues.get(values);
 }

@@ -1,69 +1,70 @@
 import { Mutex } from 'async-mutex';
-import { millisecondsInDay } from 'date-fns/constants';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { isLive, logRecordSchema, type LogRecord, type Reading } from '../../domain/reading';
 import type { CoreAdapters, Unsubscribe } from '../adapters';
-import { removeKeys, STORAGE_KEYS, StorageError } from '../storage';
+import { StorageError } from '../storage';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { DataLossSignal } from './dataLossSignal';
-import type { LogbookState } from './logbookState';
-import { getMonthKey } from './partitionFormat';
-import { PartitionRepository } from './partitionRepository';
-import { Quarantine } from './quarantine';
+import { migrateLegacyKeys } from './legacyMigration';
+import { isLogbookLoaded, type LogbookState } from './logbookState';
+import { PartitionRepository, type CommitFailure } from './partitionRepository';
+import type { CommitOptions } from './partitionWriter';
+import { clearQuarantine } from './quarantine';
+import { coversHome, loadRecentPreview } from './recentPreview';
+import type { RecordIndex } from './recordIndex';
+import { summarizeProblems } from './storageProblems';
 
-// Covers Home's 7 local days in any time zone.
-const RECENT_WINDOW_MS = 8 * millisecondsInDay;
+export type { CommitFailure, CommitOptions };
+
 const PARTITIONS_PER_BATCH = 12;
 
 type CommitListener = (records: readonly LogRecord[]) => void;
-
-export interface CommitOptions {
-  /** True for records from the cloud or a file, which count towards a month's lost readings. */
-  isRecoverySource?: boolean;
-}
-
-export interface CommitFailure {
-  records: LogRecord[];
-  error: unknown;
-}
+type RecordBuilder = () => readonly LogRecord[];
 
 /** The single owner of stored readings. Every read and write passes through one queue. */
 export class Logbook {
   readonly store = createStore<LogbookState>(() => ({
     loadPhase: 'pending',
     timeline: [],
-    loadFailure: undefined,
-    missingMonths: [],
-    hasKeyListingFailed: false,
-    hasCorruptData: false,
-    isCorruptionNoticePending: false,
+    ...summarizeProblems([], false),
   }));
 
   private readonly mutex = new Mutex();
   private readonly commitListeners = new Set<CommitListener>();
-  private readonly quarantine: Quarantine;
   private readonly dataLossSignal: DataLossSignal;
-  private repository: PartitionRepository;
+  private readonly repository: PartitionRepository;
+  /** Serves reads until the recent partitions are loaded from both copies. */
+  private previewIndex: RecordIndex | undefined;
+  /** The last listing of the primary storage. */
+  private storedKeys: readonly string[] | undefined;
   private activeLoad: Promise<void> | undefined;
-  private hasKeyListingFailed = false;
 
   constructor(private readonly adapters: CoreAdapters) {
     this.dataLossSignal = new DataLossSignal(adapters.storage);
-    this.quarantine = new Quarantine(adapters.storage, adapters.createId);
-    this.repository = new PartitionRepository(adapters.storage, this.quarantine);
+    this.repository = new PartitionRepository(adapters, this.dataLossSignal, (loadedRecords) => {
+      if (isLogbookLoaded(this.store.getState())) this.notifyListeners(loadedRecords);
+    });
   }
 
   /** Loads only what Home needs. Failures are published in `store`; it never rejects. */
-  async loadRecentRecords(): Promise<void> {
-    await this.mutex.runExclusive(() => this.loadRecentPartitions());
-    if (this.store.getState().loadPhase === 'pending') this.publishState('recent');
+  loadRecentRecords(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.store.getState().loadPhase !== 'pending') return;
+      if (!this.storedKeys) this.previewIndex = await loadRecentPreview(this.adapters);
+      if (this.previewIndex) {
+        this.store.setState({ loadPhase: 'recent', timeline: this.previewIndex.getTimeline() });
+      } else {
+        await this.loadRecentPartitions();
+        this.publishState('recent');
+      }
+    });
   }
 
-  /** Loads whatever is not loaded yet. Failures are published in `store`; it never rejects. */
+  /** Loads and repairs whatever still needs it. Failures are published in `store`; it never rejects. */
   async loadRecords(): Promise<void> {
-    const { loadPhase, loadFailure } = this.store.getState();
-    if (loadPhase === 'complete' && !loadFailure) return;
+    void this.flushReplica();
+    if (isLogbookLoaded(this.store.getState()) && !this.repository.hasPendingWork()) return;
     this.activeLoad ??= this.loadNewestFirst().finally(() => {
       this.activeLoad = undefined;
     });
@@ -78,7 +79,7 @@ export class Logbook {
   }
 
   getRecord(id: string): LogRecord | undefined {
-    return this.repository.index.getRecord(id);
+    return this.getIndex().getRecord(id);
   }
 
   getLiveReading(id: string): Reading | undefined {
@@ -88,37 +89,40 @@ export class Logbook {
 
   /** Returns the loaded records in no particular order, tombstones and purged records included. */
   getAllRecords(): LogRecord[] {
-    return this.repository.index.getAllRecords();
+    return this.getIndex().getAllRecords();
   }
 
   /**
    * The one commit path. `buildRecords` runs inside the queue, so the records that it reads cannot
-   * change before its result is stored. On rejection, a subset of the months may be stored.
+   * change before its result is stored. Each month fails on its own, and it resolves to the failures.
    */
-  async commitRecords(
-    buildRecords: () => readonly LogRecord[],
-    _options: CommitOptions = {},
-  ): Promise<void> {
-    await this.runAndPublish(async () => {
+  tryCommitRecords(
+    buildRecords: RecordBuilder,
+    options: CommitOptions = {},
+  ): Promise<CommitFailure[]> {
+    return this.runAndPublish(async () => {
       const records = buildRecords().map((record) => v.parse(logRecordSchema, record));
-      if (records.length === 0) return;
-      await this.repository.writeRecords(records);
-      this.commitListeners.forEach((listener) => listener(records));
+      const { storedRecords, failures } = await this.repository.writeRecords(records, options);
+      this.notifyListeners(storedRecords);
+      return failures;
     });
   }
 
-  /** Like `commitRecords`, but resolves to what could not be stored instead of rejecting. */
-  async tryCommitRecords(
-    buildRecords: () => readonly LogRecord[],
-    options: CommitOptions = {},
-  ): Promise<CommitFailure[]> {
-    let records: LogRecord[] = [];
-    try {
-      await this.commitRecords(() => (records = [...buildRecords()]), options);
-      return [];
-    } catch (error) {
-      return [{ records, error }];
-    }
+  /** Like `tryCommitRecords`, but rejects with the first failure. Other months may be stored. */
+  async commitRecords(buildRecords: RecordBuilder, options?: CommitOptions): Promise<void> {
+    const [failure] = await this.tryCommitRecords(buildRecords, options);
+    if (failure) throw failure.error;
+  }
+
+  /** `listener` also receives the records of a month that loads after an earlier failure. */
+  subscribeToCommits(listener: CommitListener): Unsubscribe {
+    this.commitListeners.add(listener);
+    return () => this.commitListeners.delete(listener);
+  }
+
+  /** Resolves once every queued write to the replica has been attempted. */
+  flushReplica(): Promise<void> {
+    return this.repository.storage.flushReplica();
   }
 
   /** Runs `handleLoss` if records were lost since it last resolved. It must not commit. */
@@ -126,81 +130,82 @@ export class Logbook {
     return this.mutex.runExclusive(() => this.dataLossSignal.consume(handleLoss));
   }
 
-  /** Removes every record from this device, and leaves nothing to upload. */
-  async eraseLocalRecords(): Promise<void> {
-    await this.discardUnreadableData();
-    await this.runAndPublish(async () => {
-      await removeKeys(this.adapters.storage, STORAGE_KEYS.partitionMarkerPrefix);
-      await removeKeys(this.adapters.storage, STORAGE_KEYS.partitionPrefix);
-      this.repository = new PartitionRepository(this.adapters.storage, this.quarantine);
-      this.dataLossSignal.raise();
-      await this.dataLossSignal.persist();
-    });
-  }
-
-  subscribeToCommits(listener: CommitListener): Unsubscribe {
-    this.commitListeners.add(listener);
-    return () => this.commitListeners.delete(listener);
-  }
-
+  /** Never rejects: if the dismissal is not stored, the notice returns at the next launch. */
   dismissCorruptionNotice(): Promise<void> {
-    return this.runAndPublish(() => this.quarantine.dismissNotice());
+    return this.runAndPublish(() => this.repository.dismissLossNotices());
   }
 
-  /** Deletes quarantined copies and partitions that cannot be loaded. */
+  /** Deletes quarantined text, partitions that cannot be loaded, and entries of a later release. */
   async discardUnreadableData(): Promise<void> {
     await this.loadRecords();
     await this.runAndPublish(async () => {
-      await this.quarantine.removeCopies();
+      await clearQuarantine(this.adapters);
       await this.repository.discardUnreadableData();
     });
   }
 
+  /** Removes `ids` from both copies, and leaves nothing to upload. Repeat it after a failure. */
+  async removeRecords(ids: readonly string[]): Promise<void> {
+    await this.loadRecords();
+    await this.runAndPublish(() => this.repository.removeRecords(ids));
+  }
+
+  private getIndex(): RecordIndex {
+    return this.previewIndex ?? this.repository.table.index;
+  }
+
+  private notifyListeners(records: readonly LogRecord[]): void {
+    if (records.length > 0) this.commitListeners.forEach((listener) => listener(records));
+  }
+
+  /** Releases the queue after each partition, so that a save waits for one at most. */
   private async loadNewestFirst(): Promise<void> {
     const olderKeys = await this.mutex.runExclusive(() => this.loadRecentPartitions());
     while (olderKeys.length > 0) {
       await yieldToEventLoop();
       for (const key of olderKeys.splice(0, PARTITIONS_PER_BATCH)) {
-        await this.mutex.runExclusive(() => this.repository.loadPartition(key));
+        await this.mutex.runExclusive(() => this.repository.loader.loadPartition(key));
       }
     }
-    await this.mutex.runExclusive(() => this.repository.tryFlushDirtyPartitions());
-    this.publishState('complete');
+    for (const key of this.repository.getDirtyKeys()) {
+      await this.mutex.runExclusive(() => this.repository.tryFlushPartition(key));
+    }
+    await this.mutex.runExclusive(async () => {
+      await this.tryMigrateLegacyKeys();
+      this.publishState('complete');
+    });
   }
 
   /** Loads the partitions that Home needs, and returns the remaining keys, newest first. */
   private async loadRecentPartitions(): Promise<string[]> {
-    const keys = await this.listUnloadedKeys();
-    const oldestRecentKey = getMonthKey(this.adapters.getNowMs() - RECENT_WINDOW_MS);
-    for (const [keyIndex, key] of keys.entries()) {
-      const hasReading = this.repository.index.getTimeline().length > 0;
-      if (key < oldestRecentKey && hasReading) return keys.slice(keyIndex);
-      await this.repository.loadPartition(key);
+    const { storage, loader, table } = this.repository;
+    this.storedKeys = await storage.refreshListings();
+    const olderKeys: string[] = [];
+    for (const key of loader.getPendingKeys()) {
+      if (coversHome(table.index, key, this.adapters.getNowMs())) olderKeys.push(key);
+      else await loader.loadPartition(key);
     }
-    return [];
+    this.previewIndex = undefined;
+    return olderKeys;
   }
 
-  private async listUnloadedKeys(): Promise<string[]> {
-    const storedKeys = await this.adapters.storage.getAllKeys().catch(() => undefined);
-    this.hasKeyListingFailed = !storedKeys;
-    if (!storedKeys) return [];
-    this.quarantine.restoreState(storedKeys);
-    return this.repository.selectUnloadedKeys(storedKeys);
+  private async tryMigrateLegacyKeys(): Promise<void> {
+    if (!this.storedKeys || this.repository.hasPendingWork()) return;
+    await migrateLegacyKeys(this.adapters, this.repository, this.storedKeys).catch(
+      (error: unknown) => this.adapters.reportError('logbook.migrateLegacyKeys', error),
+    );
   }
 
-  private runAndPublish(task: () => Promise<void>): Promise<void> {
-    return this.mutex.runExclusive(() => task().finally(() => this.publishState()));
+  private runAndPublish<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(async () => {
+      if (!this.storedKeys) await this.loadRecentPartitions();
+      return task().finally(() => this.publishState());
+    });
   }
 
   private publishState(loadPhase = this.store.getState().loadPhase): void {
-    const [partitionFailure] = this.repository.loadFailures.values();
-    const hasUncopiedCorruption = this.repository.corruptJsonByKey.size > 0;
-    this.store.setState({
-      loadPhase,
-      timeline: this.repository.index.getTimeline(),
-      loadFailure: this.hasKeyListingFailed ? 'unreadable' : partitionFailure,
-      hasCorruptData: hasUncopiedCorruption || this.quarantine.hasCopies,
-      isCorruptionNoticePending: hasUncopiedCorruption || this.quarantine.isNoticePending,
-    });
+    const { table, storage } = this.repository;
+    const problems = summarizeProblems(table.getPartitions(), storage.hasListingFailed());
+    this.store.setState({ loadPhase, timeline: table.index.getTimeline(), ...problems });
   }
 }

@@ -1,5 +1,6 @@
 import type { Timeline, TimeRange } from '../../domain/timeline';
-import type { LoadFailure } from './partitionRepository';
+
+export type LoadFailure = 'unreadable' | 'newerVersion';
 
 /** A UTC month whose stored readings are not all in the timeline. */
 export interface MissingMonth extends TimeRange {
@@ -17,6 +18,7 @@ export interface LogbookState {
   missingMonths: readonly MissingMonth[];
   /** When true, any month may be missing. */
   hasKeyListingFailed: boolean;
+  /** True from the loss of readings in both copies until they are recovered. */
   hasCorruptData: boolean;
   isCorruptionNoticePending: boolean;
 }

@@ -1,135 +1,215 @@
 import { group } from 'd3-array';
-import type { LogRecord } from '../../domain/reading';
+import { getTakenAtMs, isPurged, type LogRecord } from '../../domain/reading';
 import { compareVersions } from '../../domain/versioning';
-import { STORAGE_KEYS, StorageError, type KeyValueStorage } from '../storage';
-import { getPartitionKey, parsePartition, serializePartition } from './partitionFormat';
+import type { CoreAdapters } from '../adapters';
+import { StorageError } from '../storage';
+import type { DataLossSignal } from './dataLossSignal';
+import { EMPTY_METADATA } from './partitionFormat';
+import { getMonthKey, getPurgedShardKey } from './partitionKeys';
+import { PartitionLoader } from './partitionLoader';
 import { PartitionStorage } from './partitionStorage';
-import type { Quarantine } from './quarantine';
-import { RecordIndex } from './recordIndex';
+import {
+  dropSupersededEntries,
+  getLoadFailure,
+  PartitionTable,
+  type PartitionState,
+} from './partitionTable';
+import { PartitionWriter, type CommitOptions } from './partitionWriter';
 
-export type LoadFailure = 'unreadable' | 'newerVersion';
+// Shards fill one after another, so a commit rewrites an amount that does not grow with the logbook.
+const RECORDS_PER_PURGED_SHARD = 400;
 
-/** Reads and writes partitions in a crash-safe order. The caller serializes all calls. */
+export interface CommitFailure {
+  records: LogRecord[];
+  error: unknown;
+}
+
+interface CommitResult {
+  storedRecords: LogRecord[];
+  failures: CommitFailure[];
+}
+
+/** Routes records to partitions, each of which fails on its own. The caller serializes all calls. */
 export class PartitionRepository {
-  readonly index = new RecordIndex();
-  /** Partitions that could not be loaded. They are never written. */
-  readonly loadFailures = new Map<string, LoadFailure>();
-  /** The raw JSON of corrupt partitions that have no quarantine copy yet. */
-  readonly corruptJsonByKey = new Map<string, string>();
-  private readonly loadedKeys = new Set<string>();
-  /** Partitions whose stored value may hold more than the index does. */
-  private readonly dirtyKeys = new Set<string>();
-  private readonly partitions: PartitionStorage;
+  readonly table = new PartitionTable();
+  readonly storage: PartitionStorage;
+  readonly loader: PartitionLoader;
+  readonly writer: PartitionWriter;
 
   constructor(
-    private readonly storage: KeyValueStorage,
-    private readonly quarantine: Quarantine,
+    private readonly adapters: CoreAdapters,
+    private readonly dataLossSignal: DataLossSignal,
+    onRecordsLoaded: (records: readonly LogRecord[]) => void,
   ) {
-    this.partitions = new PartitionStorage(storage);
-  }
-
-  /** Returns the keys of the partitions that still have to be loaded, newest first. */
-  selectUnloadedKeys(storedKeys: readonly string[]): string[] {
-    // A commit can fail to read a month that has no stored key yet.
-    const keys = new Set([
-      ...this.partitions.registerKeys(storedKeys),
-      ...this.loadFailures.keys(),
-    ]);
-    return Array.from(keys)
-      .filter((key) => !this.loadedKeys.has(key))
-      .sort()
-      .reverse();
-  }
-
-  /** Records a failure in `loadFailures` instead of rejecting. */
-  async loadPartition(key: string): Promise<void> {
-    if (this.loadedKeys.has(key)) return;
-    let json: string;
-    try {
-      json = await this.partitions.readJson(key);
-    } catch {
-      this.loadFailures.set(key, 'unreadable');
-      return;
-    }
-    const { status, records } = parsePartition(key, json);
-    if (status === 'newerVersion') {
-      this.loadFailures.set(key, status);
-      return;
-    }
-    if (status === 'corrupt') {
-      this.corruptJsonByKey.set(key, json);
-      this.dirtyKeys.add(key);
-    }
-    for (const record of records) {
-      // An interrupted move leaves one id in two partitions.
-      const otherVersion = this.index.getRecord(record.id);
-      if (otherVersion && compareVersions(otherVersion, record) >= 0) this.dirtyKeys.add(key);
-      else this.indexRecord(key, record);
-    }
-    this.loadFailures.delete(key);
-    this.loadedKeys.add(key);
+    this.storage = new PartitionStorage(adapters);
+    const dependencies = { adapters, dataLossSignal, table: this.table, storage: this.storage };
+    this.loader = new PartitionLoader(dependencies, onRecordsLoaded);
+    this.writer = new PartitionWriter(dependencies);
   }
 
   /** Writes each record to its new partition before removing it from its previous one. */
-  async writeRecords(records: readonly LogRecord[]): Promise<void> {
-    const recordsByKey = group(records, (record) =>
-      getPartitionKey(record, this.index.getKey(record.id)),
+  async writeRecords(records: readonly LogRecord[], options: CommitOptions): Promise<CommitResult> {
+    const currentRecords = await this.loadTargetPartitions(records);
+    const previousKeys = new Set(
+      currentRecords.flatMap(({ id }) => this.table.index.getKey(id) ?? []),
     );
-    for (const key of recordsByKey.keys()) {
-      await this.loadPartition(key);
-      const failure = this.loadFailures.get(key);
-      if (failure) throw new StorageError(failure, `Cannot write partition ${key}: ${failure}`);
+    const failures: CommitFailure[] = [];
+    for (const [key, partitionRecords] of await this.groupByPartition(currentRecords)) {
+      failures.push(...(await this.writePartition(key, partitionRecords, options)));
     }
-    // A stale version in another partition could otherwise supersede this write on reload.
-    await this.flushDirtyPartitions();
-    for (const [key, incomingRecords] of recordsByKey) {
-      await this.writePartition(key, incomingRecords);
+    for (const key of previousKeys) await this.tryFlushPartition(key);
+    await this.eraseSupersededEntries();
+    const failedRecords = new Set(failures.flatMap((failure) => failure.records));
+    return {
+      storedRecords: currentRecords.filter((record) => !failedRecords.has(record)),
+      failures,
+    };
+  }
+
+  async removeRecords(ids: readonly string[]): Promise<void> {
+    for (const [key, partitionIds] of group(ids, (id) => this.table.index.getKey(id))) {
+      if (key !== undefined) await this.writer.removeRecords(key, partitionIds);
     }
-    await this.tryFlushDirtyPartitions();
   }
 
-  /** A failure is safe to ignore: the partition stays dirty, and the next write flushes first. */
-  async tryFlushDirtyPartitions(): Promise<void> {
-    await this.flushDirtyPartitions().catch(() => undefined);
+  getDirtyKeys(): string[] {
+    return this.table.getPartitions().flatMap(({ key, isDirty }) => (isDirty ? key : []));
   }
 
-  async flushDirtyPartitions(): Promise<void> {
-    for (const key of Array.from(this.dirtyKeys)) await this.writePartition(key, []);
+  /** True while a listing, a read or a repair has yet to succeed. */
+  hasPendingWork(): boolean {
+    const pendingKeys = [...this.loader.getPendingKeys(), ...this.getDirtyKeys()];
+    return this.storage.hasListingFailed() || pendingKeys.length > 0;
   }
 
-  /** Deletes the partitions that failed to load, and corrupt content without a copy. */
+  tryFlushPartition(key: string): Promise<void> {
+    return this.writer.tryFlushPartition(this.table.getPartition(key));
+  }
+
+  async dismissLossNotices(): Promise<void> {
+    for (const partition of this.table.getPartitions()) {
+      const { loss } = partition.metadata;
+      if (!loss?.isNoticePending) continue;
+      partition.metadata = { ...partition.metadata, loss: { ...loss, isNoticePending: false } };
+      partition.isDirty = true;
+      await this.writer.tryFlushPartition(partition);
+    }
+  }
+
+  /** Removes from both copies everything that is not in the index. */
   async discardUnreadableData(): Promise<void> {
-    if (this.loadFailures.size + this.corruptJsonByKey.size > 0) {
-      await this.storage.removeItem(STORAGE_KEYS.syncCursor);
+    if (this.storage.hasListingFailed()) {
+      throw new StorageError('unreadable', 'Cannot discard unreadable data without a key listing');
     }
-    for (const key of Array.from(this.loadFailures.keys())) {
-      await this.partitions.removePartition(key);
-      this.loadFailures.delete(key);
+    for (const partition of this.table.getPartitions()) {
+      if (getLoadFailure(partition)) await this.discardPartition(partition);
+      await this.discardUnindexedContent(partition);
     }
-    this.corruptJsonByKey.clear();
-    await this.flushDirtyPartitions();
   }
 
-  private async writePartition(key: string, incomingRecords: LogRecord[]): Promise<void> {
-    const versions = [...this.index.getPartitionRecords(key), ...incomingRecords];
-    const recordsById = new Map(versions.map((record) => [record.id, record]));
-    const json = serializePartition(Array.from(recordsById.values()));
-
-    const corruptJson = this.corruptJsonByKey.get(key);
-    if (corruptJson !== undefined) {
-      await this.quarantine.addCopy(key, corruptJson);
-      this.corruptJsonByKey.delete(key);
+  /**
+   * Resolves to the records that are still current. The caller built them without the versions
+   * that load only now, and a redelivered reading must not overwrite its own edit or deletion.
+   */
+  private async loadTargetPartitions(records: readonly LogRecord[]): Promise<LogRecord[]> {
+    const { index } = this.table;
+    const knownVersions = new Set(records.map(({ id }) => index.getRecord(id)));
+    for (const key of new Set(records.flatMap((record) => this.getTargetKey(record) ?? []))) {
+      await this.loader.loadPartition(key);
     }
-    // A write that rejects may still have reached the disk, so the key is dirty until it resolves.
-    this.dirtyKeys.add(key);
-    await this.partitions.writeJson(key, json);
-    this.dirtyKeys.delete(key);
-    for (const record of incomingRecords) this.indexRecord(key, record);
+    return records.filter((record) => {
+      const stored = index.getRecord(record.id);
+      return !stored || knownVersions.has(stored) || compareVersions(record, stored) >= 0;
+    });
   }
 
-  private indexRecord(key: string, record: LogRecord): void {
-    const previousKey = this.index.getKey(record.id);
-    if (previousKey !== undefined && previousKey !== key) this.dirtyKeys.add(previousKey);
-    this.index.putRecord(key, record);
+  /** A purged record replaces its reading in place, so purging needs no free space. */
+  private getTargetKey(record: LogRecord): string | undefined {
+    return isPurged(record)
+      ? this.table.index.getKey(record.id)
+      : getMonthKey(getTakenAtMs(record));
+  }
+
+  private async groupByPartition(records: readonly LogRecord[]): Promise<[string, LogRecord[]][]> {
+    const groups: [string, LogRecord[]][] = [];
+    for (const [key, groupRecords] of group(records, (record) => this.getTargetKey(record))) {
+      if (key === undefined) groups.push(...(await this.assignToPurgedShards(groupRecords)));
+      else groups.push([key, groupRecords]);
+    }
+    return groups;
+  }
+
+  private async assignToPurgedShards(
+    records: readonly LogRecord[],
+  ): Promise<[string, LogRecord[]][]> {
+    const unassignedRecords = [...records];
+    const groups: [string, LogRecord[]][] = [];
+    for (let shardIndex = 0; unassignedRecords.length > 0; shardIndex += 1) {
+      const key = getPurgedShardKey(shardIndex);
+      await this.loader.loadPartition(key);
+      const freeCount = RECORDS_PER_PURGED_SHARD - this.table.index.countPartitionRecords(key);
+      // Only stored shards are skipped, so that the loop ends even if every read fails.
+      const isUnusable =
+        getLoadFailure(this.table.getPartition(key)) !== undefined &&
+        this.storage.getExpectedKeys().includes(key);
+      if (freeCount > 0 && !isUnusable) groups.push([key, unassignedRecords.splice(0, freeCount)]);
+    }
+    return groups;
+  }
+
+  /** A full partition refuses new ids, and still accepts updates of the ids that it holds. */
+  private async writePartition(
+    key: string,
+    records: LogRecord[],
+    options: CommitOptions,
+  ): Promise<CommitFailure[]> {
+    try {
+      await this.writer.writeRecords(key, records, options);
+      return [];
+    } catch (error) {
+      this.adapters.reportError('logbook.writePartition', error);
+      const isFull = error instanceof StorageError && error.code === 'capacityExceeded';
+      const updates = records.filter(({ id }) => this.table.index.getKey(id) === key);
+      const inserts = records.filter(({ id }) => this.table.index.getKey(id) !== key);
+      if (!isFull || updates.length === 0 || inserts.length === 0) return [{ records, error }];
+      return [{ records: inserts, error }, ...(await this.writePartition(key, updates, options))];
+    }
+  }
+
+  /** The index does not locate newer entries, so their later versions can land in any partition. */
+  private async eraseSupersededEntries(): Promise<void> {
+    for (const partition of this.table.getPartitions()) {
+      const { metadata } = partition;
+      const newerEntries = dropSupersededEntries(metadata.newerEntries, (id) =>
+        this.table.index.getRecord(id),
+      );
+      if (newerEntries.length === metadata.newerEntries.length) continue;
+      partition.metadata = { ...metadata, newerEntries };
+      partition.isDirty = true;
+      await this.writer.tryFlushPartition(partition, { isDeletion: true });
+    }
+  }
+
+  private async discardPartition(partition: PartitionState): Promise<void> {
+    this.dataLossSignal.raise();
+    await this.dataLossSignal.persist();
+    await this.storage.removePartition(partition.key);
+    partition.status = 'loaded';
+    partition.metadata = EMPTY_METADATA;
+    partition.isDirty = this.table.index.countPartitionRecords(partition.key) > 0;
+  }
+
+  private async discardUnindexedContent(partition: PartitionState): Promise<void> {
+    const { key, metadata } = partition;
+    const hasUnreadCopy = this.storage.getUnreadKeys().includes(key);
+    if (hasUnreadCopy || metadata.loss || metadata.newerEntries.length > 0) {
+      this.dataLossSignal.raise();
+      this.storage.allowOverwrite(key);
+      partition.metadata = { ...metadata, newerEntries: [], loss: undefined };
+      partition.corruptTexts = [];
+      partition.needsRepair = true;
+      partition.isDirty = true;
+    }
+    await this.writer.flushPartition(partition, { isDeletion: true });
   }
 }

@@ -1,56 +1,106 @@
-import { serializeVersionedJson, STORAGE_KEYS, type KeyValueStorage } from '../storage';
-import { serializePartition } from './partitionFormat';
+import type { StorageAdapters } from '../adapters';
+import { ReplicaWriter } from '../replicaWriter';
+import { removeKeys, STORAGE_KEYS } from '../storage';
+import { CopyReader, type CopyRead } from './copyReader';
 
-const { partitionPrefix, partitionMarkerPrefix } = STORAGE_KEYS;
-// iOS inlines shorter values in its manifest, and deletes their file before it writes that.
-const MIN_VALUE_LENGTH = 1025;
+const { partitionPrefix, legacyMarkerPrefix } = STORAGE_KEYS;
 
-function getMarkerKey(partitionKey: string): string {
-  return partitionKey.replace(partitionPrefix, partitionMarkerPrefix);
+export interface WriteOptions {
+  /** The value deletes or purges a stored reading. */
+  isDeletion: boolean;
+  /** The value omits records that now belong to another partition. */
+  removesRecords: boolean;
 }
 
-/**
- * Tells a lost partition from one that never existed. AsyncStorage on iOS forgets a key after one
- * failed read of its file, so each partition also has a marker key that lives in the manifest.
- */
+/** Reads and writes the text of both copies of each partition. The caller serializes all calls. */
 export class PartitionStorage {
-  private readonly listedKeys = new Set<string>();
-  private readonly markedKeys = new Set<string>();
+  private readonly primary: CopyReader;
+  private readonly replica: CopyReader;
+  private readonly replicaWriter: ReplicaWriter;
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  constructor(private readonly adapters: StorageAdapters) {
+    this.primary = new CopyReader(adapters.storage, adapters.reportError);
+    this.replica = new CopyReader(adapters.replicaStorage, adapters.reportError);
+    this.replicaWriter = new ReplicaWriter(adapters);
+  }
 
-  /** Records a key listing, and returns the key of every partition that should exist. */
-  registerKeys(storedKeys: readonly string[]): string[] {
-    for (const key of storedKeys) {
-      if (key.startsWith(partitionPrefix)) this.listedKeys.add(key);
-      if (key.startsWith(partitionMarkerPrefix)) {
-        this.markedKeys.add(key.replace(partitionMarkerPrefix, partitionPrefix));
-      }
+  /** Lists both copies, and resolves to every key of the primary storage. */
+  async refreshListings(): Promise<readonly string[]> {
+    const [primaryKeys] = await Promise.all([this.primary.listKeys(), this.replica.listKeys()]);
+    for (const markerKey of primaryKeys.filter((key) => key.startsWith(legacyMarkerPrefix))) {
+      this.primary.expectedKeys.add(markerKey.replace(legacyMarkerPrefix, partitionPrefix));
     }
-    return [...this.listedKeys, ...this.markedKeys];
+    return primaryKeys;
   }
 
-  /** A partition that was lost before this launch reads as "", which parses as corrupt. */
-  async readJson(key: string): Promise<string> {
-    const json = await this.storage.getItem(key);
-    if (json !== null) return json;
-    if (this.listedKeys.has(key)) throw new Error(`Key ${key} is listed but has no value`);
-    return this.markedKeys.has(key) ? '' : serializePartition([]);
+  /** The replica's listing only matters when the primary storage looks like a new install. */
+  hasListingFailed(): boolean {
+    const { primary, replica } = this;
+    return !primary.hasListing() || (primary.expectedKeys.size === 0 && !replica.hasListing());
   }
 
-  async writeJson(key: string, json: string): Promise<void> {
-    await this.storage.setItem(key, json.padEnd(MIN_VALUE_LENGTH));
-    if (this.markedKeys.has(key)) return;
-    await this.storage.setItem(getMarkerKey(key), serializeVersionedJson({}));
-    this.markedKeys.add(key);
+  getExpectedKeys(): string[] {
+    return [...this.primary.expectedKeys, ...this.replica.expectedKeys];
+  }
+
+  /** Returns the partitions of which at least one copy could not be read. */
+  getUnreadKeys(): string[] {
+    return [...this.primary.unreadKeys, ...this.replica.unreadKeys];
+  }
+
+  async readCopies(key: string): Promise<{ primary: CopyRead; replica: CopyRead }> {
+    const [primary, replica] = await Promise.all([
+      this.primary.readCopy(key),
+      this.replica.readCopy(key),
+    ]);
+    return { primary, replica };
+  }
+
+  /** Queues a rewrite of the replica if it differs from `primary`, which must be complete. */
+  repairReplica(key: string, { primary, replica }: { primary: CopyRead; replica: CopyRead }): void {
+    if (primary.status !== 'found') return;
+    const isStale = replica.status === 'found' && replica.json !== primary.json;
+    if (isStale || replica.status === 'absent') {
+      this.replicaWriter.enqueueWrite(key, primary.json, { removesRecords: isStale });
+    }
+  }
+
+  /**
+   * A deletion goes to the replica first, so that no interruption leaves a reading there that the
+   * primary copy has deleted. Any other write reaches the replica in the background.
+   */
+  async writeJson(key: string, json: string, options: WriteOptions): Promise<void> {
+    if (this.primary.unreadKeys.has(key)) return this.replicaWriter.writeImmediately(key, json);
+    if (options.isDeletion) {
+      await this.replicaWriter.writeDeletion(key, json);
+      this.replica.unreadKeys.delete(key);
+    }
+    await this.adapters.storage.setItem(key, json);
+    if (options.isDeletion) void this.replicaWriter.flushWrites();
+    else if (!this.replica.unreadKeys.has(key)) this.replicaWriter.enqueueWrite(key, json, options);
+  }
+
+  flushReplica(): Promise<void> {
+    return this.replicaWriter.flushWrites();
+  }
+
+  /** Lets the next write replace a copy that could not be read. */
+  allowOverwrite(key: string): void {
+    this.primary.unreadKeys.delete(key);
+    this.replica.unreadKeys.delete(key);
   }
 
   async removePartition(key: string): Promise<void> {
-    // iOS deletes the file only of a key that it knows, so the key is written first.
-    await this.writeJson(key, serializePartition([]));
-    await this.storage.removeItem(getMarkerKey(key));
-    this.markedKeys.delete(key);
-    await this.storage.removeItem(key);
-    this.listedKeys.delete(key);
+    await this.replicaWriter.removeKey(key);
+    this.replica.forgetKey(key);
+    await this.adapters.storage.removeItem(key.replace(partitionPrefix, legacyMarkerPrefix));
+    await this.adapters.storage.removeItem(key);
+    this.primary.forgetKey(key);
+  }
+
+  async removeAllPartitions(): Promise<void> {
+    await this.replicaWriter.removeAllKeys(partitionPrefix);
+    await removeKeys(this.adapters.storage, legacyMarkerPrefix);
+    await removeKeys(this.adapters.storage, partitionPrefix);
   }
 }

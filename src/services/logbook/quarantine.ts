@@ -1,37 +1,34 @@
-import { removeKeys, serializeVersionedJson, STORAGE_KEYS, type KeyValueStorage } from '../storage';
+import type { CoreAdapters } from '../adapters';
+import { removeKeys, STORAGE_KEYS } from '../storage';
 
-/** Keeps byte-exact copies of corrupt partitions, and whether the user has seen the notice. */
-export class Quarantine {
-  hasCopies = false;
-  isNoticePending = false;
+const { partitionPrefix, quarantinePrefix } = STORAGE_KEYS;
 
-  constructor(
-    private readonly storage: KeyValueStorage,
-    private readonly createId: () => string,
-  ) {}
+function getQuarantinePrefix(partitionKey: string): string {
+  return `${partitionKey.replace(partitionPrefix, quarantinePrefix)}:`;
+}
 
-  restoreState(storedKeys: readonly string[]): void {
-    this.hasCopies = storedKeys.some((key) => key.startsWith(STORAGE_KEYS.quarantinePrefix));
-    this.isNoticePending = storedKeys.includes(STORAGE_KEYS.corruptionNotice);
-  }
+export function getQuarantinedPartitionKey(quarantineKey: string): string {
+  const [month] = quarantineKey.slice(quarantinePrefix.length).split(':');
+  return partitionPrefix + month;
+}
 
-  async addCopy(partitionKey: string, json: string): Promise<void> {
-    const month = partitionKey.slice(STORAGE_KEYS.partitionPrefix.length);
-    await this.storage.setItem(`${STORAGE_KEYS.quarantinePrefix}${month}:${this.createId()}`, json);
-    await this.storage.setItem(STORAGE_KEYS.corruptionNotice, serializeVersionedJson({}));
-    await this.storage.removeItem(STORAGE_KEYS.syncCursor);
-    this.hasCopies = true;
-    this.isNoticePending = true;
-  }
+/** Keeps the exact text of a partition that could not be repaired, before it is overwritten. */
+export function quarantineText(
+  { storage, createId }: CoreAdapters,
+  partitionKey: string,
+  text: string,
+): Promise<void> {
+  return storage.setItem(getQuarantinePrefix(partitionKey) + createId(), text);
+}
 
-  async dismissNotice(): Promise<void> {
-    this.isNoticePending = false;
-    await this.storage.removeItem(STORAGE_KEYS.corruptionNotice);
-  }
+export function removeQuarantinedTexts(
+  { storage }: CoreAdapters,
+  partitionKey: string,
+): Promise<void> {
+  return removeKeys(storage, getQuarantinePrefix(partitionKey));
+}
 
-  async removeCopies(): Promise<void> {
-    await removeKeys(this.storage, STORAGE_KEYS.quarantinePrefix);
-    this.hasCopies = false;
-    await this.dismissNotice();
-  }
+export async function clearQuarantine({ storage }: CoreAdapters): Promise<void> {
+  await removeKeys(storage, quarantinePrefix);
+  await storage.removeItem(STORAGE_KEYS.legacyCorruptionNotice);
 }

@@ -1,6 +1,11 @@
 import { isLive, type LogRecord, type Reading } from '../../domain/reading';
 import { sortNewestFirst, type Timeline } from '../../domain/timeline';
-import { compareVersions } from '../../domain/versioning';
+import { compareVersions, mergeVersions } from '../../domain/versioning';
+import { sortKeysNewestFirst } from './partitionKeys';
+
+function hasSameContent(previous: LogRecord, record: LogRecord): boolean {
+  return compareVersions(previous, record) === 0 && mergeVersions(previous, record) === previous;
+}
 
 /** The in-memory copy of the loaded partitions. Each id is in exactly one partition. */
 export class RecordIndex {
@@ -22,6 +27,10 @@ export class RecordIndex {
     return Array.from(this.recordsByKey.get(key)?.values() ?? []);
   }
 
+  countPartitionRecords(key: string): number {
+    return this.recordsByKey.get(key)?.size ?? 0;
+  }
+
   getAllRecords(): LogRecord[] {
     return Array.from(this.recordsByKey.keys()).flatMap((key) => this.getPartitionRecords(key));
   }
@@ -37,7 +46,14 @@ export class RecordIndex {
     this.recordsByKey.set(key, records.set(record.id, record));
     this.keyById.set(record.id, key);
     // No screen shows syncState, so marking records as synced must not regroup History.
-    if (previous && compareVersions(previous, record) === 0) return;
+    if (previous && hasSameContent(previous, record)) return;
+    this.timelineByKey.delete(key);
+    this.timeline = undefined;
+  }
+
+  removeRecord(key: string, id: string): void {
+    this.recordsByKey.get(key)?.delete(id);
+    this.keyById.delete(id);
     this.timelineByKey.delete(key);
     this.timeline = undefined;
   }
@@ -45,7 +61,7 @@ export class RecordIndex {
   /** Months never overlap, so only a changed month is sorted again. */
   getTimeline(): Timeline {
     if (!this.timeline) {
-      const keys = Array.from(this.recordsByKey.keys()).sort().reverse();
+      const keys = sortKeysNewestFirst(this.recordsByKey.keys());
       this.timeline = new Array<Reading>().concat(...keys.map((key) => this.getMonthTimeline(key)));
     }
     return this.timeline;
