@@ -1,13 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../context/appearance';
 import { SPACE } from '../presentation/tokens';
 import { Heading } from './AppText';
 import { layout } from './layoutStyles';
-
-// Equal slots on both sides centre the title. A longer label widens its own slot.
-const MIN_ACTION_SLOT_WIDTH = 76;
+import { ScreenHeader } from './ScreenHeader';
 
 export interface ScreenFrameProps {
   title?: string;
@@ -32,6 +30,7 @@ export interface ScreenFrameProps {
   isDialog?: boolean;
   /** With large text, leaves the title to screen readers, so that the content has its height. */
   isTitleOptional?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** With large text, the title scrolls with the content instead of filling the header. */
@@ -50,10 +49,9 @@ export function useFrameHeight(): number {
   return windowHeight - insets.top - getFooterMargin(insets.bottom, gap);
 }
 
-export function ScreenFrame(props: ScreenFrameProps): ReactElement {
+export function ScreenFrame({ scrollRef, ...props }: ScreenFrameProps): ReactElement {
   const { title, pinnedContent, footer, children, contentType = 'controls' } = props;
-  const { palette, gutter, gap, isStacked, isSpacious, fullWidth, readableWidth, textScale } =
-    useAppearance();
+  const { palette, gutter, gap, isStacked, isSpacious, fullWidth, readableWidth } = useAppearance();
   const insets = useSafeAreaInsets();
   const contentWidth = props.hasTwoColumns ? fullWidth : readableWidth;
   const column = [styles.column, { width: contentWidth + 2 * gutter, paddingHorizontal: gutter }];
@@ -69,7 +67,6 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
     paddingTop: gap,
     paddingBottom: footer ? gap : gutter,
   };
-  const actionSlot = !isStacked && { minWidth: MIN_ACTION_SLOT_WIDTH * textScale };
   const dialogProps =
     props.isDialog && ({ role: 'dialog', 'aria-modal': true, 'aria-label': title } as const);
 
@@ -84,19 +81,13 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
         style={[layout.fill, safeArea]}
       >
         {title !== undefined && (
-          <View style={[column, styles.header]}>
-            <View style={[styles.leading, actionSlot]}>{props.leadingAction}</View>
-            {!isStacked && (
-              <View style={layout.fill}>
-                <Heading variant="title" isCentered>
-                  {title}
-                </Heading>
-              </View>
-            )}
-            {isStacked && props.isTitleOptional && (
-              <View accessible role="heading" aria-label={title} style={styles.hiddenTitle} />
-            )}
-            <View style={[styles.trailing, actionSlot]}>{props.trailingAction}</View>
+          <View style={column}>
+            <ScreenHeader
+              title={title}
+              leadingAction={props.leadingAction}
+              trailingAction={props.trailingAction}
+              isTitleOptional={props.isTitleOptional}
+            />
           </View>
         )}
         <View style={styles.body}>
@@ -105,6 +96,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
             <View style={[column, layout.fill]}>{children}</View>
           ) : (
             <ScrollView
+              ref={scrollRef}
               tabIndex={contentType === 'text' ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               persistentScrollbar
@@ -124,10 +116,6 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
 
 const styles = StyleSheet.create({
   column: { alignSelf: 'center', maxWidth: '100%' },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   body: { flex: 1, justifyContent: 'center' },
-  hiddenTitle: { flex: 1, alignSelf: 'stretch' },
   contentSized: { flexGrow: 0 },
-  leading: { alignItems: 'flex-start' },
-  trailing: { alignItems: 'flex-end' },
 });

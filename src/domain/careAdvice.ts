@@ -4,7 +4,7 @@ import { getTakenAtMs, type ReadingFields } from './reading';
 import { isTooFarInFuture } from './timeInput';
 import { toWholeMgdl } from './units';
 
-const VERY_HIGH_MGDL = 300;
+export const VERY_HIGH_MGDL = 300;
 
 /** True for an hour after a low or a very high reading was taken. */
 export function needsCareAdvice(reading: ReadingFields, nowMs: number): boolean {

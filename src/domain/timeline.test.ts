@@ -2,7 +2,13 @@ import { groups, range } from 'd3-array';
 import { buildReading } from '../../test/support/buildReading';
 import { toTimestamp } from './reading';
 import { getAverageMgdl } from './statistics';
-import { getRecentDaysRange, groupByLocalDay, selectRange, sortNewestFirst } from './timeline';
+import {
+  findLastReading,
+  getRecentDaysRange,
+  groupByLocalDay,
+  selectRange,
+  sortNewestFirst,
+} from './timeline';
 
 const QUARTER_HOUR_MS = 900_000;
 
@@ -54,4 +60,18 @@ test('both 01:30 readings of a 25-hour day share one header', () => {
   expect(days.map(({ readings }) => [readings.length, getAverageMgdl(readings)])).toEqual([
     [3, 120],
   ]);
+});
+
+test.each([
+  ['2027-01-07T12:00:00Z', 90],
+  ['2027-01-07T11:59:59Z', 55],
+  ['2028-06-01T00:00:00Z', 120],
+  ['2026-01-01T00:00:00Z', 55],
+])('at %s the last reading is %d', (now, expectedMgdl) => {
+  const timeline = [
+    buildReading({ valueMgdl: 120, takenAt: '2028-01-07T12:00:00Z' }),
+    buildReading({ valueMgdl: 90, takenAt: '2027-01-07T12:05:00Z' }),
+    buildReading({ valueMgdl: 55, takenAt: '2027-01-07T11:00:00Z' }),
+  ];
+  expect(findLastReading(timeline, Date.parse(now)).valueMgdl).toBe(expectedMgdl);
 });

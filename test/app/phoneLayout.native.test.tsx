@@ -5,7 +5,7 @@ import { App } from '../../App';
 import { createSampleReadings } from '../../dev/sampleReadings';
 import { createAppServices } from '../../src/services/appServices';
 import { deviceAdapters } from '../../src/services/device/deviceAdapters';
-import { createMemoryStorage } from '../support/memoryStorage';
+import { createStorageAdapters } from '../support/memoryStorage';
 import { pressButtons } from './pressButtons';
 import { findYogaProblems } from './yogaLayout';
 
@@ -13,15 +13,17 @@ import { findYogaProblems } from './yogaLayout';
 const TOUR = [
   ['Log', ['Log reading', '1', '1', '2']],
   ['blocked value', ['0', 'Save']],
-  ['time editor', [/^Time taken/]],
-  ['note editor', ['Done', 'Add note']],
-  ['Home', ['Done', 'Cancel']],
+  ['value question', ['Type it again', '2', '5', 'Save']],
+  ['nothing typed', ['Type it again', 'Save']],
+  ['Home', ['Cancel']],
   ['Trends', ['Trends']],
   ['Report', ['Back', 'Report']],
   ['Settings', ['Back', 'Settings']],
   ['dialog', ['Delete all data']],
   ['Reading', ['Cancel', 'Back', 'Last reading']],
-  ['History', ['Back', 'History']],
+  ['time editor', [/^Time taken/]],
+  ['note editor', ['Cancel', /^(Add|Edit) note/]],
+  ['History', ['Done', 'Back', 'History']],
   ['Find', ['Find']],
 ];
 
@@ -36,11 +38,7 @@ test.each([
   jest.useFakeTimers({ now: new Date(2027, 0, 7, 9) });
   const windowSize = { width, height, fontScale, scale: 3 };
   Dimensions.set({ window: windowSize, screen: windowSize });
-  const services = createAppServices(
-    { ...deviceAdapters, storage: createMemoryStorage() },
-    null,
-    null,
-  );
+  const services = createAppServices({ ...deviceAdapters, ...createStorageAdapters() }, null, null);
   await services.logbook.commitRecords(() => createSampleReadings(4, Date.now(), 1));
   render(<App services={services} />);
 

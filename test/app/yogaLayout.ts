@@ -90,7 +90,7 @@ function computeBoxes(yoga, rootElement, { width, height }, errata) {
 function findTopScreen(element) {
   if (element.type === 'Modal') return element.children[0];
   const nestedScreen = element.children?.map(findTopScreen).findLast(Boolean);
-  return nestedScreen ?? (element.props?.role === 'main' ? element : undefined);
+  return nestedScreen ?? (['main', 'dialog'].includes(element.props?.role) ? element : undefined);
 }
 
 /**

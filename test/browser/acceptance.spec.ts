@@ -4,11 +4,12 @@ test('first launch shows an empty Home and asks for nothing', async ({ app, page
   await app.launch();
   await expect(app.getText('No readings yet')).toBeVisible();
   await expect(page.getByRole('button')).toHaveText([
-    'Log reading',
+    'Bring in readings',
     'History',
     'Trends',
     'Report',
     'Settings',
+    'Log reading',
   ]);
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });

@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 
 test('a back-dated entry does not replace the last reading', async ({ app }) => {
   await app.launch({ readings: [{ valueMgdl: 112 }] });
-  await app.tap('Log reading', '9', '0', /^Time taken/, 'Yesterday', 'Done');
+  await app.tap('Log reading', '9', '0', /^Time taken/, 'Yesterday', 'Use 7:42 AM');
   await app.saveAndReturnHome();
   await expect(app.getByTestId('last-reading')).toContainText(/112mg.*1 reading.*101 mg\/dL/);
 });
@@ -38,5 +38,44 @@ test.describe('after travel', () => {
     await page.clock.fastForward('01:00');
     await expect(app.getByTestId('day-header')).toContainText('Today, Jan 7');
     await expect(app.getByTestId('reading-row')).toContainText('8:30 AM');
+  });
+});
+
+const CARE_ADVICE = 'Follow your care plan. Get help if you feel unwell.';
+
+test('a low is never called Normal on Saved, Home or Reading', async ({ app, page }) => {
+  await app.launch({ path: '/log' });
+  await app.tap('5', '8');
+  await page.clock.pauseAt('2027-01-07T07:45:00-05:00');
+  await app.tap('Save');
+  await expect(page.getByRole('status')).toHaveText(
+    `Low blood sugar${CARE_ADVICE}Saved58mg/dLFasting`,
+  );
+  await page.clock.resume();
+  await expect(app.getByTestId('last-reading')).toContainText(`Low blood sugar${CARE_ADVICE}`);
+  await expect(app.getText(/normal/i)).toHaveCount(0);
+  await app.tap(/^Last reading/);
+  await expect(app.getText(/^Low$/)).toBeVisible();
+  await expect(app.getText(/normal/i)).toHaveCount(0);
+});
+
+test('the care advice after a very high reading ends after an hour', async ({ app, page }) => {
+  await app.launch({ readings: [{ valueMgdl: 300 }] });
+  await expect(app.getText(CARE_ADVICE)).toBeVisible();
+  await page.clock.fastForward('20:00');
+  await expect(app.getText(CARE_ADVICE)).toHaveCount(0);
+});
+
+test.describe('with a reading dated a year ahead', () => {
+  const FUTURE_READING = { valueMgdl: 120, takenAt: '2028-01-07T12:00:00Z' };
+
+  test('Home shows the real last reading', async ({ app }) => {
+    await app.launch({ readings: [FUTURE_READING, { valueMgdl: 55 }] });
+    await expect(app.getByTestId('last-reading')).toContainText('55mg/dL');
+  });
+
+  test('Home gives its date if there is no other', async ({ app }) => {
+    await app.launch({ readings: [FUTURE_READING] });
+    await expect(app.getByTestId('last-reading')).toContainText('Jan 7, 2028');
   });
 });

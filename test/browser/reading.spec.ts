@@ -1,3 +1,4 @@
+import { buildReading } from '../support/buildReading';
 import { expect, test } from './support/fixtures';
 
 const ORIGINAL = {
@@ -83,3 +84,69 @@ for (const [path, expectedTitle] of [
     await expect(app.getByTestId('last-reading')).toBeVisible();
   });
 }
+
+test('the gauge shows the limits of the chosen timing', async ({ app }) => {
+  await app.tap(/^Last reading/, 'After Meal');
+  await expect(app.getByTestId('level-gauge').getByText(/\d/)).toHaveText(['70', '140', '200']);
+});
+
+test('Delete is not on screen with the Erase key', async ({ app }) => {
+  await app.tap(/^Last reading/, 'Change');
+  await expect(app.getButton('Erase')).toBeVisible();
+  await expect(app.getButton('Delete')).toHaveCount(0);
+});
+
+test('Delete on full storage gives the advice that Save gives', async ({ app }) => {
+  await app.breakStorage('setItem');
+  await app.tap(/^Last reading/, 'Delete', 'Delete');
+  await expect(app.getDialog()).toContainText(/could not be deleted.*Free some space/);
+});
+
+test('a reading from another time zone also gives its local time', async ({ app }) => {
+  await app.seedReadings([{ id: 'india', takenAt: '2026-12-20T01:30:00Z', utcOffsetMinutes: 330 }]);
+  await app.openPath('/reading/india');
+  await expect(app.getButton(/^Time taken/)).toHaveText('Saturday, Dec 19, 2026, 8:30 PM');
+  await expect(app.getText('It was 7:00 AM on Dec 20 where this was taken.')).toBeVisible();
+});
+
+test.describe('while another device changes the reading', () => {
+  function putInCloud(page, changes) {
+    const reading = buildReading({ ...ORIGINAL, updatedAt: '2027-01-07T12:00:00Z', ...changes });
+    return page.evaluate((record) => globalThis.tallydropDev.cloud.put([record]), reading);
+  }
+
+  test('an untouched value follows it, and an edited note is kept', async ({ app, page }) => {
+    await app.tap(/^Last reading/, /^Edit note/);
+    await page.getByRole('textbox').fill('Early dinner');
+    await putInCloud(page, { valueMgdl: 95 });
+    await page.evaluate(() => globalThis.tallydropDev.cloud.setMode('online'));
+    await expect(app.getByTestId('draft-value')).toHaveText('95');
+    await app.saveAndReturnHome();
+    expect(await app.getStoredReadings()).toMatchObject([{ valueMgdl: 95, note: 'Early dinner' }]);
+  });
+
+  test('opening the reading pulls the change', async ({ app, page }) => {
+    await app.tap('Settings');
+    await app.getText(/^Up to date/).waitFor();
+    await putInCloud(page, { valueMgdl: 88 });
+    await app.tap('Back', /^Last reading/);
+    await expect(app.getByTestId('draft-value')).toHaveText('88');
+  });
+
+  test('a deletion is reported, and Save is gone', async ({ app, page }) => {
+    await app.tap(/^Last reading/);
+    await putInCloud(page, { deleted: true, note: undefined });
+    await page.evaluate(() => globalThis.tallydropDev.cloud.setMode('online'));
+    await expect(page.getByRole('alert')).toHaveText('This reading was deleted on another device.');
+    await expect(app.getButton('Save')).toHaveCount(0);
+  });
+
+  test('bringing a deleted reading back keeps the unsaved edits', async ({ app, page }) => {
+    await app.tap(/^Last reading/, 'Bedtime');
+    await putInCloud(page, { deleted: true, note: undefined });
+    await page.evaluate(() => globalThis.tallydropDev.cloud.setMode('online'));
+    await app.tap('Bring it back');
+    await app.saveAndReturnHome();
+    expect(await app.getStoredReadings()).toMatchObject([{ ...ORIGINAL, timing: 'Bedtime' }]);
+  });
+});

@@ -18,6 +18,9 @@ import {
   type KeypadLayout,
 } from '../../presentation/keypadLayout';
 
+// A tablet centres the content. One height for every keypad screen keeps their footers in line.
+const TWO_COLUMN_CONTENT_HEIGHT = 640;
+
 export function useKeypadLayout(
   content: DisplayContent,
 ): KeypadLayout & { displayLayout: DisplayLayout } {
@@ -47,21 +50,34 @@ interface KeypadScreenProps extends Pick<
 /** Arranges a display, fields and the keypad as `useKeypadLayout` sized them. */
 export function KeypadScreen(props: KeypadScreenProps): ReactElement {
   const { arrangement, display, fields, hasDecimalKey, onKey, ...frameProps } = props;
-  const { gap } = useAppearance();
+  const { gap, controlHeight, footerHeight } = useAppearance();
+  const contentHeight = useFrameHeight() - controlHeight - footerHeight - 2 * gap;
   const isLandscape = arrangement === 'landscape';
   const keypad = <Keypad hasDecimalKey={hasDecimalKey} hasTwoRows={isLandscape} onKey={onKey} />;
   return (
     <ScreenFrame {...frameProps} hasTwoColumns isCompact isTitleOptional contentGap={gap}>
-      {isLandscape ? (
-        <View style={[styles.row, { gap }]}>
-          <View style={layout.fill}>{display}</View>
-          <View style={[layout.fill, { gap }]}>{fields}</View>
-        </View>
-      ) : (
-        display
+      {arrangement === 'column' && (
+        <>
+          {display}
+          {fields}
+          {keypad}
+        </>
       )}
-      {arrangement === 'column' && fields}
-      {arrangement === 'twoColumns' ? <TwoColumns first={fields} second={keypad} /> : keypad}
+      {arrangement === 'twoColumns' && (
+        <View style={{ gap, minHeight: Math.min(contentHeight, TWO_COLUMN_CONTENT_HEIGHT) }}>
+          {display}
+          <TwoColumns first={fields} second={keypad} />
+        </View>
+      )}
+      {isLandscape && (
+        <>
+          <View style={[styles.row, { gap }]}>
+            <View style={layout.fill}>{display}</View>
+            <View style={[layout.fill, { gap }]}>{fields}</View>
+          </View>
+          {keypad}
+        </>
+      )}
     </ScreenFrame>
   );
 }

@@ -22,7 +22,7 @@ interface ValueOptionProps {
 /** One answer to a value question. Pressing it saves the reading. */
 export function ValueOption({ kind, option, onPress }: ValueOptionProps): ReactElement {
   const { t } = useLingui();
-  const { palette, readableWidth } = useAppearance();
+  const { palette, readableWidth, lineHeight } = useAppearance();
   const formatter = useFormatter();
   const number = formatter.localizeDecimal(option.text);
   const unit = UNIT_SYMBOLS[option.unit];
@@ -33,13 +33,14 @@ export function ValueOption({ kind, option, onPress }: ValueOptionProps): ReactE
 
   if (option.unit !== formatter.unit) {
     const title = t`My meter shows ${unit}`;
+    const fitBox = { width: readableWidth - 2 * (SPACE.sm + BORDER_WIDTH), height: 2 * lineHeight };
     const effect = t`Saves ${number} and changes the unit to ${unit}.`;
     return (
       <PressTarget accessibilityLabel={`${title}. ${effect}`} onPress={onPress} style={style}>
-        <AppText variant="heading" isCentered>
+        <AppText variant="heading" isCentered fitBox={fitBox}>
           {title}
         </AppText>
-        <AppText color={palette.secondaryText} isCentered>
+        <AppText color={palette.secondaryText} isCentered fitBox={fitBox}>
           {effect}
         </AppText>
       </PressTarget>

@@ -10,7 +10,7 @@ import { useFormatter } from '../../context/formatter';
 import { MAX_MGDL, MIN_MGDL } from '../../domain/units';
 import type { ValueQuestion } from '../../domain/valueQuestion';
 import { UNIT_SYMBOLS } from '../../presentation/messages';
-import { MIN_VALUE_SIZE } from '../../presentation/tokens';
+import { BORDER_WIDTH, MIN_VALUE_SIZE } from '../../presentation/tokens';
 import { StepScreen } from './StepScreen';
 import type { DraftForm } from './useDraftForm';
 import { ValueOption } from './ValueOption';
@@ -46,9 +46,10 @@ export function ValueQuestionStep({ form, title, question }: ValueQuestionStepPr
   const { kind, options } = question;
   const { actions } = form;
   const { t } = useLingui();
-  const { palette, footerHeight, isLandscapePhone, iconScale, readableWidth, gutter } =
+  const { palette, footerHeight, isLandscapePhone, iconScale, readableWidth, gutter, lineHeight } =
     useAppearance();
   const formatter = useFormatter();
+  const textWidth = readableWidth - 2 * (gutter + BORDER_WIDTH);
   const message = {
     blocked: t`Check the number on your meter.`,
     missingDecimal: t`Which one does your meter show?`,
@@ -79,6 +80,7 @@ export function ValueQuestionStep({ form, title, question }: ValueQuestionStepPr
           role="alert"
           variant="label"
           color={kind === 'blocked' ? palette.error : palette.text}
+          fitBox={{ width: textWidth, height: 2 * lineHeight }}
         >
           {message}
         </AppText>
@@ -87,7 +89,7 @@ export function ValueQuestionStep({ form, title, question }: ValueQuestionStepPr
             testID="draft-value"
             text={formatter.localizeDecimal(form.draft.valueText ?? '')}
             preferredSize={MIN_VALUE_SIZE * iconScale}
-            maxWidth={readableWidth - 3 * gutter}
+            maxWidth={textWidth}
           />
         )}
       </Panel>

@@ -23,10 +23,11 @@ const DESTINATIONS = [
 
 export function HomeMenu(): ReactElement {
   const { t } = useLingui();
-  const { palette, isStacked, isSpacious } = useAppearance();
+  const { palette, isNarrow, isShort, isStacked, isSpacious } = useAppearance();
   const tileStyle = {
     backgroundColor: palette.card,
     borderColor: palette.controlBorder,
+    minHeight: isShort ? 64 : 80,
   };
   return (
     <ControlGrid>
@@ -37,7 +38,7 @@ export function HomeMenu(): ReactElement {
           onPress={() => router.navigate(href)}
           style={[styles.tile, isSpacious && !isStacked && styles.spaciousTile, tileStyle]}
         >
-          <IconTile icon={icon} size={24} />
+          {(!isNarrow || isStacked) && <IconTile icon={icon} size={24} />}
           <AppText variant="heading">{t(label)}</AppText>
         </PressTarget>
       ))}
@@ -51,7 +52,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
     padding: SPACE.sm,
-    minHeight: 68,
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.card,
   },

@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import Droplet from 'lucide-react-native/icons/droplet';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { PageMessage } from '../../components/PageMessage';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { StorageNotice } from '../../components/StorageNotice';
 import { TwoColumns } from '../../components/TwoColumns';
 import { useAppearance } from '../../context/appearance';
+import { useBackDatedSaveStore } from '../../context/backDatedSaveStore';
 import { useEnvironment, useLogbookState } from '../../context/services';
 import { findLastReading } from '../../domain/timeline';
 import { isLogbookEmpty } from '../../services/logbook/logbookState';
@@ -39,6 +40,12 @@ export function HomePage(): ReactElement {
   const nowMs = useEnvironment((state) => state.nowMs);
   const lastReading = useLogbookState((state) => findLastReading(state.timeline, nowMs));
   const isEmpty = useLogbookState(isLogbookEmpty);
+  const backDatedId = useBackDatedSaveStore((state) => state.readingId);
+  const scrollRef = useRef<ScrollView>(null);
+  // With large text, Home may have been left scrolled past what was just saved.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [lastReading?.id, backDatedId]);
 
   const summary = (
     <>
@@ -50,6 +57,11 @@ export function HomePage(): ReactElement {
       {isEmpty && <EmptyLogbookMessage />}
     </>
   );
+  const optionalChangeCard = (
+    <OptionalContent>
+      <ChangeCard />
+    </OptionalContent>
+  );
   // It lies where Log has Save, so that neither a second tap nor its guard can reach a digit.
   const logButton = (
     <LogReadingButton
@@ -60,7 +72,7 @@ export function HomePage(): ReactElement {
     />
   );
   return (
-    <ScreenFrame hasTwoColumns contentGap={gap} footer={logButton}>
+    <ScreenFrame hasTwoColumns contentGap={gap} footer={logButton} scrollRef={scrollRef}>
       <HomeHeader lastReading={lastReading} />
       <StorageNotice />
       {isWide ? (
@@ -74,19 +86,21 @@ export function HomePage(): ReactElement {
           second={
             <>
               <HomeMenu />
-              <ChangeCard />
-              {isSpacious && <HomeChart width={columnWidth} />}
+              {isSpacious ? (
+                <View style={{ gap }}>
+                  <ChangeCard />
+                  <HomeChart width={columnWidth} />
+                </View>
+              ) : (
+                optionalChangeCard
+              )}
             </>
           }
         />
       ) : (
         <>
           {summary}
-          {!isEmpty && (
-            <OptionalContent>
-              <ChangeCard />
-            </OptionalContent>
-          )}
+          {!isEmpty && optionalChangeCard}
           <HomeMenu />
         </>
       )}

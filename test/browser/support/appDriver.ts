@@ -57,24 +57,38 @@ export class AppDriver {
     return this.page.getByRole('dialog');
   }
 
-  /** Taps each named control in turn, inside the dialog when one is open. */
+  /** Finds a control of any role, inside the dialog when one is open. */
+  getControl(name) {
+    const scope = this.page.locator('[aria-modal], body:not(:has([aria-modal]))');
+    const [button, radio, toggle] = ['button', 'radio', 'switch'].map((role) =>
+      scope.getByRole(role, { name, exact: true }),
+    );
+    return button.or(radio).or(toggle);
+  }
+
   async tap(...names) {
-    for (const name of names) {
-      const scope = this.page.locator('[aria-modal], body:not(:has([aria-modal]))');
-      const [button, radio, toggle] = ['button', 'radio', 'switch'].map((role) =>
-        scope.getByRole(role, { name, exact: true }),
-      );
-      await button.or(radio).or(toggle).click();
-    }
+    for (const name of names) await this.getControl(name).click();
+  }
+
+  /** Taps the time or note button, through "More" where the form has folded them. */
+  async tapFormField(name) {
+    await this.getButton('Save').waitFor();
+    if (await this.getButton('More').isVisible()) await this.tap('More');
+    await this.tap(name);
+  }
+
+  /** Unlike `tap`, it does not wait for the control to be uncovered. */
+  tapCenter({ x, y, width, height }) {
+    return this.page.mouse.click(x + width / 2, y + height / 2);
   }
 
   /** Clicks one screen position twice, whatever is under it the second time. */
   async doubleTap(locator, intervalMs = 200) {
     await locator.click({ trial: true });
-    const { x, y, width, height } = await locator.boundingBox();
-    await this.page.mouse.click(x + width / 2, y + height / 2);
+    const box = await locator.boundingBox();
+    await this.tapCenter(box);
     await this.page.waitForTimeout(intervalMs);
-    await this.page.mouse.click(x + width / 2, y + height / 2);
+    await this.tapCenter(box);
   }
 
   typeOnKeypad(text) {

@@ -35,3 +35,38 @@ async function findAxeViolations(page) {
 export async function auditScreen(page) {
   return [...(await page.evaluate(findLayoutProblems)), ...(await findAxeViolations(page))];
 }
+
+/** Runs inside the page. Reports the controls that have moved since its last call, scrolling aside. */
+function compareControlPositions() {
+  const previousPositions = globalThis.controlPositions ?? new Map();
+  const controls = [...document.querySelectorAll('button, [role=radio], [role=switch]')].filter(
+    (control) => control.checkVisibility(),
+  );
+  function getPosition(control) {
+    let { top, left, width, height } = control.getBoundingClientRect();
+    for (let parent = control.parentElement; parent; parent = parent.parentElement) {
+      top += parent.scrollTop;
+    }
+    return [top, left, width, height];
+  }
+  globalThis.controlPositions = new Map(controls.map((control) => [control, getPosition(control)]));
+  return controls
+    .filter((control) =>
+      previousPositions
+        .get(control)
+        ?.some((value, index) => Math.abs(value - getPosition(control)[index]) > 1),
+    )
+    .map((control) => `Moved control: ${control.ariaLabel}`);
+}
+
+/** Taps each named control, and returns one line for each control that a tap moved. */
+export async function auditTaps(app, names) {
+  const problems = [];
+  for (const name of names) {
+    await app.getControl(name).waitFor();
+    await app.page.evaluate(compareControlPositions);
+    await app.tap(name);
+    problems.push(...(await app.page.evaluate(compareControlPositions)));
+  }
+  return problems;
+}

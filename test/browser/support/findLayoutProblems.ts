@@ -5,7 +5,7 @@ export function findLayoutProblems() {
   const TOLERANCE = 1;
   const CONTROL_SELECTOR = 'button, input, textarea, [role=button], [role=radio], [role=switch]';
   const root =
-    document.querySelector('[aria-modal]') ??
+    [...document.querySelectorAll('[aria-modal]')].at(-1) ??
     [...document.querySelectorAll('main')].find((main) => main.checkVisibility());
   const problems = [];
 
@@ -70,6 +70,30 @@ export function findLayoutProblems() {
     return width > TOLERANCE && height > TOLERANCE;
   }
 
+  /** A list may scroll under its sticky header, and any control but a key past its scroller's edge. */
+  function isCovered(control, visibleRect) {
+    const scrollers = listAncestors(control).filter(isScroller);
+    const { left, right, top, bottom } = visibleRect;
+    const heightInView = Math.min(bottom, innerHeight) - Math.max(top, 0);
+    const mustBeWhole = scrollers.length === 0 || control.closest('[data-testid=keypad]');
+    if (heightInView < control.getBoundingClientRect().height - TOLERANCE)
+      return Boolean(mustBeWhole);
+    if (scrollers.some((scroller) => scroller.scrollTop > 0)) return false;
+    const [centerX, centerY] = [(left + right) / 2, (top + bottom) / 2];
+    const edgePoints = [
+      [left + 3, centerY],
+      [right - 3, centerY],
+      [centerX, top + 3],
+      [centerX, bottom - 3],
+    ];
+    return edgePoints.some((point) => {
+      const topElement = document
+        .elementsFromPoint(...point)
+        .find((element) => element.dataset.testid !== 'double-tap-guard');
+      return !control.contains(topElement) && !topElement?.contains(control);
+    });
+  }
+
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) checkText(walker.currentNode);
 
@@ -81,6 +105,8 @@ export function findLayoutProblems() {
     const { width, height } = control.getBoundingClientRect();
     if (Math.min(width, height) < MIN_TARGET_SIZE - 0.01)
       problems.push(`Small target: ${control.ariaLabel}`);
+    if (isCovered(control, visibleRects[index]))
+      problems.push(`Covered control: ${control.ariaLabel}`);
     if (visibleRects.slice(0, index).some((rect) => isOverlapping(rect, visibleRects[index]))) {
       problems.push(`Overlapping control: ${control.ariaLabel}`);
     }
