@@ -65,7 +65,7 @@ function CorruptionNotice({ range }: StorageNoticeProps): ReactElement | null {
   if (monthNames === '' || (isDismissible && !isPending)) return null;
   return (
     <Notice
-      message={t`Some readings from ${monthNames} may be missing. Damaged data was set aside, not deleted. Any other readings are shown as usual.`}
+      message={t`Some readings from ${monthNames} may be missing. The damaged data was set aside, not deleted.`}
     >
       {isDismissible && (
         <ActionButton label={t`OK`} onPress={() => void logbook.dismissCorruptionNotice()} />

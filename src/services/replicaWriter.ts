@@ -1,6 +1,5 @@
 import { Mutex } from 'async-mutex';
 import type { StorageAdapters } from './adapters';
-import { removeKeys } from './storage';
 
 interface PendingWrite {
   value: string;
@@ -56,12 +55,6 @@ export class ReplicaWriter {
   removeKey(key: string): Promise<void> {
     this.pendingWrites.delete(key);
     return this.mutex.runExclusive(() => this.adapters.replicaStorage.removeItem(key));
-  }
-
-  /** Also cancels every queued write. */
-  removeAllKeys(prefix: string): Promise<void> {
-    this.pendingWrites.clear();
-    return this.mutex.runExclusive(() => removeKeys(this.adapters.replicaStorage, prefix));
   }
 
   private getPendingKeys({ removesRecords }: Pick<PendingWrite, 'removesRecords'>): string[] {

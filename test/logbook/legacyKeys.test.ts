@@ -45,6 +45,13 @@ test('the readings in a quarantined month are salvaged', async () => {
   });
 });
 
+test('a salvage whose write fails is repeated at the next launch', async () => {
+  const storage = createQuarantinedStorage();
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+  await openLogbook(storage);
+  expect(await loadTimeline(storage)).toEqual(allReadings.slice(0, 3));
+});
+
 test('a quarantined reading that was deleted since stays deleted', async () => {
   const storage = createQuarantinedStorage(
     toPurgedRecord(oldReadings[0].id, '2026-01-01T00:00:00Z'),

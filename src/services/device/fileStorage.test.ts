@@ -1,4 +1,3 @@
-import * as fileSystem from 'expo-file-system/legacy';
 import { fileStorage } from './fileStorage';
 
 const mockReadBytes = jest.fn();
@@ -12,6 +11,7 @@ jest.mock('expo-file-system/legacy', () =>
   jest.requireActual('../../../test/support/fakeFileSystem').createFakeFileSystem(),
 );
 
+const fileSystem = jest.requireMock('expo-file-system/legacy');
 const KEY = 'tallydrop:readings:2027-01';
 
 /** Like Android on a full disk, it leaves part of the value in the file. */
@@ -36,7 +36,7 @@ test('a new install has no keys and no values', async () => {
 test('a value is one file in the documents directory', async () => {
   await fileStorage.setItem(KEY, 'first');
   expect([...fileSystem.files]).toEqual([
-    ['file:///documents/replica/tallydrop_readings_2027-01.json', 'first'],
+    ['file:///documents/replica/tallydrop_readings_2027-01.txt', 'first'],
   ]);
 });
 

@@ -15,7 +15,7 @@ import type { KeyValueStorage } from '../storage';
 
 const DIRECTORY_URI = `${documentDirectory}replica/`;
 const TEMPORARY_FILE_URI = `${DIRECTORY_URI}write.tmp`;
-const FILE_EXTENSION = '.json';
+const FILE_EXTENSION = '.txt';
 
 const temporaryFileMutex = new Mutex();
 

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../storage';
 import { isPartitionKey } from './partitionKeys';
 
 export type CopyRead =
-  | { status: 'found'; json: string }
+  | { status: 'found'; json: string; checksum?: string }
   | { status: 'absent' }
   /** The read failed, and the partition may exist. */
   | { status: 'unreadable' }

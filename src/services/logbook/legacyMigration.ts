@@ -38,12 +38,21 @@ async function migrateQuarantinedText(
     ({ id }) => !table.index.getRecord(id),
   );
   const loss = { ...createMonthLoss(null, adapters.getNowMs()), isNoticePending };
-  partition.metadata = { ...partition.metadata, loss };
-  await writer.writeRecords(
-    partition.key,
-    hiddenRecords.map((record) => ({ ...record, syncState: 'local' })),
-    {},
-  );
+  const { metadata } = partition;
+  partition.metadata = { ...metadata, loss };
+  try {
+    await writer.writeRecords(
+      partition.key,
+      hiddenRecords.map((record) => ({ ...record, syncState: 'local' })),
+      {},
+    );
+  } catch (error) {
+    // A stored loss would mark this text as migrated.
+    partition.metadata = metadata;
+    partition.isDirty = true;
+    await writer.tryFlushPartition(partition);
+    throw error;
+  }
 }
 
 /**

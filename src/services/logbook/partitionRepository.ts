@@ -79,7 +79,7 @@ export class PartitionRepository {
   /** True while a listing, a read or a repair has yet to succeed. */
   hasPendingWork(): boolean {
     const pendingKeys = [...this.loader.getPendingKeys(), ...this.getDirtyKeys()];
-    return this.storage.hasListingFailed() || pendingKeys.length > 0;
+    return !this.storage.hasBothListings() || pendingKeys.length > 0;
   }
 
   tryFlushPartition(key: string): Promise<void> {
@@ -98,7 +98,7 @@ export class PartitionRepository {
 
   /** Removes from both copies everything that is not in the index. */
   async discardUnreadableData(): Promise<void> {
-    if (this.storage.hasListingFailed()) {
+    if (!this.storage.hasBothListings()) {
       throw new StorageError('unreadable', 'Cannot discard unreadable data without a key listing');
     }
     for (const partition of this.table.getPartitions()) {

@@ -1,7 +1,8 @@
 import type { StorageAdapters } from '../adapters';
 import { ReplicaWriter } from '../replicaWriter';
-import { removeKeys, STORAGE_KEYS } from '../storage';
+import { STORAGE_KEYS } from '../storage';
 import { CopyReader, type CopyRead } from './copyReader';
+import { appendChecksumsOnWrite, splitChecksum } from './replicaChecksum';
 
 const { partitionPrefix, legacyMarkerPrefix } = STORAGE_KEYS;
 
@@ -21,7 +22,10 @@ export class PartitionStorage {
   constructor(private readonly adapters: StorageAdapters) {
     this.primary = new CopyReader(adapters.storage, adapters.reportError);
     this.replica = new CopyReader(adapters.replicaStorage, adapters.reportError);
-    this.replicaWriter = new ReplicaWriter(adapters);
+    this.replicaWriter = new ReplicaWriter({
+      ...adapters,
+      replicaStorage: appendChecksumsOnWrite(adapters.replicaStorage),
+    });
   }
 
   /** Lists both copies, and resolves to every key of the primary storage. */
@@ -33,7 +37,11 @@ export class PartitionStorage {
     return primaryKeys;
   }
 
-  /** The replica's listing only matters when the primary storage looks like a new install. */
+  hasBothListings(): boolean {
+    return this.primary.hasListing() && this.replica.hasListing();
+  }
+
+  /** True when any month may be missing. The replica counts only if the primary copy is empty. */
   hasListingFailed(): boolean {
     const { primary, replica } = this;
     return !primary.hasListing() || (primary.expectedKeys.size === 0 && !replica.hasListing());
@@ -53,7 +61,8 @@ export class PartitionStorage {
       this.primary.readCopy(key),
       this.replica.readCopy(key),
     ]);
-    return { primary, replica };
+    if (replica.status !== 'found') return { primary, replica };
+    return { primary, replica: { status: 'found', ...splitChecksum(replica.json) } };
   }
 
   /** Queues a rewrite of the replica if it differs from `primary`, which must be complete. */
@@ -96,11 +105,5 @@ export class PartitionStorage {
     await this.adapters.storage.removeItem(key.replace(partitionPrefix, legacyMarkerPrefix));
     await this.adapters.storage.removeItem(key);
     this.primary.forgetKey(key);
-  }
-
-  async removeAllPartitions(): Promise<void> {
-    await this.replicaWriter.removeAllKeys(partitionPrefix);
-    await removeKeys(this.adapters.storage, legacyMarkerPrefix);
-    await removeKeys(this.adapters.storage, partitionPrefix);
   }
 }

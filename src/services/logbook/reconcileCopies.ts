@@ -1,7 +1,6 @@
-import type { LogRecord } from '../../domain/reading';
-import { compareRecency, compareVersions, mergeVersions } from '../../domain/versioning';
 import type { CopyRead } from './copyReader';
 import type { LoadFailure } from './logbookState';
+import { mergeCopyRecords } from './mergeCopyRecords';
 import { createMonthLoss } from './monthLoss';
 import {
   countReadings,
@@ -11,10 +10,12 @@ import {
   type PartitionContent,
 } from './partitionFormat';
 import { getMonthRange } from './partitionKeys';
+import { computeChecksum } from './replicaChecksum';
 
 interface Copy extends Omit<ParsedPartition, 'status'> {
   status: ParsedPartition['status'] | Exclude<CopyRead['status'], 'found'>;
   json: string;
+  checksum?: string;
 }
 
 export interface ReconciledPartition extends PartitionContent {
@@ -25,7 +26,7 @@ export interface ReconciledPartition extends PartitionContent {
 }
 
 function parseCopy(key: string, read: CopyRead): Copy {
-  if (read.status === 'found') return { ...parsePartition(key, read.json), json: read.json };
+  if (read.status === 'found') return { ...read, ...parsePartition(key, read.json) };
   return { ...read, json: '', records: [], metadata: EMPTY_METADATA, declaredCount: undefined };
 }
 
@@ -39,21 +40,11 @@ function findLoadFailure(primary: Copy, replica: Copy): LoadFailure | undefined 
     : undefined;
 }
 
-/** Content is written to the primary copy first, so that copy wins a tie. */
-function mergeRecord(primary: LogRecord | undefined, replica: LogRecord): LogRecord {
-  if (!primary) return replica;
-  const isTie = compareRecency(primary, replica) === 0 && compareVersions(primary, replica) !== 0;
-  return isTie ? primary : mergeVersions(primary, replica);
-}
-
 function mergeContent(primary: Copy, replica: Copy): PartitionContent {
-  const recordsById = new Map(primary.records.map((record) => [record.id, record]));
-  for (const record of replica.records) {
-    recordsById.set(record.id, mergeRecord(recordsById.get(record.id), record));
-  }
+  const isReplicaVerified = replica.checksum === computeChecksum(replica.json);
   const newerEntries = [...replica.metadata.newerEntries, ...primary.metadata.newerEntries];
   return {
-    records: Array.from(recordsById.values()),
+    records: mergeCopyRecords(primary.records, replica.records, { isReplicaVerified }),
     metadata: {
       newerEntries: Array.from(new Map(newerEntries.map((entry) => [entry.id, entry])).values()),
       loss:
