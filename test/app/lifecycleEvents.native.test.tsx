@@ -37,7 +37,11 @@ async function emitNetworkState(networkState) {
 /** Completes the launch sync, then adds a reading that only a later sync can fetch. */
 async function launchWithUnpulledReading() {
   const cloud = createCloudStandIn();
-  const adapters = { ...deviceAdapters, storage: createMemoryStorage() };
+  const adapters = {
+    ...deviceAdapters,
+    storage: createMemoryStorage(),
+    replicaStorage: createMemoryStorage(),
+  };
   render(<App services={createAppServices(adapters, cloud.syncStore, null)} />);
   await screen.findByText('No readings yet');
   await settleTimers();
