@@ -4,18 +4,15 @@ import { useFormatter } from '../../context/formatter';
 import { useSettings } from '../../context/services';
 import type { Period } from '../../domain/period';
 import { buildCharts, type Chart } from '../../presentation/chart/charts';
-import { scaleTextSize } from '../../presentation/metrics';
-import { MIN_TEXT_SIZE } from '../../presentation/tokens';
 
 const LINE_WIDTH = 3;
-const HEIGHT_IN_EM = { regular: 10, spacious: 13 };
+const HEIGHT_IN_EM = { regular: 11, spacious: 13 };
 
 /** Builds the charts of `period` for the screen. `width` is the width of each drawing. */
 export function useCharts(period: Period, width: number): Chart[] {
-  const { palette, textScale, isSpacious } = useAppearance();
+  const { palette, bodyTextSize: fontSize, isSpacious } = useAppearance();
   const formatter = useFormatter();
   const targets = useSettings((settings) => settings.targets);
-  const fontSize = scaleTextSize(MIN_TEXT_SIZE, textScale);
   const height = (isSpacious ? HEIGHT_IN_EM.spacious : HEIGHT_IN_EM.regular) * fontSize;
   return useMemo(() => {
     const style = { palette, lineWidth: LINE_WIDTH };

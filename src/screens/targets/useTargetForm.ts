@@ -14,10 +14,11 @@ import { applyValueKey, type KeypadKey } from '../../domain/valueInput';
 type FormStatus =
   { phase: 'editing' | 'saved' | 'saveFailed' } | { phase: 'invalid'; error: LimitError };
 
-interface TargetForm {
+export interface TargetForm {
   limit: TargetLimit;
   text: string;
-  stepIndex: number;
+  /** Counted from 1. */
+  stepNumber: number;
   stepCount: number;
   status: FormStatus;
   isUnsaved: boolean;
@@ -63,7 +64,7 @@ export function useTargetForm(editedLimit: TargetLimit | undefined): TargetForm 
   return {
     limit,
     text: texts[limit] ?? '',
-    stepIndex,
+    stepNumber: stepIndex + 1,
     stepCount: steps.length,
     status,
     isUnsaved: status.phase !== 'saved' && Object.values(texts).some((text) => text !== ''),

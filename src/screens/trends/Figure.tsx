@@ -1,52 +1,44 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { LargeNumber, SuffixedNumber } from '../../components/ReadingValue';
+import { LargeNumber } from '../../components/ReadingValue';
 import { useAppearance } from '../../context/appearance';
-import { MIN_VALUE_SIZE } from '../../presentation/tokens';
+import { MIN_VALUE_SIZE, SPACE } from '../../presentation/tokens';
 
 interface FigureProps {
   title: string;
   subtitle: string | undefined;
   value: string | undefined;
-  suffix: string | undefined;
-  caption: string;
+  /** The unit, or the same value in another unit. */
+  unitText: string | undefined;
+  isFullWidth: boolean;
+  children: ReactNode;
   testID: string;
 }
 
-function FigureValue({ text, suffix }: { text: string; suffix: string | undefined }): ReactElement {
-  const { textScale, columnWidth, gutter } = useAppearance();
-  const numberProps = {
-    text,
-    preferredSize: MIN_VALUE_SIZE * textScale,
-    maxWidth: columnWidth - 3 * gutter,
-  };
-  return suffix === undefined ? (
-    <LargeNumber {...numberProps} />
-  ) : (
-    <SuffixedNumber {...numberProps} suffix={suffix} />
-  );
-}
-
-export function Figure({
-  title,
-  subtitle,
-  value,
-  suffix,
-  caption,
-  testID,
-}: FigureProps): ReactElement {
-  const { palette } = useAppearance();
+export function Figure({ title, subtitle, value, unitText, ...props }: FigureProps): ReactElement {
+  const { palette, textScale, columnWidth, gutter } = useAppearance();
   return (
-    <View accessible testID={testID}>
+    <View accessible testID={props.testID}>
       <AppText variant="label" color={palette.heading}>
         {title}
       </AppText>
       {subtitle !== undefined && <AppText color={palette.secondaryText}>{subtitle}</AppText>}
-      {value !== undefined && <FigureValue text={value} suffix={suffix} />}
-      <AppText color={value === undefined ? palette.text : palette.secondaryText}>
-        {caption}
-      </AppText>
+      <View style={props.isFullWidth && styles.valueRow}>
+        {value !== undefined && (
+          <LargeNumber
+            text={value}
+            preferredSize={MIN_VALUE_SIZE * textScale}
+            maxWidth={columnWidth - 3 * gutter}
+          />
+        )}
+        {unitText !== undefined && <AppText variant="label">{unitText}</AppText>}
+      </View>
+      {props.children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  valueRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+});

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { useAppearance } from '../../context/appearance';
+import { getCellWidth } from '../../presentation/metrics';
 
 const DAY_COUNTS = [7, 30, 90];
 
@@ -15,7 +16,7 @@ export function RangeChoices(props: RangeChoicesProps): ReactElement {
   const { t } = useLingui();
   const { isNarrow, isWide, fullWidth, gap, textScale } = useAppearance();
   const columnCount = isNarrow && !isWide ? 2 : DAY_COUNTS.length;
-  const choiceWidth = (fullWidth + gap) / columnCount - gap;
+  const choiceWidth = getCellWidth(fullWidth, columnCount, gap);
   return (
     <ChoiceGroup
       accessibilityLabel={t`Days to show`}

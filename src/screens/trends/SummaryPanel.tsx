@@ -31,8 +31,14 @@ function Divider(): ReactElement {
   return <View style={{ height: BORDER_WIDTH, backgroundColor: palette.hairline }} />;
 }
 
-function AverageFigure({ period }: { period: Period }): ReactElement {
+interface AverageFigureProps {
+  period: Period;
+  isFullWidth: boolean;
+}
+
+function AverageFigure({ period, isFullWidth }: AverageFigureProps): ReactElement {
   const { t } = useLingui();
+  const { palette } = useAppearance();
   const formatter = useFormatter();
   return (
     <Figure
@@ -40,34 +46,49 @@ function AverageFigure({ period }: { period: Period }): ReactElement {
       title={t`Average`}
       subtitle={period.timing === 'Any' ? undefined : formatter.formatTiming(period.timing)}
       value={formatAverage(period, formatter)}
-      suffix={formatter.unitSymbol}
-      caption={formatter.formatReadingCount(period.readings.length)}
-    />
+      unitText={formatter.unitSymbol}
+      isFullWidth={isFullWidth}
+    >
+      <AppText color={palette.secondaryText}>
+        {formatter.formatReadingCount(period.readings.length)}
+      </AppText>
+    </Figure>
   );
 }
 
-function A1cSection({
-  a1c,
-  isFiltered,
-}: {
+interface A1cSectionProps {
   a1c: A1cDescription;
   isFiltered: boolean;
-}): ReactElement {
+  isFullWidth: boolean;
+}
+
+function A1cSection({ a1c, isFiltered, isFullWidth }: A1cSectionProps): ReactElement {
   const { t } = useLingui();
   const { palette } = useAppearance();
   return (
-    <View testID="a1c-section">
+    <View>
       <Figure
         testID="a1c-tile"
         title={t`Estimated A1C`}
         subtitle={isFiltered ? t`All timings` : undefined}
         value={a1c.percentage}
-        suffix={a1c.mmolPerMol}
-        caption={a1c.caption}
-      />
-      {a1c.advice !== undefined && (
-        <AppText color={palette.secondaryText}>{`${a1c.requirement} ${a1c.advice}`}</AppText>
-      )}
+        unitText={a1c.mmolPerMol}
+        isFullWidth={isFullWidth}
+      >
+        {a1c.percentage === undefined ? (
+          <AppText variant="heading">{a1c.caption}</AppText>
+        ) : (
+          <AppText color={palette.secondaryText}>{a1c.caption}</AppText>
+        )}
+        {a1c.requirement !== undefined && (
+          <AppText color={palette.secondaryText}>{a1c.requirement}</AppText>
+        )}
+        {a1c.advice !== undefined && (
+          <View style={styles.advice}>
+            <AppText>{a1c.advice}</AppText>
+          </View>
+        )}
+      </Figure>
       <SourcesButton kind="link" style={styles.sourcesButton} />
     </View>
   );
@@ -95,14 +116,15 @@ function Findings({ period }: { period: Period }): ReactElement | null {
 export function SummaryPanel({ period, filteredPeriod }: SummaryPanelProps): ReactElement {
   const { isNarrow } = useAppearance();
   const a1c = describeA1c(period, useFormatter());
-  const a1cSection = <A1cSection a1c={a1c} isFiltered={filteredPeriod.timing !== 'Any'} />;
   // The explanation of a missing estimate needs the whole width.
   const isA1cBeside = a1c.percentage !== undefined && !isNarrow;
+  const isFiltered = filteredPeriod.timing !== 'Any';
+  const a1cSection = <A1cSection a1c={a1c} isFiltered={isFiltered} isFullWidth={!isA1cBeside} />;
   return (
     <Panel testID="trend-summary" style={layout.grow}>
       <View style={styles.figures}>
         <View style={layout.fill}>
-          <AverageFigure period={filteredPeriod} />
+          <AverageFigure period={filteredPeriod} isFullWidth={!isA1cBeside} />
         </View>
         {isA1cBeside && <View style={layout.fill}>{a1cSection}</View>}
       </View>
@@ -119,6 +141,7 @@ export function SummaryPanel({ period, filteredPeriod }: SummaryPanelProps): Rea
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', gap: SPACE.md },
+  advice: { marginTop: SPACE.sm },
   // The button is taller than its label, and that space serves as the margin.
   sourcesButton: { alignSelf: 'flex-start', marginTop: -SPACE.sm, marginBottom: -SPACE.md },
 });

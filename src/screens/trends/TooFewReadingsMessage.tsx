@@ -6,13 +6,13 @@ import { StyleSheet } from 'react-native';
 import { PageMessage } from '../../components/PageMessage';
 import { useLogbookState } from '../../context/services';
 import { MIN_TREND_READING_COUNT, type Period } from '../../domain/period';
-import { isLogbookIncomplete } from '../../services/logbook/logbookState';
+import { isRangeIncomplete } from '../../services/logbook/logbookState';
 import { LogReadingButton } from '../LogReadingButton';
 
 /** Omits the message when the missing readings may be stored but unreadable. */
 export function TooFewReadingsMessage({ period }: { period: Period }): ReactElement {
   const { t } = useLingui();
-  const isIncomplete = useLogbookState(isLogbookIncomplete);
+  const isIncomplete = useLogbookState((state) => isRangeIncomplete(state, period.range));
   const { dayCount } = period;
   const missingCount = MIN_TREND_READING_COUNT - period.readings.length;
   const hint =

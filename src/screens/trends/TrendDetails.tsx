@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { ControlGrid } from '../../components/ControlGrid';
 import { CategoryCountsPanel } from '../../components/statistics/CategoryCountsPanel';
 import { ChartPanels } from '../../components/statistics/ChartPanels';
@@ -15,7 +16,7 @@ export function TrendDetails(props: SummaryPanelProps): ReactElement {
         {isWide && categoryCounts}
       </ControlGrid>
       <ChartPanels period={props.filteredPeriod} width={fullWidth} />
-      {!isWide && categoryCounts}
+      {!isWide && <View>{categoryCounts}</View>}
     </>
   );
 }

@@ -14,7 +14,7 @@ import {
   type TimingFilter,
 } from '../../domain/period';
 import { RangeChoices } from './RangeChoices';
-import { TimingChoices } from './TimingChoices';
+import { TimingFilterChoices } from './TimingFilterChoices';
 import { TooFewReadingsMessage } from './TooFewReadingsMessage';
 import { TrendDetails } from './TrendDetails';
 
@@ -34,8 +34,8 @@ export function TrendsPage(): ReactElement {
   return (
     <ScreenFrame title={t`Trends`} leadingAction={<BackButton />} hasTwoColumns contentGap={gap}>
       <RangeChoices dayCount={dayCount} onSelect={setDayCount} />
-      <TimingChoices timing={timing} onSelect={setTiming} />
-      <StorageNotice />
+      <TimingFilterChoices timing={timing} onSelect={setTiming} />
+      <StorageNotice range={period?.range} />
       {period ? <TrendResults period={period} timing={timing} /> : <LoadingIndicator />}
     </ScreenFrame>
   );
