@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   'lucide-react-native',
   '@exodus/bytes',
   'read-excel-file',
+  'ensure-string',
   'd3-',
   'internmap',
   'p-timeout',

@@ -1,14 +1,19 @@
 import { yieldToEventLoop } from '../yieldToEventLoop';
 
-const ITEMS_PER_YIELD = 2000;
+const MAX_BLOCKING_MS = 30;
+const ITEMS_PER_CLOCK_CHECK = 100;
 
 /** Lets rendering and input run during a long loop. */
 export async function forEachWithYield<Item>(
   items: readonly Item[],
-  visitItem: (item: Item) => void,
+  visitItem: (item: Item, index: number) => void,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += ITEMS_PER_YIELD) {
-    if (startIndex > 0) await yieldToEventLoop();
-    for (const item of items.slice(startIndex, startIndex + ITEMS_PER_YIELD)) visitItem(item);
+  let lastYieldMs = performance.now();
+  for (const [index, item] of items.entries()) {
+    visitItem(item, index);
+    if (index % ITEMS_PER_CLOCK_CHECK === 0 && performance.now() - lastYieldMs > MAX_BLOCKING_MS) {
+      await yieldToEventLoop();
+      lastYieldMs = performance.now();
+    }
   }
 }

@@ -1,0 +1,32 @@
+import { range } from 'd3-array';
+import { MONTH_NAMES, WEEKDAY_NAMES } from './calendarWords';
+import { HEADING_WORDS } from './headingWords';
+import { splitWords } from './textAnalysis';
+
+const MIN_MONTH_PREFIX_LENGTH = 3;
+
+function listPrefixes(names: string, minLength: number): string[] {
+  return splitWords(names).flatMap((name) =>
+    range(minLength, name.length + 1).map((length) => name.slice(0, length)),
+  );
+}
+
+const PREFIXES_BY_MONTH = MONTH_NAMES.map((names, index) => ({
+  month: index + 1,
+  prefixes: new Set(listPrefixes(names, MIN_MONTH_PREFIX_LENGTH)),
+}));
+const DATE_FILLER_WORDS = new Set([
+  ...listPrefixes(WEEKDAY_NAMES.join(' '), 1),
+  ...splitWords(HEADING_WORDS.filler.join(' ')),
+]);
+
+/** Returns 1 to 12. `word` comes from `splitWords`. */
+export function findMonth(word: string): number | undefined {
+  const matches = PREFIXES_BY_MONTH.filter(({ prefixes }) => prefixes.has(word));
+  return matches.length === 1 ? matches[0]?.month : undefined;
+}
+
+/** True for weekdays, ordinal suffixes, and words such as "at" and "de". */
+export function isDateFillerWord(word: string): boolean {
+  return DATE_FILLER_WORDS.has(word);
+}

@@ -1,0 +1,19 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { FooterButton } from '../../components/FooterButton';
+import { ImportFrame } from './ImportFrame';
+import { StatementPanel, type StatementProps } from './StatementPanel';
+import { usePickFile } from './usePickFile';
+
+/** Asks for a file: the first one, or another after a refusal. */
+export function FileChoiceStep({ children, ...statement }: StatementProps): ReactElement {
+  const { t } = useLingui();
+  const pickFile = usePickFile();
+  const label = statement.isError ? t`Choose another file` : t`Choose a file`;
+  return (
+    <ImportFrame footer={<FooterButton label={label} onPress={pickFile} />}>
+      <StatementPanel {...statement} />
+      {children}
+    </ImportFrame>
+  );
+}

@@ -1,0 +1,45 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import List from 'lucide-react-native/icons/list';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { FooterButton } from '../../components/FooterButton';
+import { useFormatter } from '../../context/formatter';
+import { describeOutcome } from '../../presentation/import/outcomeMessages';
+import type { CommitOutcome } from '../../services/import/commitImport';
+import { returnHome } from '../navigation';
+import { ImportFrame } from './ImportFrame';
+import { StatementPanel } from './StatementPanel';
+
+interface OutcomeStepProps {
+  outcome: CommitOutcome;
+  onUndo: () => void;
+}
+
+export function OutcomeStep({ outcome, onUndo }: OutcomeStepProps): ReactElement {
+  const { t } = useLingui();
+  const { operation, storedCount, failure } = outcome;
+  const hasFailed = failure !== undefined;
+  const canUndo = operation === 'import' ? storedCount > 0 : hasFailed;
+  return (
+    <ImportFrame
+      leadingAction={null}
+      footer={<FooterButton label={t`Done`} onPress={returnHome} />}
+    >
+      <StatementPanel {...describeOutcome(outcome, useFormatter())} isError={hasFailed} />
+      {canUndo && (
+        <>
+          {/* Pushed, so that Back from History returns to Undo. */}
+          <ActionButton
+            kind="tinted"
+            icon={List}
+            label={t`Check them in History`}
+            onPress={() => router.push('/history')}
+          />
+          <ActionButton kind="destructive" icon={Undo} label={t`Undo`} onPress={onUndo} />
+        </>
+      )}
+    </ImportFrame>
+  );
+}

@@ -1,0 +1,3 @@
+import type { AppServices } from '../appServices';
+
+export type ImportDependencies = Pick<AppServices, 'adapters' | 'logbook' | 'syncEngine'>;
