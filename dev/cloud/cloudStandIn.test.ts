@@ -45,8 +45,8 @@ test('connections to one directory have independent modes', async () => {
   const offlineCloud = createCloudStandIn('offline');
   const onlineCloud = createCloudStandIn('online', offlineCloud.directory);
   await offlineCloud.put([reading]);
-  expect((await onlineCloud.syncStore.pull(null)).records).toHaveLength(1);
-  await expect(offlineCloud.syncStore.pull(null)).rejects.toThrow('offline');
+  expect((await onlineCloud.syncStore.pull(new Map())).files).toHaveLength(1);
+  await expect(offlineCloud.syncStore.pull(new Map())).rejects.toThrow('offline');
 });
 
 test('a conflicting copy replaces the local version', async () => {
@@ -63,4 +63,13 @@ test('the app refills the cloud after a page reload without pausing', async () =
   const reloadedCloud = createCloudStandIn();
   await connectDevice(reloadedCloud, phone.storage).syncEngine.syncNow();
   expect(await reloadedCloud.readings()).toMatchObject([{ id: reading.id }]);
+});
+
+test('truncateNextRead makes the app repeat one download', async () => {
+  const cloud = createCloudStandIn();
+  const readFile = jest.spyOn(cloud.directory, 'readFile');
+  await cloud.put([reading]);
+  cloud.truncateNextRead();
+  await connectDevice(cloud).syncEngine.syncNow();
+  expect(readFile).toHaveBeenCalledTimes(2);
 });

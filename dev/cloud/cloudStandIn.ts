@@ -26,6 +26,8 @@ export interface CloudStandIn {
   putConflictingCopy: (reading: Reading) => Promise<void>;
   /** Resolves to the live readings in the cloud. */
   readings: () => Promise<Reading[]>;
+  /** Makes the app's next download end halfway, without an error. */
+  truncateNextRead: () => void;
 }
 
 export function createCloudStandIn(
@@ -33,28 +35,45 @@ export function createCloudStandIn(
   directory = new MemoryDirectory(),
 ): CloudStandIn {
   let mode = initialMode;
+  let truncatedReadCount = 0;
   const reconnectListeners = new Set<() => void>();
   const otherDeviceStore = createFileSyncStore(directory);
-  const store = createFileSyncStore(
-    interceptRequests(directory, async (sendRequest) => {
-      if (mode === 'offline') throw new CloudError('unreachable', 'Cloud mode is offline');
-      // Like a network response, each result arrives in a task of its own.
-      await new Promise((resolve) => setTimeout(resolve, mode === 'slow' ? SLOW_LATENCY_MS : 0));
-      if (mode === 'failing') throw new CloudError('unreachable', 'Cloud mode is failing');
-      if (mode === 'signedOut') throw new CloudError('signedOut', 'Cloud mode is signedOut');
-      return sendRequest();
-    }),
-  );
+  const connection = interceptRequests(directory, async (sendRequest) => {
+    if (mode === 'offline') throw new CloudError('unreachable', 'Cloud mode is offline');
+    // Like a network response, each result arrives in a task of its own.
+    await new Promise((resolve) => setTimeout(resolve, mode === 'slow' ? SLOW_LATENCY_MS : 0));
+    if (mode === 'failing') throw new CloudError('unreachable', 'Cloud mode is failing');
+    if (mode === 'signedOut') throw new CloudError('signedOut', 'Cloud mode is signedOut');
+    return sendRequest();
+  });
+  const store = createFileSyncStore({
+    ...connection,
+    readFile: async (fileId) => {
+      const content = await connection.readFile(fileId);
+      if (truncatedReadCount === 0) return content;
+      truncatedReadCount -= 1;
+      return content.slice(0, content.length / 2);
+    },
+  });
 
   return {
     directory,
     syncStore: {
       ...store,
-      status: async (signal) =>
-        mode === 'signedOut' ? { state: 'signedOut' } : store.status(signal),
+      status: async (options) =>
+        mode === 'signedOut' ? { state: 'signedOut' } : store.status(options),
       // File ids contain instanceId, so a cursor from before a page reload counts as lost.
-      pull: (since, signal) =>
-        store.pull(since?.includes(directory.instanceId) ? since : null, signal),
+      pull: async (since, options) => {
+        const lostFileIds = [...since.keys()].filter((id) => !id.includes(directory.instanceId));
+        if (since.size === 0 || lostFileIds.length < since.size || directory.files.size > 0) {
+          return store.pull(since, options);
+        }
+        const page = await store.pull(new Map(), options);
+        return { ...page, removedFileIds: lostFileIds, mayLackVersions: true };
+      },
+    },
+    truncateNextRead: () => {
+      truncatedReadCount += 1;
     },
     getMode: () => mode,
     setMode: (nextMode) => {
@@ -71,7 +90,7 @@ export function createCloudStandIn(
       return otherDeviceStore.push([{ ...reading, note: 'Edited on another device', updatedAt }]);
     },
     readings: async () => {
-      const files = Array.from(directory.files, ([id, content]) => parseFile(id, content));
+      const files = Array.from(directory.files, ([id, content]) => parseFile({ id }, content));
       return Array.from(getWinnersById(files).values()).filter(isLive);
     },
   };

@@ -1,4 +1,4 @@
-import type { CloudDirectory } from '../../src/services/sync/files/cloudDirectory';
+import type { CloudDirectory, ListedFile } from '../../src/services/sync/files/cloudDirectory';
 import { CloudError, type AccountStatus } from '../../src/services/sync/syncStore';
 
 /** The server side of the stand-in cloud. Several connections can share one instance. */
@@ -7,6 +7,7 @@ export class MemoryDirectory implements CloudDirectory {
   readonly instanceId = Math.random().toString(36).slice(2);
   readonly files = new Map<string, string>();
   isFull = false;
+  private readonly byteCountsById = new Map<string, number>();
   private accountNumber = 1;
   private createdFileCount = 0;
 
@@ -25,8 +26,8 @@ export class MemoryDirectory implements CloudDirectory {
     return { state: 'signedIn', accountId: `account-${this.accountNumber}` };
   }
 
-  async listFileIds(): Promise<string[]> {
-    return Array.from(this.files.keys());
+  async listFiles(): Promise<ListedFile[]> {
+    return Array.from(this.files.keys(), (id) => ({ id, byteCount: this.byteCountsById.get(id) }));
   }
 
   async readFile(fileId: string): Promise<string> {
@@ -38,7 +39,9 @@ export class MemoryDirectory implements CloudDirectory {
   async createFile(content: string): Promise<void> {
     if (this.isFull) throw new CloudError('cloudFull', 'MemoryDirectory.isFull is true');
     this.createdFileCount += 1;
-    this.files.set(`${this.instanceId}-${this.createdFileCount}`, content);
+    const fileId = `${this.instanceId}-${this.createdFileCount}`;
+    this.files.set(fileId, content);
+    this.byteCountsById.set(fileId, new TextEncoder().encode(content).length);
   }
 
   async removeFile(fileId: string): Promise<void> {

@@ -66,7 +66,10 @@ export function CloudControls(): ReactElement {
           <option key={mode}>{mode}</option>
         ))}
       </select>
-      <button onClick={() => services.syncEngine.syncNow()}>Sync now</button>
+      <button onClick={() => services.syncEngine.syncNow()}>Run sync</button>
+      <button onClick={cloud.truncateNextRead}>Truncate the next download</button>
+      <button onClick={() => cloud.directory.switchAccount()}>Switch account</button>
+      <button onClick={() => cloud.directory.eraseFiles()}>Empty the cloud</button>
       {lastReading && (
         <button onClick={() => cloud.putConflictingCopy(lastReading)}>
           Edit the last reading remotely

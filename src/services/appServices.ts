@@ -1,4 +1,5 @@
 import type { Unsubscribe } from './adapters';
+import { DataDeletion } from './deletion/dataDeletion';
 import { Environment } from './environment';
 import { Logbook } from './logbook/logbook';
 import { ReadingCommands } from './logbook/readingCommands';
@@ -18,6 +19,7 @@ export interface AppServices {
   commands: ReadingCommands;
   syncEngine: SyncEngine;
   watchInbox: WatchInbox;
+  dataDeletion: DataDeletion;
 }
 
 /** `syncStore` and `watchLink` are null where their native module is absent. */
@@ -27,17 +29,23 @@ export function createAppServices(
   watchLink: WatchLink | null,
 ): AppServices {
   const environment = new Environment(adapters);
-  const settings = new SettingsRepository(adapters.storage);
+  const settings = new SettingsRepository(adapters);
   const logbook = new Logbook(adapters);
   const commands = new ReadingCommands(logbook, adapters.getNowMs);
   const syncEngine = new SyncEngine({ syncStore, logbook, commands, settings, adapters });
   const watchInbox = new WatchInbox({ watchLink, logbook, settings, adapters });
-  return { adapters, environment, settings, logbook, commands, syncEngine, watchInbox };
+  const services = { adapters, environment, settings, logbook, commands, syncEngine, watchInbox };
+  return { ...services, dataDeletion: new DataDeletion(services) };
 }
 
 /** Loads what Home shows. It never rejects: the logbook publishes its failures for display. */
-export async function loadInitialData({ settings, logbook }: AppServices): Promise<void> {
-  await Promise.allSettled([settings.loadSettings(), logbook.loadRecentRecords()]);
+export async function loadInitialData(services: AppServices): Promise<void> {
+  const { settings, logbook, dataDeletion } = services;
+  await Promise.allSettled([
+    settings.loadSettings(),
+    logbook.loadRecentRecords(),
+    dataDeletion.resumeInterruptedDeletion(),
+  ]);
 }
 
 /** Starts the work that Home does not wait for. Each sync run also retries a failed load. */

@@ -4,11 +4,11 @@ import { App } from '../../App';
 import { createCloudStandIn } from '../../dev/cloud/cloudStandIn';
 import { createAppServices } from '../../src/services/appServices';
 import { deviceAdapters } from '../../src/services/device/deviceAdapters';
-import { createMemoryStorage } from '../support/memoryStorage';
+import { createStorageAdapters } from '../support/memoryStorage';
 import { pressButtons } from './pressButtons';
 
 function createDevice({ syncStore, subscribeToReconnect }) {
-  const adapters = { ...deviceAdapters, storage: createMemoryStorage(), subscribeToReconnect };
+  const adapters = { ...deviceAdapters, ...createStorageAdapters(), subscribeToReconnect };
   return <App services={createAppServices(adapters, syncStore, null)} />;
 }
 
@@ -58,6 +58,8 @@ test('a changed cloud account pauses sync until the user agrees', async () => {
   await showDevice(phone, async () => {
     expect(await cloud.readings()).toEqual([]);
     await pressButtons('Settings', 'Copy to this cloud');
+    await screen.findByText('This device has 1 reading. This cloud account has 0 readings.');
+    await pressButtons('Combine');
   });
   expect(await cloud.readings()).toMatchObject([{ valueMgdl: 98 }]);
 });

@@ -3,7 +3,7 @@ import { Logbook } from '../../src/services/logbook/logbook';
 import { ReadingCommands } from '../../src/services/logbook/readingCommands';
 import { SettingsRepository } from '../../src/services/settings';
 import { WatchInbox } from '../../src/services/watch/watchInbox';
-import { createMemoryStorage } from '../support/memoryStorage';
+import { createMemoryStorage, createStorageAdapters } from '../support/memoryStorage';
 
 export const WATCH_ENTRY = {
   id: 'watch-1',
@@ -24,10 +24,9 @@ export function createWatchFixture(persisted = {}) {
   const region = { regionCode: 'US', decimalSeparator: '.' };
   const foregroundListeners = new Set();
   const adapters = {
-    storage,
+    ...createStorageAdapters(storage),
     getNowMs,
     createId: () => crypto.randomUUID(),
-    reportError: () => undefined,
     getRegionSettings: () => region,
     subscribeToForeground(listener) {
       foregroundListeners.add(listener);
@@ -35,7 +34,7 @@ export function createWatchFixture(persisted = {}) {
     },
   };
   const logbook = new Logbook(adapters);
-  const settings = new SettingsRepository(storage);
+  const settings = new SettingsRepository(adapters);
   const inbox = new WatchInbox({ watchLink: watch, logbook, settings, adapters });
 
   return {

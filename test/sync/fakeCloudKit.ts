@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CloudKitDirectory } from '../../modules/personal-cloud/src/cloudKitDirectory';
 import { createFileSyncStore } from '../../src/services/sync/files/fileSyncStore';
+import { createStorageAdapters } from '../support/memoryStorage';
 
 export const ACCOUNT_STATUS = {
   couldNotDetermine: 0,
@@ -15,32 +16,70 @@ const ERROR_CODES = {
   requestRateLimited: 7,
   notAuthenticated: 9,
   unknownItem: 11,
+  changeTokenExpired: 21,
   quotaExceeded: 25,
   zoneNotFound: 26,
   limitExceeded: 27,
   userDeletedZone: 28,
 };
 const MAX_RECORD_BYTES = 1_000_000;
+const CHANGES_PER_PAGE = 7;
 
 export function buildCloudKitError(name, retryAfterSeconds = 0) {
   return { errorCode: ERROR_CODES[name], retryAfterSeconds };
 }
 
+/** The records of a zone, with the name of each one that was written or deleted, in order. */
+class ZoneRecords extends Map {
+  changeLog = [];
+
+  set(name, content) {
+    this.changeLog.push(name);
+    return super.set(name, content);
+  }
+
+  delete(name) {
+    this.changeLog.push(name);
+    return super.delete(name);
+  }
+
+  clear() {
+    for (const name of this.keys()) this.delete(name);
+  }
+}
+
 /** Stands in for PersonalCloudModule.swift and the private database behind it. */
 export class FakeCloudKit {
-  files = new Map();
+  files = new ZoneRecords();
   isFull = false;
   accountStatus = ACCOUNT_STATUS.available;
   zoneError = buildCloudKitError('zoneNotFound');
-  syncStore = createFileSyncStore(new CloudKitDirectory(this, randomUUID));
+  userRecordName = '_user1';
+  /** Tokens of an earlier generation have expired. */
+  tokenGeneration = 1;
+  sentChangeCount = 0;
+  adapters = { ...createStorageAdapters(), createId: randomUUID };
+  syncStore = createFileSyncStore(this.createDirectory());
+
+  /** Each call simulates a launch of the app over the same device storage. */
+  createDirectory() {
+    return new CloudKitDirectory(this, this.adapters);
+  }
 
   signOut() {
     this.accountStatus = ACCOUNT_STATUS.noAccount;
   }
 
   deleteZone() {
-    this.files.clear();
+    this.files = new ZoneRecords();
+    this.tokenGeneration += 1;
     this.zoneError = buildCloudKitError('userDeletedZone');
+  }
+
+  /** The other account's tokens still look valid, which is the worst case. */
+  switchAccount() {
+    this.userRecordName = '_user2';
+    this.files = new ZoneRecords();
   }
 
   async getAccountStatus() {
@@ -48,7 +87,7 @@ export class FakeCloudKit {
   }
 
   async getUserRecordName() {
-    return { value: '_user1' };
+    return { value: this.userRecordName };
   }
 
   async createZone() {
@@ -56,8 +95,20 @@ export class FakeCloudKit {
     return { value: 'Logbook' };
   }
 
-  async listRecordNames() {
-    return this.zoneError ?? { value: [...this.files.keys()] };
+  async listChanges(changeToken) {
+    if (this.zoneError) return this.zoneError;
+    const [generation, startIndex] = JSON.parse(changeToken) ?? [this.tokenGeneration, 0];
+    if (generation !== this.tokenGeneration) return buildCloudKitError('changeTokenExpired');
+    const names = this.files.changeLog.slice(startIndex, startIndex + CHANGES_PER_PAGE);
+    const endIndex = startIndex + names.length;
+    this.sentChangeCount += names.length;
+    const value = {
+      modifiedNames: names.filter((name) => this.files.has(name)),
+      deletedNames: names.filter((name) => !this.files.has(name)),
+      changeToken: JSON.stringify([generation, endIndex]),
+      hasMore: endIndex < this.files.changeLog.length,
+    };
+    return { value };
   }
 
   async readRecord(recordName) {

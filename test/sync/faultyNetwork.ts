@@ -1,5 +1,3 @@
-import { interceptRequests } from '../../src/services/sync/files/cloudDirectory';
-
 /** Resolves once every promise chain that is not waiting for the network has run. */
 function flushMicrotasks() {
   return new Promise((resolve) => setImmediate(resolve));
@@ -9,17 +7,31 @@ function flushMicrotasks() {
 export class FaultyNetwork {
   faultRate = 0.06;
   requests = [];
+  /** Every download of this file is truncated. */
+  brokenFileId = undefined;
 
-  constructor(directory, random) {
+  constructor(directory, otherAccountDirectory, random) {
     this.directory = directory;
+    this.otherAccountDirectory = otherAccountDirectory;
     this.random = random;
   }
 
-  createConnection(isConnected) {
-    return interceptRequests(this.directory, (send) => {
+  createConnection(isConnected, usesOtherAccount) {
+    const getDirectory = () => (usesOtherAccount() ? this.otherAccountDirectory : this.directory);
+    // A request goes to the account that was signed in when it was sent.
+    const enqueueRequest = (sendRequest) => {
       if (!isConnected()) return Promise.reject(new Error('Device is not connected'));
+      const directory = getDirectory();
+      const send = () => sendRequest(directory);
       return new Promise((resolve, reject) => this.requests.push({ send, resolve, reject }));
-    });
+    };
+    return {
+      getAccountStatus: () => enqueueRequest(() => getDirectory().getAccountStatus()),
+      listFiles: () => enqueueRequest((directory) => directory.listFiles()),
+      readFile: (fileId) => enqueueRequest((directory) => this.readFile(directory, fileId)),
+      createFile: (content) => enqueueRequest((directory) => directory.createFile(content)),
+      removeFile: (fileId) => enqueueRequest((directory) => directory.removeFile(fileId)),
+    };
   }
 
   async deliverRequests(maxCount = Infinity) {
@@ -30,6 +42,19 @@ export class FaultyNetwork {
       else request.send().then(request.resolve, request.reject);
       await flushMicrotasks();
     }
+  }
+
+  async deliverUntilSettled(promise) {
+    let isSettled = false;
+    const result = promise.finally(() => (isSettled = true));
+    while (!isSettled) await this.deliverRequests(1);
+    return result;
+  }
+
+  async readFile(directory, fileId) {
+    const content = await directory.readFile(fileId);
+    const isTruncated = fileId === this.brokenFileId || this.random.getFraction() < this.faultRate;
+    return isTruncated ? content.slice(0, this.random.getInteger(content.length)) : content;
   }
 
   failRequest(request) {

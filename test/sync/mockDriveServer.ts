@@ -93,7 +93,11 @@ export class MockDriveServer {
     if (query.get('spaces') !== 'appDataFolder') return buildDriveError(403, 'insufficientScopes');
     const startIndex = Number(query.get('pageToken'));
     const endIndex = startIndex + FILES_PER_PAGE;
-    const files = [...this.files.keys()].slice(startIndex, endIndex).map((id) => ({ id }));
+    const hasSize = query.get('fields').includes('size');
+    const files = [...this.files].slice(startIndex, endIndex).map(([id, content]) => ({
+      id,
+      size: hasSize ? `${Buffer.byteLength(content)}` : undefined,
+    }));
     const hasToken = endIndex < this.files.size && query.get('fields').includes('nextPageToken');
     return { body: JSON.stringify({ files, nextPageToken: hasToken ? `${endIndex}` : undefined }) };
   }

@@ -2,17 +2,22 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { MemoryDirectory } from '../../dev/cloud/memoryDirectory';
 import { FakeWatch } from '../../dev/watch/fakeWatch';
 import { toTimestamp } from '../../src/domain/reading';
-import { deleteAllData } from '../../src/services/deleteAllData';
 import { STORAGE_KEYS } from '../../src/services/storage';
 import { isPending } from '../../src/services/sync/pendingChanges';
+import { buildReading } from '../support/buildReading';
+import { getReplicaStorage, joinStoredValues } from '../support/memoryStorage';
 import { FaultyNetwork } from './faultyNetwork';
 import { DELETED, getContent, ReferenceModel } from './referenceModel';
 import { createSeededRandom } from './seededRandom';
 import { SimulatedDevice } from './simulatedDevice';
-import { joinValues, START_MS } from './testDevice';
+import { confirmDeletion, joinValues, START_MS, waitForDeletion } from './testDevice';
 
 const STEP_COUNT = 120;
 const CLOCK_SKEWS_MS = [0, 0, 90_000, -millisecondsInHour, 3 * millisecondsInDay];
+const OTHER_ACCOUNT_FILE = JSON.stringify({
+  version: 1,
+  records: [buildReading({ id: 'foreign' })],
+});
 
 /** Relative frequencies of the Simulation methods that make up a step. */
 const ACTION_WEIGHTS = {
@@ -25,9 +30,11 @@ const ACTION_WEIGHTS = {
   repeatWatchDeliveries: 6,
   crashDuringSync: 12,
   advanceDays: 10,
-  corruptPartition: 5,
+  loseData: 6,
+  breakCloudFile: 3,
+  switchAccountDuringSync: 4,
   disconnectFor100Days: 2,
-  deleteAllData: 1,
+  deleteAllData: 2,
 };
 const ACTIONS = Object.entries(ACTION_WEIGHTS).flatMap(([name, weight]) =>
   Array(weight).fill(name),
@@ -39,10 +46,15 @@ export class Simulation {
   writeCount = 0;
   model = new ReferenceModel();
   directory = new MemoryDirectory();
+  otherAccountDirectory = new MemoryDirectory();
 
   constructor(seed) {
     this.random = createSeededRandom(seed);
-    this.network = new FaultyNetwork(this.directory, this.random);
+    // Losing data on a device and in the cloud could destroy the only copies of a reading.
+    this.losesCloudFiles = seed % 2 === 1;
+    this.otherAccountDirectory.switchAccount();
+    this.otherAccountDirectory.files.set('foreign', OTHER_ACCOUNT_FILE);
+    this.network = new FaultyNetwork(this.directory, this.otherAccountDirectory, this.random);
     this.watch = new FakeWatch(() => this.phone.getNowMs());
     this.devices = [this.watch, null, null].map((watchLink) => {
       const skewMs = this.random.pickItem(CLOCK_SKEWS_MS);
@@ -61,13 +73,18 @@ export class Simulation {
       await this.network.deliverRequests(this.random.getInteger(12));
     }
     await this.syncWithoutFaults();
-    const stores = [this.directory.files, ...this.devices.map((device) => device.storedValues)];
+    const deviceJson = this.devices.map((device) => joinStoredValues(device.storage)).join();
+    const rawJson = joinValues(this.directory.files) + deviceJson;
     const logbooks = this.devices.map((device) => device.app.logbook);
-    return this.model.findViolations(logbooks, stores.map(joinValues).join());
+    const hasMixedAccounts =
+      rawJson.includes('"foreign"') ||
+      joinValues(this.otherAccountDirectory.files) !== OTHER_ACCOUNT_FILE;
+    return { ...this.model.findViolations(logbooks, rawJson), hasMixedAccounts };
   }
 
   async syncWithoutFaults() {
     this.network.faultRate = 0;
+    this.network.brokenFileId = undefined;
     this.watch.setReachable(true);
     await this.phone.app.watchInbox.drainMessages();
     // Ends every offline period and expires every tombstone.
@@ -76,7 +93,10 @@ export class Simulation {
       this.startSync(device);
       await this.network.deliverRequests();
     }
-    for (const device of this.devices) await device.launchApp();
+    for (const device of this.devices) {
+      await device.app.logbook.flushReplica();
+      await device.launchApp();
+    }
   }
 
   buildFields() {
@@ -128,20 +148,25 @@ export class Simulation {
   }
 
   async deleteAllData(device) {
-    const { logbook, commands } = device.app;
-    const purgeAllRecords = async () => {
-      const baseRecords = logbook.getAllRecords();
-      await commands.purgeAllRecords();
-      for (const base of baseRecords) {
-        this.model.addVersion(base.id, DELETED, logbook.getRecord(base.id).updatedAt, base);
+    const { logbook, dataDeletion } = device.app;
+    await this.network.deliverUntilSettled(dataDeletion.startDeletion());
+    const records = logbook.getAllRecords();
+    if (dataDeletion.store.getState().plan.scope === 'everywhere') {
+      for (const base of records.filter((record) => !record.purged)) {
+        const purgedAtMs = Math.max(device.getNowMs(), Date.parse(base.updatedAt) + 1);
+        this.model.addVersion(base.id, DELETED, toTimestamp(purgedAtMs), base);
       }
-    };
-    let isDone = false;
-    const deletion = deleteAllData({ ...device.app, commands: { purgeAllRecords } }).finally(() => {
-      isDone = true;
-    });
-    while (!isDone) await this.network.deliverRequests(1);
-    await deletion;
+    } else if (this.losesCloudFiles || records.some(isPending)) {
+      // The model expects the cloud to restore everything that a device-only deletion removes.
+      return dataDeletion.dismissDeletion();
+    }
+    device.scheduleCrash(1 + this.random.getInteger(30));
+    await this.network.deliverUntilSettled(confirmDeletion(device.app));
+    await device.launchApp();
+    await device.app.dataDeletion.resumeInterruptedDeletion();
+    await this.network.deliverUntilSettled(waitForDeletion(device.app));
+    await device.app.dataDeletion.dismissDeletion();
+    await device.app.syncEngine.setSyncEnabled(true);
   }
 
   logOnWatch() {
@@ -169,12 +194,40 @@ export class Simulation {
     this.nowMs += this.random.getInteger(40) * millisecondsInDay;
   }
 
+  async loseData(device) {
+    if (!this.losesCloudFiles) return this.corruptPartition(device);
+    // Another file remains, because an empty cloud pauses sync.
+    await this.directory.removeFile(this.pickCloudFileId());
+    await this.directory.createFile('{"version":1,"records":[]}');
+  }
+
+  pickCloudFileId() {
+    return this.random.pickItem([...this.directory.files.keys()]);
+  }
+
+  breakCloudFile() {
+    this.network.brokenFileId = this.network.brokenFileId ? undefined : this.pickCloudFileId();
+  }
+
+  async switchAccountDuringSync(device) {
+    // A device rightly adopts the first account that it sees.
+    if (!device.storage.values.has('tallydrop:sync:account')) return;
+    const sync = device.app.syncEngine.syncNow();
+    await this.network.deliverRequests(this.random.getInteger(8));
+    device.usesOtherAccount = true;
+    await this.network.deliverUntilSettled(sync);
+    device.usesOtherAccount = false;
+  }
+
   /** Only records that reached the cloud can be restored from it. */
   async corruptPartition(device) {
-    const keys = [...device.storedValues.keys()];
+    const keys = [...device.storage.values.keys()];
     const partitionKeys = keys.filter((key) => key.startsWith(STORAGE_KEYS.partitionPrefix));
     if (partitionKeys.length === 0 || device.app.logbook.getAllRecords().some(isPending)) return;
-    device.storedValues.set(this.random.pickItem(partitionKeys), '{"version":1,"rec');
+    const key = this.random.pickItem(partitionKeys);
+    for (const copy of [device.storage, getReplicaStorage(device.storage)]) {
+      copy.values.set(key, '{"version":1,"rec');
+    }
     await device.launchApp();
   }
 

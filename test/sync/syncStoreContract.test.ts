@@ -3,9 +3,11 @@ import { toPurgedRecord } from '../../src/domain/versioning';
 import { buildReading } from '../support/buildReading';
 import { FakeCloudKit } from './fakeCloudKit';
 import { MockDriveServer } from './mockDriveServer';
+import { pullAllPages } from './pullAllPages';
 import { buildReadings, joinValues } from './testDevice';
 
 const INVALID_ENTRY = { id: 'invalid', valueMgdl: 9000 };
+const NEWER_ENTRY = buildReading({ timing: 'Exercise' });
 const UNPARSABLE_FILES = [
   ['malformed', '{"version":1,"rec'],
   ['newer-version', '{"version":2,"records":[]}'],
@@ -33,19 +35,16 @@ describe.each([
   });
   afterEach(() => backend.stop?.());
 
-  async function pullAllPages(since = null) {
-    const page = await store.pull(since);
-    if (!page.hasMore) return page;
-    const rest = await pullAllPages(page.cursor);
-    return { ...rest, records: [...page.records, ...rest.records] };
-  }
-
   async function pushSeparately(records) {
     for (const record of records) await store.push([record]);
   }
 
-  async function pullAndCompact(scope) {
-    await store.compactData((await pullAllPages()).cursor, scope);
+  async function mergeSmallFiles() {
+    await store.mergeSmallFiles((await pullAllPages(store)).cursor);
+  }
+
+  async function erasePurgedData(unreadableFileIds = []) {
+    await store.erasePurgedData((await pullAllPages(store)).cursor, unreadableFileIds);
   }
 
   test('reports the signed-in account', async () => {
@@ -58,22 +57,21 @@ describe.each([
   });
 
   test('does not report a cloud that was always empty as erased', async () => {
-    const { cursor } = await store.pull(null);
-    expect(await store.pull(cursor)).toMatchObject({ records: [], hasMore: false });
+    expect(await store.pull(new Map())).toMatchObject({ files: [], remainingFileCount: 0 });
   });
 
   test('splits a push of maximum-length notes into files of 200 records', async () => {
     const records = buildReadings(450).map((record) => ({ ...record, note: '\u0001'.repeat(280) }));
     await store.push(records);
     expect(backend.files.size).toBe(3);
-    expect(getSortedIds((await pullAllPages()).records)).toEqual(getSortedIds(records));
+    expect(getSortedIds((await pullAllPages(store)).records)).toEqual(getSortedIds(records));
   });
 
   test('returns each record once across pages', async () => {
     const records = buildReadings(45);
     await pushSeparately(records);
-    expect((await store.pull(null)).hasMore).toBe(true);
-    expect(getSortedIds((await pullAllPages()).records)).toEqual(getSortedIds(records));
+    expect((await store.pull(new Map())).remainingFileCount).toBe(25);
+    expect(getSortedIds((await pullAllPages(store)).records)).toEqual(getSortedIds(records));
   });
 
   test.each([
@@ -82,9 +80,9 @@ describe.each([
   ])('compacts %i small files into %i', async (fileCount, expectedFileCount) => {
     const records = buildReadings(fileCount);
     await pushSeparately(records);
-    await pullAndCompact('smallFiles');
+    await mergeSmallFiles();
     expect(backend.files.size).toBe(expectedFileCount);
-    expect(getSortedIds((await pullAllPages()).records)).toEqual(getSortedIds(records));
+    expect(getSortedIds((await pullAllPages(store)).records)).toEqual(getSortedIds(records));
   });
 
   test('rejects a push to a full account', async () => {
@@ -93,73 +91,97 @@ describe.each([
   });
 
   test('sends nothing once the signal is aborted', async () => {
-    await expect(store.push([reading], AbortSignal.abort())).rejects.toThrow('aborted');
+    await expect(store.push([reading], { signal: AbortSignal.abort() })).rejects.toThrow('aborted');
     expect(backend.files.size).toBe(0);
   });
 
   describe('with one pushed reading', () => {
     const purgedRecord = toPurgedRecord(reading.id, reading.updatedAt);
-    const mixedFile = JSON.stringify({ version: 1, records: [INVALID_ENTRY, reading] });
-    let firstPage;
+    const mixedFile = JSON.stringify({
+      version: 1,
+      records: [INVALID_ENTRY, NEWER_ENTRY, reading],
+    });
+    let firstPull;
 
     beforeEach(async () => {
       await store.push([reading]);
-      firstPage = await store.pull(null);
+      firstPull = await pullAllPages(store);
     });
 
     test('returns the reading unchanged', () => {
-      expect(firstPage.records).toEqual([reading]);
+      expect(firstPull.records).toEqual([reading]);
     });
 
     test('returns only later pushes after a cursor, however old their timestamps are', async () => {
       const oldReading = buildReading({ takenAt: '2020-01-01T08:00:00.000Z', syncState: 'synced' });
       await store.push([oldReading]);
-      const page = await store.pull(firstPage.cursor);
-      expect(page).toMatchObject({ records: [oldReading], startsFullPull: false });
+      expect((await pullAllPages(store, firstPull.cursor)).records).toEqual([oldReading]);
     });
 
-    test('starts a full pull for an invalid cursor', async () => {
-      expect(await store.pull('{')).toMatchObject({ records: [reading], startsFullPull: true });
+    test.each(['{', '{"version":3}'])('reads a file again for cursor entry %s', async (entry) => {
+      const cursor = new Map([...firstPull.cursor.keys()].map((fileId) => [fileId, entry]));
+      expect((await pullAllPages(store, cursor)).records).toEqual([reading]);
+    });
+
+    test('rejects a pull from another account', async () => {
+      const pull = store.pull(new Map(), { accountId: 'another' });
+      await expect(pull).rejects.toMatchObject({ code: 'accountChanged' });
+    });
+
+    test('sends nothing to another account', async () => {
+      await expect(store.push([reading], { accountId: 'another' })).rejects.toThrow('account');
+      expect(backend.files.size).toBe(1);
+    });
+
+    test('keeps unknown fields when it merges files', async () => {
+      const records = [buildReading({ ketones: 0.4 })];
+      backend.files.set('extended', JSON.stringify({ version: 1, origin: 'later', records }));
+      await pushSeparately(buildReadings(18));
+      await mergeSmallFiles();
+      expect([...backend.files.values()]).toEqual([
+        expect.stringMatching(/"later".*"ketones":0.4/),
+      ]);
     });
 
     test('reports an erased cloud', async () => {
       backend.files.clear();
-      await expect(store.pull(firstPage.cursor)).rejects.toMatchObject({ code: 'cloudErased' });
+      await expect(store.pull(firstPull.cursor)).rejects.toMatchObject({ code: 'cloudErased' });
     });
 
     test('returns the valid records of a file with an invalid entry', async () => {
       backend.files.set('mixed', mixedFile);
-      expect((await store.pull(firstPage.cursor)).records).toEqual([reading]);
+      expect((await pullAllPages(store, firstPull.cursor)).records).toEqual([reading]);
     });
 
     test('erases the content of a purged reading', async () => {
       await store.push([purgedRecord]);
-      await pullAndCompact('supersededVersions');
+      await erasePurgedData();
       expect(joinValues(backend.files)).not.toMatch(/valueMgdl|note/);
-      expect((await pullAllPages()).records).toMatchObject([{ id: reading.id, purged: true }]);
+      expect((await pullAllPages(store)).records).toMatchObject([{ id: reading.id, purged: true }]);
     });
 
-    test('keeps an invalid entry when it rewrites the file', async () => {
+    test('keeps invalid and newer entries when it rewrites the file', async () => {
       backend.files.set('mixed', mixedFile);
       await store.push([purgedRecord]);
-      await pullAndCompact('supersededVersions');
+      await erasePurgedData();
       expect(joinValues(backend.files)).not.toContain('note');
       expect(joinValues(backend.files)).toContain(JSON.stringify(INVALID_ENTRY));
+      expect(joinValues(backend.files)).toContain(JSON.stringify(NEWER_ENTRY));
     });
 
     test.each(UNPARSABLE_FILES)('keeps a %s file during compaction', async (fileId, content) => {
       backend.files.set(fileId, content);
       await pushSeparately([...buildReadings(20), purgedRecord]);
-      await pullAndCompact('supersededVersions');
-      await pullAndCompact('smallFiles');
+      await erasePurgedData();
+      await mergeSmallFiles();
       expect(backend.files.get(fileId)).toBe(content);
     });
 
     test.each([...UNPARSABLE_FILES, ['mixed', mixedFile]])(
-      'removes a %s file with scope unreadableData',
+      'removes a %s file that is listed in unreadableFileIds',
       async (fileId, content) => {
         backend.files.set(fileId, content);
-        await pullAndCompact('unreadableData');
+        await erasePurgedData([fileId]);
         expect(backend.files.has(fileId)).toBe(false);
         expect(joinValues(backend.files)).not.toContain(INVALID_ENTRY.id);
       },

@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { createFileSyncStore } from '../../src/services/sync/files/fileSyncStore';
+import { DataDeletion } from '../../src/services/deletion/dataDeletion';
 import { Logbook } from '../../src/services/logbook/logbook';
 import { ReadingCommands } from '../../src/services/logbook/readingCommands';
 import { SettingsRepository } from '../../src/services/settings';
 import { SyncEngine } from '../../src/services/sync/syncEngine';
 import { WatchInbox } from '../../src/services/watch/watchInbox';
 import { buildReading } from '../support/buildReading';
-import { createMemoryStorage } from '../support/memoryStorage';
+import {
+  createMemoryStorage,
+  createStorageAdapters,
+  getReplicaStorage,
+} from '../support/memoryStorage';
 
 export const START_MS = Date.parse('2027-01-08T12:00:00.000Z');
 const READING_INTERVAL_MS = 6 * 3_600_000;
@@ -26,6 +31,7 @@ function createEmitter() {
 export function createDevice(directory, options = {}) {
   const {
     storage = createMemoryStorage(),
+    replicaStorage = getReplicaStorage(storage),
     getNowMs = () => START_MS,
     syncStore = createFileSyncStore(directory),
     watchLink = null,
@@ -33,10 +39,11 @@ export function createDevice(directory, options = {}) {
   const foreground = createEmitter();
   const reconnect = createEmitter();
   const adapters = {
-    storage,
+    ...createStorageAdapters(storage),
+    replicaStorage,
     getNowMs,
     createId: randomUUID,
-    reportError: () => undefined,
+    reportExporter: { removeReportFiles: () => undefined },
     isInForeground: () => true,
     subscribeToForeground: foreground.subscribe,
     subscribeToReconnect: reconnect.subscribe,
@@ -44,18 +51,16 @@ export function createDevice(directory, options = {}) {
   };
   const logbook = new Logbook(adapters);
   const commands = new ReadingCommands(logbook, getNowMs);
-  const settings = new SettingsRepository(storage);
+  const settings = new SettingsRepository(adapters);
   const syncEngine = new SyncEngine({ syncStore, logbook, commands, settings, adapters });
+  const watchInbox = new WatchInbox({ watchLink, logbook, settings, adapters });
+  const services = { adapters, logbook, commands, settings, syncEngine, watchInbox };
   return {
-    adapters,
+    ...services,
+    dataDeletion: new DataDeletion(services),
     storage,
     foreground,
     reconnect,
-    logbook,
-    commands,
-    syncEngine,
-    watchInbox: new WatchInbox({ watchLink, logbook, settings, adapters }),
-    removeReportFiles: () => undefined,
     getTimeline: () => logbook.store.getState().timeline.map(({ id }) => logbook.getRecord(id)),
     getSyncState: () => syncEngine.store.getState(),
     async commitAndSync(records) {
@@ -79,4 +84,43 @@ export function joinValues(map) {
 
 export function createPendingPromise() {
   return new Promise(() => undefined);
+}
+
+export async function syncInOrder(...devices) {
+  for (const device of devices) await device.syncEngine.syncNow();
+}
+
+/** Resolves to the live readings that a new device gets from `directory`. */
+export async function downloadReadings(directory) {
+  const device = createDevice(directory);
+  await device.syncEngine.pullWholeCloud({});
+  return device.getTimeline();
+}
+
+export function runBeforeNextCall(target, method, action) {
+  jest.spyOn(target, method).mockImplementationOnce(async (...args) => {
+    await action();
+    return target[method](...args);
+  });
+}
+
+/** Makes reads of `month` fail in both copies, until the returned function is called. */
+export function breakMonth(storage, month) {
+  const spies = [storage, getReplicaStorage(storage)].map((copy) =>
+    jest.spyOn(copy, 'getItem').mockImplementation(async (key) => {
+      if (key.endsWith(`readings:${month}`)) throw new Error('EIO');
+      return copy.values.get(key) ?? null;
+    }),
+  );
+  return () => spies.forEach((spy) => spy.mockRestore());
+}
+
+export function confirmDeletion({ dataDeletion }) {
+  dataDeletion.continueDeletion();
+  return dataDeletion.confirmDeletion();
+}
+
+export async function waitForDeletion({ dataDeletion: { store } }) {
+  if (store.getState().phase === 'deleting')
+    await new Promise((resolve) => store.subscribe(resolve));
 }

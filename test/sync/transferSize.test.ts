@@ -1,5 +1,7 @@
 import { sum } from 'd3-array';
 import { MemoryDirectory } from '../../dev/cloud/memoryDirectory';
+import { toPurgedRecord } from '../../src/domain/versioning';
+import { createFileSyncStore } from '../../src/services/sync/files/fileSyncStore';
 import { buildReading } from '../support/buildReading';
 import { buildReadings, createDevice } from './testDevice';
 
@@ -42,4 +44,42 @@ test('syncing one new reading does not scan the logbook', async () => {
   await phone.commitAndSync([buildReading()]);
   expect(phone.getSyncState().status).toBe('upToDate');
   expect(getAllRecords).not.toHaveBeenCalled();
+});
+
+test('a purge downloads only the files that mention the reading', async () => {
+  const { directory, phone } = await createSyncedDevices(1000);
+  const { id } = phone.getTimeline()[500];
+  const readFile = jest.spyOn(directory, 'readFile');
+  await phone.commands.purgeRecords([id]);
+  await phone.syncEngine.syncNow();
+  // The purge, the file with the content, and the replacement of that file.
+  expect(new Set(readFile.mock.calls.flat()).size).toBe(3);
+});
+
+function countWrittenBytes(setItem, keyPrefix = '') {
+  return sum(setItem.mock.calls, ([key, value]) => (key.startsWith(keyPrefix) ? value.length : 0));
+}
+
+test('one new reading writes under 500 bytes of sync state with 3,000 readings', async () => {
+  const { phone } = await createSyncedDevices(3000);
+  const setItem = jest.spyOn(phone.storage, 'setItem');
+  await phone.commitAndSync([buildReading()]);
+  expect(countWrittenBytes(setItem, 'tallydrop:sync:')).toBeLessThan(500);
+});
+
+async function measureFirstSyncBytes(purgeCount) {
+  const directory = new MemoryDirectory();
+  const purges = buildReadings(purgeCount).map(({ id, updatedAt }) =>
+    toPurgedRecord(id, updatedAt),
+  );
+  await createFileSyncStore(directory).push(purges);
+  const phone = createDevice(directory);
+  const setItem = jest.spyOn(phone.storage, 'setItem');
+  await phone.syncEngine.syncNow();
+  return countWrittenBytes(setItem);
+}
+
+test('the first sync after "Delete all data" writes in proportion to the purges', async () => {
+  const ratio = (await measureFirstSyncBytes(6000)) / (await measureFirstSyncBytes(1500));
+  expect(ratio).toBeCloseTo(4, 0);
 });

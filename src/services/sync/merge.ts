@@ -1,11 +1,11 @@
 import type { LogRecord } from '../../domain/reading';
-import { compareVersions } from '../../domain/versioning';
+import { compareVersions, mergeVersions } from '../../domain/versioning';
 
 export function selectWinningVersions(records: readonly LogRecord[]): Map<string, LogRecord> {
   const winnersById = new Map<string, LogRecord>();
   for (const record of records) {
     const winner = winnersById.get(record.id);
-    if (!winner || compareVersions(record, winner) > 0) winnersById.set(record.id, record);
+    winnersById.set(record.id, winner ? mergeVersions(winner, record) : record);
   }
   return winnersById;
 }
@@ -15,9 +15,10 @@ export function mergePulledVersion(
   pulled: LogRecord,
   local: LogRecord | undefined,
 ): LogRecord | undefined {
-  if (!local || compareVersions(pulled, local) > 0) return { ...pulled, syncState: 'synced' };
-  const syncState = compareVersions(pulled, local) === 0 ? 'synced' : 'conflict';
-  return local.syncState === syncState ? undefined : { ...local, syncState };
+  if (!local) return { ...pulled, syncState: 'synced' };
+  const merged = mergeVersions(local, pulled);
+  const syncState = compareVersions(pulled, local) < 0 ? 'conflict' : 'synced';
+  return merged === local && local.syncState === syncState ? undefined : { ...merged, syncState };
 }
 
 /** Returns undefined when `local` was edited during the push, so that the edit stays queued. */

@@ -1,4 +1,4 @@
-import type { LogRecord } from '../../domain/reading';
+import { isPurged, type LogRecord } from '../../domain/reading';
 import type { Logbook } from '../logbook/logbook';
 
 export function isPending(record: LogRecord): boolean {
@@ -7,7 +7,9 @@ export function isPending(record: LogRecord): boolean {
 
 /** An index of the ids that await a push, so that an everyday sync never scans the logbook. */
 export class PendingChanges {
-  private readonly ids = new Set<string>();
+  /** Live readings and tombstones. */
+  readonly readingIds = new Set<string>();
+  readonly purgeIds = new Set<string>();
 
   constructor(
     private readonly logbook: Logbook,
@@ -16,23 +18,18 @@ export class PendingChanges {
     logbook.subscribeToCommits((records) => this.indexRecords(records));
   }
 
-  getCount(): number {
-    return this.ids.size;
-  }
-
-  getIds(): string[] {
-    return Array.from(this.ids);
-  }
-
-  /** Finds what no commit announced: loaded records, and those of a partly failed commit. */
+  /** Finds what no commit announced: loaded records, and removed ones. */
   scanLogbook(): void {
+    this.readingIds.clear();
+    this.purgeIds.clear();
     this.indexRecords(this.logbook.getAllRecords());
   }
 
   private indexRecords(records: readonly LogRecord[]): void {
     for (const record of records) {
-      if (isPending(record)) this.ids.add(record.id);
-      else this.ids.delete(record.id);
+      this.readingIds.delete(record.id);
+      this.purgeIds.delete(record.id);
+      if (isPending(record)) (isPurged(record) ? this.purgeIds : this.readingIds).add(record.id);
     }
     this.onChange();
   }

@@ -22,13 +22,64 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
+function createStoreWithPicker(choice) {
+  const accountPicker = { chooseAccount: async () => choice, getAccountName: async () => 'pat' };
+  return { ...createFileSyncStore(directory), accountPicker };
+}
+
+test('names the picked account even when the cloud is unreachable', async () => {
+  jest.spyOn(directory, 'getAccountStatus').mockRejectedValue(new Error('Offline'));
+  const device = createDevice(directory, { syncStore: createStoreWithPicker('chosen') });
+  await device.syncEngine.syncNow();
+  expect(device.getSyncState()).toMatchObject({ status: 'unreachable', accountName: 'pat' });
+});
+
+test('reports a failed run', async () => {
+  const reportError = jest.spyOn(phone.adapters, 'reportError');
+  directory.isFull = true;
+  await phone.commitAndSync([reading]);
+  expect(reportError).toHaveBeenCalledWith('sync.syncRecords', expect.any(Error));
+});
+
+describe('when the cloud starts to hang', () => {
+  beforeEach(async () => {
+    await phone.syncEngine.syncNow();
+    jest.spyOn(directory, 'listFiles').mockImplementation(createPendingPromise);
+    void phone.syncEngine.syncNow();
+  });
+
+  test('has status unreachable after 10 seconds', async () => {
+    await jest.advanceTimersByTimeAsync(9999);
+    expect(phone.getSyncState().status).toBe('upToDate');
+    await jest.advanceTimersByTimeAsync(1);
+    expect(phone.getSyncState().status).toBe('unreachable');
+  });
+
+  test('keeps that status during a retry', async () => {
+    await jest.advanceTimersByTimeAsync(30_000);
+    void phone.syncEngine.syncNow();
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(phone.getSyncState().status).toBe('unreachable');
+  });
+
+  test('restartSync does not wait for the timeout', async () => {
+    await jest.advanceTimersByTimeAsync(10_000);
+    directory.listFiles.mockRestore();
+    phone.syncEngine.restartSync();
+    await jest.advanceTimersByTimeAsync(1);
+    expect(phone.getSyncState().status).toBe('upToDate');
+  });
+});
+
 test('publishes the time of a successful sync', async () => {
   await phone.commitAndSync([reading]);
   expect(phone.getSyncState()).toEqual({
     status: 'upToDate',
     pendingCount: 0,
     lastSyncAt: new Date(START_MS).toISOString(),
+    heldPurgeCount: 0,
     canChooseAccount: false,
+    accountName: null,
   });
 });
 
@@ -69,7 +120,7 @@ describe('while an upload hangs', () => {
   beforeEach(async () => {
     jest.spyOn(directory, 'createFile').mockImplementationOnce(createPendingPromise);
     void phone.commitAndSync(buildReadings(400));
-    await jest.advanceTimersByTimeAsync(0);
+    await jest.advanceTimersByTimeAsync(100);
   });
 
   test('saves a reading without waiting', async () => {
@@ -77,9 +128,12 @@ describe('while an upload hangs', () => {
     expect(phone.getSyncState()).toMatchObject({ status: 'syncing', pendingCount: 401 });
   });
 
-  test('times out after 30 seconds', async () => {
-    await jest.advanceTimersByTimeAsync(30_000);
-    expect(phone.getSyncState()).toMatchObject({ status: 'unreachable', pendingCount: 400 });
+  test('lets the next run start after a 30-second timeout', async () => {
+    void phone.syncEngine.syncNow();
+    await jest.advanceTimersByTimeAsync(29_000);
+    expect(phone.getSyncState().pendingCount).toBe(400);
+    await jest.advanceTimersByTimeAsync(2000);
+    expect(phone.getSyncState().pendingCount).toBe(0);
   });
 
   test('switches off at once and sends no further batch', async () => {
@@ -107,38 +161,14 @@ describe('with sync off', () => {
   });
 
   test.each([
-    [true, 'upToDate'],
-    [false, 'off'],
-  ])('an account picker that resolves to %s leads to status %s', async (isChosen, status) => {
-    const syncStore = { ...createFileSyncStore(directory), chooseAccount: async () => isChosen };
+    ['chosen', 'upToDate'],
+    ['cancelled', 'off'],
+    ['consentRefused', 'off'],
+  ])('an account picker that resolves to %s leads to status %s', async (choice, status) => {
+    const syncStore = createStoreWithPicker(choice);
     const device = createDevice(directory, { syncStore, storage: phone.storage });
-    await device.syncEngine.chooseAccount();
+    expect(await device.syncEngine.chooseAccount()).toBe(choice);
     await jest.runAllTimersAsync();
     expect(device.getSyncState()).toMatchObject({ status, canChooseAccount: true });
-  });
-});
-
-describe.each([
-  ['accountChanged', 'switchAccount'],
-  ['cloudErased', 'eraseFiles'],
-])('status %s', (status, directoryMethod) => {
-  beforeEach(async () => {
-    await phone.commitAndSync([reading]);
-    directory[directoryMethod]();
-    phone = createDevice(directory, { storage: phone.storage });
-    await phone.commitAndSync([buildReading()]);
-  });
-
-  test('keeps local readings and sends nothing', () => {
-    expect(phone.getSyncState().status).toBe(status);
-    expect(phone.getTimeline()).toHaveLength(2);
-    expect(directory.files.size).toBe(0);
-  });
-
-  test('uploads the whole logbook after resumeSync', async () => {
-    await phone.syncEngine.resumeSync();
-    await jest.runAllTimersAsync();
-    expect(phone.getSyncState().status).toBe('upToDate');
-    expect(joinValues(directory.files)).toContain(reading.id);
   });
 });

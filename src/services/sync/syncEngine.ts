@@ -1,63 +1,38 @@
 import { Mutex } from 'async-mutex';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 import { toTimestamp } from '../../domain/reading';
-import { getDayStartMs } from '../../domain/timeline';
-import { isExpiredTombstone } from '../../domain/versioning';
-import type { CoreAdapters, LifecycleAdapters, Unsubscribe } from '../adapters';
-import type { Logbook } from '../logbook/logbook';
-import type { ReadingCommands } from '../logbook/readingCommands';
-import type { SettingsRepository } from '../settings';
-import { PendingChanges } from './pendingChanges';
-import { SyncMetadata } from './syncMetadata';
-import { SyncRun, type SyncOutcome } from './syncRun';
-import { SyncScheduler } from './syncScheduler';
-import { CloudError, type CloudErrorCode, type SyncStore } from './syncStore';
+import type { Unsubscribe } from '../adapters';
+import { previewCloud, type CloudPreview } from './cloudPreview';
+import { LocalSyncState } from './localSyncState';
+import type { TransferOptions } from './pullPages';
+import type { SyncDependencies } from './syncDependencies';
+import { createSyncRun, type SyncRun } from './syncRun';
+import { POLL_INTERVAL_MS, SyncScheduler } from './syncScheduler';
+import { SyncStatePublisher, type SyncState as EngineState } from './syncState';
+import { CloudError, type AccountChoice } from './syncStore';
 
-const DELETION_PULL_TIMEOUT_MS = 4000;
-
-type RunStatus = SyncOutcome | CloudErrorCode | 'syncing' | 'storageFailed';
-
+/** The statuses that presentation/wording/sync.ts knows. Remove it with that file. */
 export interface SyncState {
-  /** `unavailable` means that there is no SyncStore; `storageFailed` is a local storage error. */
-  status: RunStatus | 'unavailable' | 'off';
-  pendingCount: number;
-  lastSyncAt: string | null;
-  canChooseAccount: boolean;
-}
-
-interface SyncDependencies {
-  syncStore: SyncStore | null;
-  logbook: Logbook;
-  commands: ReadingCommands;
-  settings: SettingsRepository;
-  adapters: CoreAdapters & LifecycleAdapters;
+  status: Exclude<EngineState['status'], 'purgesHeld' | 'updateRequired' | 'cloudUnreadable'>;
 }
 
 /** Runs one sync at a time and publishes its state. */
 export class SyncEngine {
-  readonly store: StoreApi<SyncState>;
+  readonly store: StoreApi<EngineState>;
+  /** Other services may change it only while sync is suspended. */
+  readonly localState: LocalSyncState;
   private readonly mutex = new Mutex();
   private readonly scheduler: SyncScheduler;
-  private readonly metadata: SyncMetadata;
-  private readonly pendingChanges: PendingChanges;
+  private readonly publisher: SyncStatePublisher;
   private abortController = new AbortController();
   private queuedSync: Promise<void> | undefined;
-  private runStatus: RunStatus = 'syncing';
-  private maintenanceDayMs: number | undefined;
+  private isSuspended = false;
 
   constructor(private readonly dependencies: SyncDependencies) {
-    const { logbook, settings, adapters } = dependencies;
-    this.scheduler = new SyncScheduler(adapters, () => void this.syncNow());
-    this.metadata = new SyncMetadata(adapters.storage);
-    this.pendingChanges = new PendingChanges(logbook, () => this.publishState());
-    this.store = createStore<SyncState>(() => this.buildState());
-    settings.store.subscribe(() => this.publishState());
-    logbook.subscribeToCommits((records) => {
-      // A device that was offline for 30 days uploads tombstones that have already expired.
-      if (records.some((record) => isExpiredTombstone(record, adapters.getNowMs()))) {
-        this.maintenanceDayMs = undefined;
-      }
-    });
+    this.scheduler = new SyncScheduler(dependencies.adapters, () => void this.syncNow());
+    this.localState = new LocalSyncState(dependencies, () => this.publisher.publishState());
+    this.publisher = new SyncStatePublisher(dependencies, this.localState);
+    this.store = this.publisher.store;
   }
 
   /** Also needed without a SyncStore, because each run purges expired tombstones. */
@@ -72,9 +47,10 @@ export class SyncEngine {
   /** Resolves after a run that starts after this call. Failures go to `store`; it never rejects. */
   syncNow(): Promise<void> {
     const { signal } = this.abortController;
-    this.queuedSync ??= this.mutex.runExclusive(() => {
+    this.queuedSync ??= this.mutex.runExclusive(async () => {
+      if (signal.aborted) return;
       this.queuedSync = undefined;
-      return this.runAndPublish(signal);
+      if (!this.isSuspended) await this.runAndPublish(signal);
     });
     return this.queuedSync;
   }
@@ -84,40 +60,77 @@ export class SyncEngine {
     this.scheduler.scheduleAfterNavigation();
   }
 
+  /** For "Sync now". Unlike `syncNow`, it does not wait behind a request that hangs. */
+  restartSync(): void {
+    this.abortRuns();
+    this.publisher.publishState('syncing');
+    void this.syncNow();
+  }
+
   async setSyncEnabled(syncEnabled: boolean): Promise<void> {
     await this.restartAfter(() => this.dependencies.settings.updateSettings({ syncEnabled }));
   }
 
-  /** Opens the system's account picker, and switches sync on unless the user cancels. */
-  async chooseAccount(): Promise<void> {
-    if (await this.dependencies.syncStore?.chooseAccount?.()) await this.setSyncEnabled(true);
+  /** Opens the system's account picker. No run is active meanwhile, so none spans two accounts. */
+  chooseAccount(): Promise<AccountChoice> {
+    const { syncStore, settings } = this.dependencies;
+    return this.restartAfter(async () => {
+      const choice = (await syncStore?.accountPicker?.chooseAccount()) ?? 'cancelled';
+      if (choice === 'chosen') await settings.updateSettings({ syncEnabled: true });
+      return choice;
+    });
   }
 
-  /** Ends `accountChanged` or `cloudErased` by merging this logbook with the current cloud. */
-  async resumeSync(): Promise<void> {
-    await this.restartAfter(() => this.metadata.unbindAccount());
+  async previewCloud(options: TransferOptions = {}): Promise<CloudPreview> {
+    const { syncStore } = this.dependencies;
+    if (!syncStore) throw new Error('previewCloud requires a SyncStore');
+    return previewCloud(syncStore, options);
   }
 
-  /** Fetches the ids that "Delete all data" must purge. Best effort: it never rejects. */
-  async pullBeforeDeletion(): Promise<void> {
+  /** Ends `accountChanged` or `cloudErased` by merging this logbook with the previewed cloud. */
+  async mergeWithCloud({ accountId }: CloudPreview): Promise<void> {
+    await this.updateLocalState(() => this.localState.joinAccount(accountId));
+  }
+
+  async sendHeldPurges(): Promise<void> {
+    await this.updateLocalState(() =>
+      this.localState.metadata.updateTasks({ arePurgesHeld: false }),
+    );
+  }
+
+  async discardHeldPurges(): Promise<void> {
+    await this.updateLocalState(() => this.localState.discardHeldPurges());
+  }
+
+  /** Aborts the active run, and resolves once it has ended. No run starts until `resumeSync`. */
+  async suspendSync(): Promise<void> {
+    this.isSuspended = true;
     this.abortRuns();
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), DELETION_PULL_TIMEOUT_MS);
-    await this.mutex
-      .runExclusive(async () => (await this.prepareRun(controller.signal))?.pullRecords())
-      .catch(() => undefined);
-    clearTimeout(timer);
+    await this.mutex.waitForUnlock();
   }
 
-  /** Starts the sync that follows "Delete all data", without waiting for the cloud. */
-  async syncAfterDeletion(): Promise<void> {
-    await this.restartAfter(() => this.metadata.widenCompactionScope('unreadableData'));
+  /** Resolves like `syncNow`. */
+  resumeSync(): Promise<void> {
+    this.isSuspended = false;
+    return this.syncNow();
+  }
+
+  /** Pulls without pushing, also while suspended. Resolves to true if it read the whole cloud. */
+  pullWholeCloud(options: TransferOptions): Promise<boolean> {
+    return this.mutex.runExclusive(async () => {
+      const run = await this.prepareRun(options);
+      return run ? run.pullWholeCloud() : false;
+    });
+  }
+
+  private updateLocalState(updateState: () => Promise<void>): Promise<void> {
+    return this.restartAfter(() => this.localState.loadState().then(updateState));
   }
 
   /** Aborts the active run, applies `updateState` while no run is active, and starts a new run. */
-  private async restartAfter(updateState: () => Promise<void>): Promise<void> {
+  private restartAfter<Result>(updateState: () => Promise<Result>): Promise<Result> {
     this.abortRuns();
-    await this.mutex.runExclusive(updateState).finally(() => void this.syncNow());
+    return this.mutex.runExclusive(updateState).finally(() => this.restartSync());
   }
 
   private abortRuns(): void {
@@ -128,59 +141,45 @@ export class SyncEngine {
 
   private async runAndPublish(signal: AbortSignal): Promise<void> {
     const { settings, adapters } = this.dependencies;
+    const { publisher, scheduler } = this;
     try {
-      this.publishState('syncing');
-      const outcome = await (await this.prepareRun(signal))?.syncRecords();
+      // Otherwise the last result stays, so that polls and retries do not flash "Syncing…".
+      if (this.isUpToDateStatusExpired()) publisher.publishState('syncing');
+      const run = await this.prepareRun({
+        signal,
+        onStall: () => publisher.publishState('unreachable'),
+        onProgress: () => publisher.publishState('syncing'),
+      });
+      const outcome = await run?.syncRecords();
       if (outcome === 'upToDate') {
         await settings.updateSettings({ lastSyncAt: toTimestamp(adapters.getNowMs()) });
       }
-      this.scheduler.resetBackoff();
-      this.publishState(outcome);
+      if (outcome === 'cloudUnreadable' || outcome === 'storageFailed') scheduler.scheduleRetry(0);
+      else scheduler.resetBackoff();
+      if (!signal.aborted) publisher.publishState(outcome);
     } catch (error) {
       if (signal.aborted) return;
+      adapters.reportError('sync.syncRecords', error);
       const isCloudError = error instanceof CloudError;
-      this.scheduler.scheduleRetry(isCloudError ? error.retryAfterMs : 0);
-      this.publishState(isCloudError ? error.code : 'storageFailed');
+      scheduler.scheduleRetry(isCloudError ? error.retryAfterMs : 0);
+      publisher.publishState(isCloudError ? error.code : 'storageFailed');
     }
   }
 
+  private isUpToDateStatusExpired(): boolean {
+    const { status, lastSyncAt } = this.store.getState();
+    if (status !== 'upToDate' || lastSyncAt === null) return false;
+    return this.dependencies.adapters.getNowMs() - Date.parse(lastSyncAt) > 2 * POLL_INTERVAL_MS;
+  }
+
   /** Resolves to undefined when sync is unavailable or switched off. */
-  private async prepareRun(signal: AbortSignal): Promise<SyncRun | undefined> {
-    const { syncStore, logbook, settings } = this.dependencies;
-    await settings.loadSettings();
-    await logbook.requireAllRecords();
-    await this.runDailyMaintenance();
+  private async prepareRun(options: TransferOptions): Promise<SyncRun | undefined> {
+    const { syncStore, logbook, settings, adapters } = this.dependencies;
+    const { localState } = this;
+    await localState.loadState();
     if (!syncStore || !settings.store.getState().syncEnabled) return undefined;
-    return new SyncRun(syncStore, logbook, this.pendingChanges, this.metadata, signal);
-  }
-
-  /** Both steps visit every record, so they run once after launch and then once a day. */
-  private async runDailyMaintenance(): Promise<void> {
-    const todayMs = getDayStartMs(this.dependencies.adapters.getNowMs());
-    if (this.maintenanceDayMs === todayMs) return;
-    this.pendingChanges.scanLogbook();
-    await this.dependencies.commands.purgeExpiredTombstones();
-    this.maintenanceDayMs = todayMs;
-  }
-
-  private publishState(runStatus = this.runStatus): void {
-    this.runStatus = runStatus;
-    this.store.setState(this.buildState());
-  }
-
-  private buildState(): SyncState {
-    return {
-      status: this.getStatus(),
-      pendingCount: this.pendingChanges.getCount(),
-      lastSyncAt: this.dependencies.settings.store.getState().lastSyncAt,
-      canChooseAccount: this.dependencies.syncStore?.chooseAccount !== undefined,
-    };
-  }
-
-  private getStatus(): SyncState['status'] {
-    if (!this.dependencies.syncStore) return 'unavailable';
-    if (!this.dependencies.settings.store.getState().syncEnabled) return 'off';
-    const isSyncDue = this.runStatus === 'upToDate' && this.pendingChanges.getCount() > 0;
-    return isSyncDue ? 'syncing' : this.runStatus;
+    this.store.setState({ accountName: (await syncStore.accountPicker?.getAccountName()) ?? null });
+    const { reportError } = adapters;
+    return createSyncRun({ syncStore, logbook, localState, reportError, options });
   }
 }

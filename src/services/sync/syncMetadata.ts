@@ -1,52 +1,93 @@
-import { STORAGE_KEYS, type KeyValueStorage } from '../storage';
-import { COMPACTION_SCOPES, type CompactionScope } from './syncStore';
+import * as v from 'valibot';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { StorageAdapters } from '../adapters';
+import { serializeVersionedJson } from '../storage';
 
 const ACCOUNT_KEY = 'tallydrop:sync:account';
-const COMPACTION_KEY = 'tallydrop:sync:compaction';
+const TASKS_KEY = 'tallydrop:sync:tasks';
+const TASKS_VERSION = 1;
+const VERSION_1_COMPACTION_KEY = 'tallydrop:sync:compaction';
 
-/** The sync state that survives a restart. Nothing is cached: the logbook removes the cursor. */
+const tasksSchema = v.object({
+  /** Queued purges are not pushed until the user approves them. */
+  arePurgesHeld: v.boolean(),
+  /** The cloud may lack versions that are marked as synced. */
+  isReconciliationDue: v.boolean(),
+  /** The cloud may hold content of purged readings. */
+  isErasureDue: v.boolean(),
+  /** The files whose unreadable data the user agreed to erase. */
+  unreadableFileIds: v.array(v.string()),
+});
+const tasksJsonSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ ...tasksSchema.entries, version: v.literal(TASKS_VERSION) }),
+);
+
+export type SyncTasks = v.InferOutput<typeof tasksSchema>;
+
+/** Safe when nothing is known about the origin of the logbook, as after release 1.0. */
+const INITIAL_TASKS: SyncTasks = {
+  arePurgesHeld: true,
+  isReconciliationDue: true,
+  isErasureDue: false,
+  unreadableFileIds: [],
+};
+
+/** The account that this logbook syncs with, and the work that must survive a restart. */
 export class SyncMetadata {
-  constructor(private readonly storage: KeyValueStorage) {}
+  private accountId: string | null = null;
+  private tasks = INITIAL_TASKS;
+  private isLoaded = false;
 
-  getCursor(): Promise<string | null> {
-    return this.storage.getItem(STORAGE_KEYS.syncCursor);
+  constructor(private readonly adapters: StorageAdapters) {}
+
+  /** Must resolve before any other call. It reads storage once. */
+  async loadMetadata(): Promise<void> {
+    if (this.isLoaded) return;
+    const { storage } = this.adapters;
+    const result = v.safeParse(tasksJsonSchema, await storage.getItem(TASKS_KEY));
+    if (result.success) this.tasks = result.output;
+    else await storage.removeItem(VERSION_1_COMPACTION_KEY);
+
+    const primaryId = await storage.getItem(ACCOUNT_KEY);
+    const replicaId = await this.readReplicaAccountId();
+    this.accountId = primaryId ?? replicaId;
+    if (this.accountId !== null && primaryId !== replicaId) await this.bindAccount(this.accountId);
+    this.isLoaded = true;
   }
 
-  /** Resolves to false, without writing, if `expectedCursor` was removed during the pull. */
-  async replaceCursor(expectedCursor: string | null, cursor: string): Promise<boolean> {
-    if ((await this.getCursor()) !== expectedCursor) return false;
-    if (cursor !== expectedCursor) await this.storage.setItem(STORAGE_KEYS.syncCursor, cursor);
-    return true;
+  getAccountId(): string | null {
+    return this.accountId;
   }
 
-  /** Stores the first account that it receives, and resolves to false for any other. */
-  async bindAccount(accountId: string): Promise<boolean> {
-    const boundAccountId = await this.storage.getItem(ACCOUNT_KEY);
-    if (boundAccountId !== null) return boundAccountId === accountId;
-    await this.storage.setItem(ACCOUNT_KEY, accountId);
-    return true;
+  /** Also writes the replica, because a logbook restored from it must not join another account. */
+  async bindAccount(accountId: string): Promise<void> {
+    const { storage, replicaStorage, reportError } = this.adapters;
+    await storage.setItem(ACCOUNT_KEY, accountId);
+    this.accountId = accountId;
+    await replicaStorage
+      .setItem(ACCOUNT_KEY, accountId)
+      .catch((error: unknown) => reportError('sync.writeReplicaAccount', error));
   }
 
-  /** The account key goes last, so that an interruption cannot pair a new account and old state. */
-  async unbindAccount(): Promise<void> {
-    for (const key of [STORAGE_KEYS.syncCursor, COMPACTION_KEY, ACCOUNT_KEY]) {
-      await this.storage.removeItem(key);
+  getTasks(): SyncTasks {
+    return this.tasks;
+  }
+
+  async updateTasks(changes: Partial<SyncTasks>): Promise<void> {
+    const tasks = { ...this.tasks, ...changes };
+    if (shallow(tasks, this.tasks)) return;
+    await this.adapters.storage.setItem(TASKS_KEY, serializeVersionedJson(tasks, TASKS_VERSION));
+    this.tasks = tasks;
+  }
+
+  private async readReplicaAccountId(): Promise<string | null> {
+    try {
+      return await this.adapters.replicaStorage.getItem(ACCOUNT_KEY);
+    } catch (error) {
+      this.adapters.reportError('sync.readReplicaAccount', error);
+      return null;
     }
-  }
-
-  async getCompactionScope(): Promise<CompactionScope> {
-    const storedScope = await this.storage.getItem(COMPACTION_KEY);
-    return COMPACTION_SCOPES.find((scope) => scope === storedScope) ?? 'smallFiles';
-  }
-
-  async widenCompactionScope(scope: CompactionScope): Promise<void> {
-    const currentScope = await this.getCompactionScope();
-    if (COMPACTION_SCOPES.indexOf(scope) > COMPACTION_SCOPES.indexOf(currentScope)) {
-      await this.storage.setItem(COMPACTION_KEY, scope);
-    }
-  }
-
-  resetCompactionScope(): Promise<void> {
-    return this.storage.removeItem(COMPACTION_KEY);
   }
 }

@@ -1,108 +1,133 @@
 import { isPurged, type LogRecord } from '../../domain/reading';
-import type { Logbook } from '../logbook/logbook';
-import { yieldToEventLoop } from '../yieldToEventLoop';
-import { markSentVersion, mergePulledVersion, selectWinningVersions } from './merge';
-import { isPending, type PendingChanges } from './pendingChanges';
+import { commitAllInBatches, RECORDS_PER_BATCH } from './commitInBatches';
+import { markSentVersion } from './merge';
+import { isPending } from './pendingChanges';
+import { RecordPuller, type RunContext } from './recordPuller';
 import { splitIntoBatches } from './splitIntoBatches';
-import type { SyncMetadata } from './syncMetadata';
-import type { SyncStore } from './syncStore';
+import { CloudError, requireAccountId } from './syncStore';
 
-// A save that arrives during a sync waits for one batch at most.
-const RECORDS_PER_BATCH = 200;
+/** `storageFailed` is a local storage error; `cloudUnreadable` concerns single cloud files. */
+export type SyncOutcome =
+  'upToDate' | 'purgesHeld' | 'updateRequired' | 'storageFailed' | 'cloudUnreadable';
 
-export type SyncOutcome = 'upToDate' | 'signedOut' | 'needsAccount' | 'accountChanged';
+/** Checks that the signed-in account is the bound one, or binds it if it is the first. */
+export async function createSyncRun(context: RunContext): Promise<SyncRun> {
+  const { syncStore, localState, options } = context;
+  const accountId = requireAccountId(await syncStore.status(options));
+  const boundAccountId = localState.metadata.getAccountId();
+  if (boundAccountId === null) await localState.metadata.bindAccount(accountId);
+  else if (boundAccountId !== accountId) {
+    throw new CloudError('accountChanged', 'Signed-in account differs from the bound account');
+  }
+  return new SyncRun({ ...context, options: { ...options, accountId } });
+}
 
-type ResolveVersion = (version: LogRecord, local: LogRecord | undefined) => LogRecord | undefined;
-
-/** One pass of the protocol in docs/sync.md. The logbook must be fully loaded. */
+/** One pass of the protocol in docs/sync.md. */
 export class SyncRun {
-  constructor(
-    private readonly syncStore: SyncStore,
-    private readonly logbook: Logbook,
-    private readonly pendingChanges: PendingChanges,
-    private readonly metadata: SyncMetadata,
-    private readonly signal: AbortSignal,
-  ) {}
+  private readonly puller: RecordPuller;
+  private failedFileIds: string[] = [];
+
+  constructor(private readonly context: RunContext) {
+    this.puller = new RecordPuller(context);
+  }
 
   async syncRecords(): Promise<SyncOutcome> {
-    const accountProblem = await this.findAccountProblem();
-    if (accountProblem) return accountProblem;
-    let cursor = await this.pullPages();
-    if (this.pendingChanges.getCount() > 0) {
-      await this.pushPendingChanges();
-      // Compaction and the detection of an erased cloud both need a cursor that covers the push.
-      cursor = await this.pullPages();
-    }
-    const scope = await this.metadata.getCompactionScope();
-    await this.syncStore.compactData(cursor, scope, this.signal);
-    await this.metadata.resetCompactionScope();
-    return 'upToDate';
+    const { syncStore, localState, reportError, options } = this.context;
+    await this.puller.retryUnstoredRecords();
+    await this.pullNewFiles();
+    await this.queueVersionsMissingFromCloud();
+    await this.pushPendingChanges();
+    await this.erasePurgedData();
+    const failures = await syncStore.mergeSmallFiles(localState.cursorStorage.getCursor(), options);
+    failures.forEach(({ error }) => reportError('sync.mergeSmallFiles', error));
+    return this.getOutcome();
   }
 
-  async pullRecords(): Promise<void> {
-    if (!(await this.findAccountProblem())) await this.pullPages();
+  /** Resolves to false if a file could not be downloaded. */
+  async pullWholeCloud(): Promise<boolean> {
+    const { logbook, localState } = this.context;
+    // Files that were read earlier are the only other source of an unloaded month's ids.
+    if (logbook.store.getState().loadFailure) await localState.cursorStorage.invalidateEntries();
+    await this.pullNewFiles();
+    return this.failedFileIds.length === 0;
   }
 
-  private async findAccountProblem(): Promise<SyncOutcome | undefined> {
-    const account = await this.syncStore.status(this.signal);
-    if (account.state !== 'signedIn') return account.state;
-    return (await this.metadata.bindAccount(account.accountId)) ? undefined : 'accountChanged';
+  private async pullNewFiles(): Promise<void> {
+    this.failedFileIds = await this.puller.pullRecords();
   }
 
-  /** Stores each page before its cursor, and resolves to the last cursor. */
-  private async pullPages(): Promise<string> {
-    for (;;) {
-      const since = await this.metadata.getCursor();
-      const page = await this.syncStore.pull(since, this.signal);
-      const winnersById = selectWinningVersions(page.records);
-      if (page.startsFullPull) await this.queueRecordsAbsentFrom(winnersById);
-      await this.commitInBatches(Array.from(winnersById.values()), mergePulledVersion);
-      if (page.records.some((record) => this.isContentOfPurgedRecord(record))) {
-        await this.metadata.widenCompactionScope('supersededVersions');
-      }
-      const isCursorStored = await this.metadata.replaceCursor(since, page.cursor);
-      if (isCursorStored && !page.hasMore) return page.cursor;
-    }
+  private async queueVersionsMissingFromCloud(): Promise<void> {
+    const { syncStore, logbook, localState } = this.context;
+    if (!localState.metadata.getTasks().isReconciliationDue) return;
+    if (!localState.readFailures.permitReconciliation(this.failedFileIds)) return;
+    const { loadFailure } = logbook.store.getState();
+    const isInCloud = syncStore.createVersionLookup(localState.cursorStorage.getCursor());
+    await commitAllInBatches(logbook, logbook.getAllRecords(), (_, local) =>
+      !local || isPending(local) || isInCloud(local) ? undefined : { ...local, syncState: 'local' },
+    );
+    if (!loadFailure) await localState.metadata.updateTasks({ isReconciliationDue: false });
   }
 
-  /**
-   * Later pages mark their records as synced again. Whatever the cloud lacks therefore stays
-   * queued, even when the app restarts in the middle of the full pull.
-   */
-  private async queueRecordsAbsentFrom(firstPage: Map<string, LogRecord>): Promise<void> {
-    const absentRecords = this.logbook
-      .getAllRecords()
-      .filter((record) => !isPending(record) && !firstPage.has(record.id));
-    await this.commitInBatches(absentRecords, (record, local = record) => ({
-      ...local,
-      syncState: 'local',
-    }));
-    this.pendingChanges.scanLogbook();
-  }
-
-  private isContentOfPurgedRecord(pulled: LogRecord): boolean {
-    return !isPurged(pulled) && isPurged(this.logbook.getRecord(pulled.id) ?? pulled);
-  }
-
+  /** Reconciliation stays due until the cursor covers the push, as its files could vanish unseen. */
   private async pushPendingChanges(): Promise<void> {
-    for (const ids of splitIntoBatches(this.pendingChanges.getIds(), RECORDS_PER_BATCH)) {
-      const records = ids.flatMap((id) => this.logbook.getRecord(id) ?? []);
-      // Stored first, because a push can succeed although its response is lost.
-      if (records.some(isPurged)) await this.metadata.widenCompactionScope('supersededVersions');
-      await this.syncStore.push(records, this.signal);
-      await this.commitInBatches(records, markSentVersion);
+    const { syncStore, localState } = this.context;
+    const { metadata, cursorStorage } = localState;
+    if (localState.getPushableCount() === 0) return;
+    const { isReconciliationDue } = metadata.getTasks();
+    const knownFileIds = new Set(cursorStorage.getCursor().keys());
+    await metadata.updateTasks({ isReconciliationDue: true });
+    const sentRecords = await this.pushBatches();
+    await this.pullNewFiles();
+    const newEntries = Array.from(cursorStorage.getCursor()).filter(
+      ([id]) => !knownFileIds.has(id),
+    );
+    if (sentRecords.every(syncStore.createVersionLookup(new Map(newEntries)))) {
+      await metadata.updateTasks({ isReconciliationDue });
     }
   }
 
-  private async commitInBatches(
-    versions: readonly LogRecord[],
-    resolveVersion: ResolveVersion,
-  ): Promise<void> {
-    for (const batch of splitIntoBatches(versions, RECORDS_PER_BATCH)) {
-      await this.logbook.commitRecords(() =>
-        batch.flatMap((record) => resolveVersion(record, this.logbook.getRecord(record.id)) ?? []),
-      );
-      if (batch.length === RECORDS_PER_BATCH) await yieldToEventLoop();
+  private async pushBatches(): Promise<LogRecord[]> {
+    const { syncStore, logbook, localState, options } = this.context;
+    const ids = localState.getPushableIds();
+    const sentRecords: LogRecord[] = [];
+    for (const batchIds of splitIntoBatches(ids, RECORDS_PER_BATCH)) {
+      const records = batchIds.flatMap((id) => logbook.getRecord(id) ?? []);
+      // Stored first, because a push can succeed although its response is lost.
+      if (records.some(isPurged)) await localState.metadata.updateTasks({ isErasureDue: true });
+      await syncStore.push(records, options);
+      await commitAllInBatches(logbook, records, markSentVersion);
+      sentRecords.push(...records);
+      options.onProgress?.(sentRecords.length / ids.length);
     }
+    return sentRecords;
+  }
+
+  private async erasePurgedData(): Promise<void> {
+    const { syncStore, localState, reportError, options } = this.context;
+    const { metadata, cursorStorage } = localState;
+    const { isErasureDue, isReconciliationDue, unreadableFileIds } = metadata.getTasks();
+    if (!isErasureDue) return;
+    const cursor = cursorStorage.getCursor();
+    const failures = await syncStore.erasePurgedData(cursor, unreadableFileIds, options);
+    const isCursorComplete = !isReconciliationDue && this.failedFileIds.length === 0;
+    if (isCursorComplete && failures.length === 0) {
+      await metadata.updateTasks({ isErasureDue: false, unreadableFileIds: [] });
+    }
+    await this.pullNewFiles();
+    for (const { fileId, error } of failures) {
+      reportError('sync.erasePurgedData', error);
+      // Otherwise another device has just replaced the file.
+      if (cursor.has(fileId)) this.failedFileIds.push(fileId);
+    }
+  }
+
+  private getOutcome(): SyncOutcome {
+    const { logbook, localState } = this.context;
+    const { loadFailure } = logbook.store.getState();
+    const problems = Array.from(localState.problemsByFileId.values());
+    if (localState.getHeldPurgeCount() > 0) return 'purgesHeld';
+    if (problems.includes('newerData') || loadFailure === 'newerVersion') return 'updateRequired';
+    if (loadFailure || localState.unstoredRecords.size > 0) return 'storageFailed';
+    return problems.length + this.failedFileIds.length > 0 ? 'cloudUnreadable' : 'upToDate';
   }
 }

@@ -5,7 +5,6 @@ import { CloudError } from './syncStore';
 
 let phone;
 let stopEngine;
-/** Called once by each run. */
 let getAccountStatus;
 
 beforeEach(() => {
@@ -21,9 +20,9 @@ afterEach(() => {
 });
 
 async function countRunsDuring(durationMs) {
-  getAccountStatus.mockClear();
+  const syncNow = jest.spyOn(phone.syncEngine, 'syncNow').mockClear();
   await jest.advanceTimersByTimeAsync(durationMs);
-  return getAccountStatus.mock.calls.length;
+  return syncNow.mock.calls.length;
 }
 
 test('syncs one second after launch', async () => {

@@ -6,7 +6,7 @@ import { isPending } from './pendingChanges';
 const LAUNCH_DELAY_MS = 1000;
 const CHANGE_DELAY_MS = 1000;
 const NAVIGATION_DELAY_MS = 300;
-const POLL_INTERVAL_MS = 60_000;
+export const POLL_INTERVAL_MS = 60_000;
 const FIRST_RETRY_DELAY_MS = 5000;
 
 /** Decides when an automatic sync starts. It holds a single timer, and only while started. */

@@ -1,5 +1,6 @@
 import { createWatchFixture, flushPromises, WATCH_ENTRY } from '../../../test/native/watchFixture';
 import { buildReading } from '../../../test/support/buildReading';
+import { breakMonth } from '../../../test/sync/testDevice';
 
 let phone;
 
@@ -28,6 +29,12 @@ test('sends the newest reading as the last reading and the initial value', async
 test('marks a low last reading', async () => {
   await saveReading({ valueMgdl: 69 });
   expect(phone.getContext().lastReading.isLow).toBe(true);
+});
+
+test('sends a low although another reading is dated a year ahead', async () => {
+  await saveReading({ valueMgdl: 112, takenAt: '2028-01-07T12:00:00.000Z' });
+  await saveReading({ valueMgdl: 54 });
+  expect(phone.getContext().lastReading).toMatchObject({ value: 54, isLow: true });
 });
 
 test('normalizes takenAt to UTC with milliseconds', async () => {
@@ -78,7 +85,7 @@ test('keeps an undelivered acknowledgement across a restart', async () => {
 
 test('does not report an unreadable logbook as empty', async () => {
   await saveReading({ valueMgdl: 112 });
-  jest.spyOn(phone.storage, 'getAllKeys').mockRejectedValue(new Error('EIO'));
+  breakMonth(phone.storage, '2027-01');
   await restartApp();
   expect(phone.getContext().lastReading.value).toBe(112);
 });

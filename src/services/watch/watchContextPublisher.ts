@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { findLastReading } from '../../domain/timeline';
 import { resolveUnit } from '../../domain/units';
 import type { Unsubscribe } from '../adapters';
 import type { LogbookState } from '../logbook/logbookState';
@@ -18,9 +19,11 @@ export class WatchContextPublisher {
   constructor(private readonly dependencies: WatchDependencies) {}
 
   subscribeToLogbook(): Unsubscribe {
-    return this.dependencies.logbook.store.subscribe((state, previous) => {
+    const { logbook, adapters } = this.dependencies;
+    return logbook.store.subscribe((state, previous) => {
+      const nowMs = adapters.getNowMs();
       const hasChanged =
-        state.timeline[0] !== previous.timeline[0] ||
+        findLastReading(state.timeline, nowMs) !== findLastReading(previous.timeline, nowMs) ||
         isLastReadingKnown(state) !== isLastReadingKnown(previous);
       if (hasChanged) void this.publishContext();
     });
@@ -36,7 +39,11 @@ export class WatchContextPublisher {
 
   /** Never rejects: every context is complete, so the next one supersedes a failed one. */
   async publishContext(): Promise<void> {
-    await this.mutex.runExclusive(() => this.sendContext()).catch(() => undefined);
+    await this.mutex
+      .runExclusive(() => this.sendContext())
+      .catch((error: unknown) =>
+        this.dependencies.adapters.reportError('watch.publishContext', error),
+      );
   }
 
   private async sendContext(): Promise<void> {
@@ -53,7 +60,7 @@ export class WatchContextPublisher {
       unit: resolveUnit(unitMode, regionCode),
       decimalSeparator,
       lastTiming,
-      lastReading: logbookState.timeline[0],
+      lastReading: findLastReading(logbookState.timeline, adapters.getNowMs()),
       acknowledgedIds,
     });
     await watchLink.updateContext(JSON.stringify(context));

@@ -1,4 +1,6 @@
 import { createWatchFixture, flushPromises, WATCH_ENTRY } from '../../../test/native/watchFixture';
+import { buildReading } from '../../../test/support/buildReading';
+import { breakMonth } from '../../../test/sync/testDevice';
 
 const NEWER_VERSION_JSON = JSON.stringify({ version: 2, id: 'newer', ketones: 0.4 });
 
@@ -65,7 +67,7 @@ describe('delivery', () => {
     phone = createWatchFixture({ watch: null });
     await phone.launchApp();
     await phone.inbox.drainMessages();
-    await phone.inbox.clearWatchData();
+    await phone.inbox.discardMessages([]);
     expect(phone.storage.values.size).toBe(0);
   });
 });
@@ -77,6 +79,14 @@ describe('failures', () => {
     expect(phone.getTimeline()).toMatchObject([WATCH_ENTRY]);
     expect(await phone.watch.listMessages()).toMatchObject([{ json }]);
     expect(phone.getContext().acknowledgedIds).toEqual([WATCH_ENTRY.id]);
+  });
+
+  test('stores a reading although an old month is unreadable', async () => {
+    await phone.commands.addReading(buildReading({ takenAt: '2020-03-01T08:00:00.000Z' }));
+    breakMonth(phone.storage, '2020-03');
+    phone = createWatchFixture({ storage: phone.storage });
+    await logAndDrain();
+    expect(phone.getTimeline()).toMatchObject([WATCH_ENTRY]);
   });
 
   test('does not acknowledge a reading that could not be stored', async () => {
@@ -125,37 +135,28 @@ describe('redelivery', () => {
   });
 
   test('does not restore a purged reading', async () => {
-    await phone.commands.purgeAllRecords();
+    await phone.commands.purgeRecords([WATCH_ENTRY.id]);
     await redeliverAndDrain();
     expect(phone.getTimeline()).toEqual([]);
   });
 });
 
-describe('clearWatchData', () => {
-  test('removes held messages', async () => {
+describe('discardMessages', () => {
+  beforeEach(async () => {
+    await phone.logbook.loadRecords();
     phone.watch.deliverMessage('{"id":');
     phone.watch.deliverMessage(NEWER_VERSION_JSON);
-    await phone.inbox.clearWatchData();
-    expect(await phone.watch.listMessages()).toEqual([]);
+    const refusedKeys = await phone.inbox.importMessages();
+    phone.watch.deliverMessage('later');
+    await phone.inbox.discardMessages(refusedKeys);
+  });
+
+  test('removes only the given messages', async () => {
+    expect(await phone.watch.listMessages()).toMatchObject([{ json: 'later' }]);
   });
 
   test('acknowledges a discarded message, so that the watch drops its copy', async () => {
-    phone.watch.deliverMessage(NEWER_VERSION_JSON);
-    await phone.inbox.clearWatchData();
+    await phone.inbox.drainMessages();
     expect(phone.getContext().acknowledgedIds).toEqual(['newer']);
-  });
-
-  test('does not store a discarded message that is delivered again', async () => {
-    phone.watch.log(WATCH_ENTRY);
-    await phone.inbox.clearWatchData();
-    await redeliverAndDrain();
-    expect(phone.getTimeline()).toEqual([]);
-  });
-
-  test('removes the purged value from the context', async () => {
-    await logAndDrain();
-    await phone.commands.purgeAllRecords();
-    await phone.inbox.clearWatchData();
-    expect(phone.getContext()).toMatchObject({ lastReading: null, initialValue: 100 });
   });
 });

@@ -1,16 +1,17 @@
 import { Mutex } from 'async-mutex';
-import type { LogRecord } from '../../domain/reading';
+import type { Reading } from '../../domain/reading';
 import type { Unsubscribe } from '../adapters';
-import { addAcknowledgedIds } from './acknowledgedIds';
+import { addAcknowledgedIds, readAcknowledgedIds } from './acknowledgedIds';
 import { WatchContextPublisher } from './watchContextPublisher';
 import type { WatchDependencies } from './watchDependencies';
 import type { WatchLink } from './watchLink';
-import { parsePurgedRecord, parseWatchReading } from './watchMessage';
+import { parseMessageId, parseWatchReading } from './watchMessage';
 
 /** Moves readings from the watch link into the logbook, and acknowledges them once stored. */
 export class WatchInbox {
   private readonly mutex = new Mutex();
   private readonly publisher: WatchContextPublisher;
+  private isSuspended = false;
 
   constructor(private readonly dependencies: WatchDependencies) {
     this.publisher = new WatchContextPublisher(dependencies);
@@ -33,48 +34,75 @@ export class WatchInbox {
 
   /** Never rejects: a message that cannot be parsed or stored stays in the link for a retry. */
   async drainMessages(): Promise<void> {
-    const { watchLink } = this.dependencies;
-    if (!watchLink) return;
-    await this.mutex.runExclusive(() => this.importMessages(watchLink)).catch(() => undefined);
+    if (this.isSuspended) return;
+    await this.importMessages();
     await this.publisher.publishContext();
   }
 
-  /** Discards every held message. Call it after the purge, which empties the last reading. */
-  async clearWatchData(): Promise<void> {
-    const { watchLink } = this.dependencies;
-    if (!watchLink) return;
-    await this.mutex.runExclusive(() => this.discardMessages(watchLink));
-    await this.publisher.publishContext();
+  /** Arrivals wait in the link until `resumeDraining`. */
+  suspendDraining(): void {
+    this.isSuspended = true;
   }
 
-  private async importMessages(watchLink: WatchLink): Promise<void> {
-    const messages = await watchLink.listMessages();
-    const nowMs = this.dependencies.adapters.getNowMs();
-    const validEntries = messages.flatMap((message) => {
-      const reading = parseWatchReading(message, nowMs);
-      return reading ? [{ key: message.key, reading }] : [];
+  resumeDraining(): Promise<void> {
+    this.isSuspended = false;
+    return this.drainMessages();
+  }
+
+  /** Also works while suspended. Resolves to the keys of the refused messages; it never rejects. */
+  async importMessages(): Promise<string[]> {
+    const { watchLink, adapters } = this.dependencies;
+    if (!watchLink) return [];
+    try {
+      return await this.mutex.runExclusive(() => this.moveMessagesToLogbook(watchLink));
+    } catch (error) {
+      adapters.reportError('watch.importMessages', error);
+      return [];
+    }
+  }
+
+  async discardMessages(keys: readonly string[]): Promise<void> {
+    const { watchLink, adapters } = this.dependencies;
+    if (!watchLink) return;
+    await this.mutex.runExclusive(async () => {
+      const messages = (await watchLink.listMessages()).filter(({ key }) => keys.includes(key));
+      // Without an acknowledgement, the watch would deliver the message again.
+      const ids = messages.flatMap((message) => parseMessageId(message) ?? []);
+      await addAcknowledgedIds(adapters.storage, ids);
+      for (const { key } of messages) await watchLink.removeMessage(key);
     });
-    await this.storeAndAcknowledge(validEntries.map(({ reading }) => reading));
-    for (const { key } of validEntries) await watchLink.removeMessage(key);
   }
 
-  private async discardMessages(watchLink: WatchLink): Promise<void> {
+  private async moveMessagesToLogbook(watchLink: WatchLink): Promise<string[]> {
     const messages = await watchLink.listMessages();
-    const nowMs = this.dependencies.adapters.getNowMs();
-    // Without a purged record and an acknowledgement, the watch would deliver the reading again.
-    await this.storeAndAcknowledge(
-      messages.flatMap((message) => parsePurgedRecord(message, nowMs) ?? []),
-    );
-    for (const { key } of messages) await watchLink.removeMessage(key);
+    const readingsByKey = new Map(messages.map((entry) => [entry.key, parseWatchReading(entry)]));
+    const readings = Array.from(readingsByKey.values()).flatMap((reading) => reading ?? []);
+    const acceptedIds = new Set(await this.storeAndAcknowledge(readings));
+    const refusedKeys: string[] = [];
+    for (const [key, reading] of readingsByKey) {
+      if (reading && acceptedIds.has(reading.id)) await watchLink.removeMessage(key);
+      else refusedKeys.push(key);
+    }
+    return refusedKeys;
   }
 
-  /** Inserts only unknown ids, so that a redelivery never undoes an edit or a deletion. */
-  private async storeAndAcknowledge(records: readonly LogRecord[]): Promise<void> {
-    if (records.length === 0) return;
+  /**
+   * Inserts only ids that were never seen, so that a redelivery cannot undo an edit or a deletion.
+   * Resolves to the acknowledged ids.
+   */
+  private async storeAndAcknowledge(readings: readonly Reading[]): Promise<string[]> {
+    if (readings.length === 0) return [];
     const { logbook, adapters } = this.dependencies;
-    await logbook.requireAllRecords();
-    await logbook.commitRecords(() => records.filter(({ id }) => !logbook.getRecord(id)));
-    const storedIds = records.map(({ id }) => id);
-    await addAcknowledgedIds(adapters.storage, storedIds);
+    await logbook.loadRecords();
+    // A device-only deletion leaves no record of an id in the logbook.
+    const seenIds = new Set(await readAcknowledgedIds(adapters.storage));
+    const failures = await logbook.tryCommitRecords(() =>
+      readings.filter(({ id }) => !seenIds.has(id) && !logbook.getRecord(id)),
+    );
+    failures.forEach(({ error }) => adapters.reportError('watch.storeReadings', error));
+    const failedIds = new Set(failures.flatMap(({ records }) => records.map(({ id }) => id)));
+    const acceptedIds = readings.map(({ id }) => id).filter((id) => !failedIds.has(id));
+    await addAcknowledgedIds(adapters.storage, acceptedIds);
+    return acceptedIds;
   }
 }

@@ -1,13 +1,25 @@
 import pTimeout from 'p-timeout';
-import { CloudError, type AccountStatus } from '../syncStore';
+import {
+  CloudError,
+  requireAccountId,
+  type AccountStatus,
+  type RequestOptions,
+} from '../syncStore';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
+const STALL_THRESHOLD_MS = 10_000;
+
+export interface ListedFile {
+  id: string;
+  /** Defined where the cloud lists sizes. */
+  byteCount?: number;
+}
 
 /** A flat directory of write-once text files in the user's cloud account. */
 export interface CloudDirectory {
   getAccountStatus(): Promise<AccountStatus>;
-  listFileIds(): Promise<string[]>;
-  /** Rejects if the file does not exist. */
+  listFiles(): Promise<ListedFile[]>;
+  /** Rejects if the file does not exist. The result may be truncated. */
   readFile(fileId: string): Promise<string>;
   /** Stores `content` under a new unique id. */
   createFile(content: string): Promise<void>;
@@ -23,21 +35,42 @@ export function interceptRequests(
 ): CloudDirectory {
   return {
     getAccountStatus: () => intercept(() => directory.getAccountStatus()),
-    listFileIds: () => intercept(() => directory.listFileIds()),
+    listFiles: () => intercept(() => directory.listFiles()),
     readFile: (fileId) => intercept(() => directory.readFile(fileId)),
     createFile: (content) => intercept(() => directory.createFile(content)),
     removeFile: (fileId) => intercept(() => directory.removeFile(fileId)),
   };
 }
 
-/** Applies the timeout and `signal` to each request, and converts every failure to CloudError. */
-export function guardRequests(directory: CloudDirectory, signal?: AbortSignal): CloudDirectory {
-  return interceptRequests(directory, async (sendRequest) => {
+/** Rejects unless `accountId` is signed in. Without `accountId` it makes no request. */
+export async function verifyAccount(directory: CloudDirectory, accountId?: string): Promise<void> {
+  if (accountId === undefined) return;
+  if (requireAccountId(await directory.getAccountStatus()) !== accountId) {
+    throw new CloudError('accountChanged', 'Signed-in account differs from accountId');
+  }
+}
+
+/** Applies `options` and the timeout to each request, and converts every failure to CloudError. */
+export function guardRequests(
+  directory: CloudDirectory,
+  { signal, accountId, onStall }: RequestOptions = {},
+): CloudDirectory {
+  const guardedDirectory = interceptRequests(directory, async (sendRequest) => {
     if (signal?.aborted) throw new CloudError('unreachable', 'Request aborted before it was sent');
+    const stallTimer = onStall && setTimeout(onStall, STALL_THRESHOLD_MS);
     try {
       return await pTimeout(sendRequest(), { milliseconds: REQUEST_TIMEOUT_MS, signal });
     } catch (error) {
       throw error instanceof CloudError ? error : new CloudError('unreachable', String(error));
+    } finally {
+      clearTimeout(stallTimer);
     }
   });
+  return {
+    ...guardedDirectory,
+    createFile: async (content) => {
+      await verifyAccount(guardedDirectory, accountId);
+      await guardedDirectory.createFile(content);
+    },
+  };
 }

@@ -1,67 +1,84 @@
+import { intersection } from 'd3-array';
 import type { LogRecord } from '../../../domain/reading';
 import { compareVersions } from '../../../domain/versioning';
 import { splitIntoBatches } from '../splitIntoBatches';
-import type { CompactionScope } from '../syncStore';
+import type { ReadFailure } from '../syncStore';
 import type { CloudDirectory } from './cloudDirectory';
 import {
   getWinnersById,
-  hasUnreadableData,
+  MAX_CONCURRENT_REQUESTS,
   readFiles,
   writeFiles,
   type CloudFile,
 } from './cloudFile';
-import type { CursorEntry } from './cursor';
+import { splitFingerprints, type CursorEntry } from './cursor';
+import { getIdHash } from './fingerprint';
 
 const FILES_PER_MERGE = 20;
 
-export function compactFiles(
+export async function mergeSmallFiles(
   directory: CloudDirectory,
-  cursorEntries: CursorEntry[],
-  scope: CompactionScope,
-): Promise<void> {
-  if (scope === 'smallFiles') return mergeSmallFiles(directory, cursorEntries);
-  return eraseObsoleteData(directory, cursorEntries, scope === 'unreadableData');
+  entries: CursorEntry[],
+): Promise<ReadFailure[]> {
+  const mergeableEntries = entries.filter((entry) => entry.isMergeable);
+  if (mergeableEntries.length < FILES_PER_MERGE) return [];
+  const { files, failures } = await readFiles(directory, mergeableEntries);
+  const parsedFiles = files.filter((file) => file.status === 'current');
+  if (parsedFiles.length > 1) await replaceFiles(directory, parsedFiles);
+  return failures;
 }
 
-async function mergeSmallFiles(
+export async function erasePurgedData(
   directory: CloudDirectory,
-  cursorEntries: CursorEntry[],
-): Promise<void> {
-  const fileIds = cursorEntries.filter((entry) => entry.isMergeable).map((entry) => entry.id);
-  if (fileIds.length < FILES_PER_MERGE) return;
-  const files = await readFiles(directory, fileIds);
-  await replaceFiles(directory, files, Array.from(getWinnersById(files).values()));
-}
+  entries: CursorEntry[],
+  unreadableFileIds: readonly string[],
+): Promise<ReadFailure[]> {
+  const isUnreadable = ({ id }: { id: string }): boolean => unreadableFileIds.includes(id);
+  const affectedEntries = new Set([
+    ...selectPurgeEntries(entries),
+    ...entries.filter(isUnreadable),
+  ]);
+  const { files, failures } = await readFiles(directory, Array.from(affectedEntries));
 
-/** Reads every file, but rewrites only those that hold obsolete data. */
-async function eraseObsoleteData(
-  directory: CloudDirectory,
-  cursorEntries: CursorEntry[],
-  erasesUnreadableData: boolean,
-): Promise<void> {
-  const fileIds = cursorEntries.map((entry) => entry.id);
-  const allFiles = await readFiles(directory, fileIds);
-  const winnersById = getWinnersById(allFiles);
+  const winnersById = getWinnersById(files);
   // An equal copy is never superseded: two devices could each drop the one that the other kept.
   const isSuperseded = (record: LogRecord): boolean =>
     compareVersions(record, winnersById.get(record.id) ?? record) < 0;
-  const obsoleteFiles = allFiles.filter(
-    (file) => file.records.some(isSuperseded) || (erasesUnreadableData && hasUnreadableData(file)),
-  );
-  for (const files of splitIntoBatches(obsoleteFiles, FILES_PER_MERGE)) {
-    await replaceFiles(directory, files, [
-      ...Array.from(getWinnersById(files).values()).filter((record) => !isSuperseded(record)),
-      ...(erasesUnreadableData ? [] : files.flatMap((file) => file.invalidEntries)),
-    ]);
+  const cleanedFiles = files
+    .filter((file) => isUnreadable(file) || file.records.some(isSuperseded))
+    .map((file) => ({
+      ...file,
+      ...(isUnreadable(file) && { newerEntries: [], invalidEntries: [], otherFields: {} }),
+      records: file.records.filter((record) => !isSuperseded(record)),
+    }));
+  for (const batch of splitIntoBatches(cleanedFiles, FILES_PER_MERGE)) {
+    await replaceFiles(directory, batch);
   }
+  return failures;
+}
+
+/** Selects the files with content of a purged reading, and those with the purge that proves it. */
+function selectPurgeEntries(entries: CursorEntry[]): CursorEntry[] {
+  const getIdHashes = (fingerprints: string): string[] =>
+    splitFingerprints(fingerprints).map(getIdHash);
+  const idHashes = intersection(
+    entries.flatMap((entry) => getIdHashes(entry.purges)),
+    entries.flatMap((entry) => getIdHashes(entry.readings)),
+  );
+  return entries.filter((entry) =>
+    [entry.readings, entry.purges].flatMap(getIdHashes).some((idHash) => idHashes.has(idHash)),
+  );
 }
 
 /** Writes before it removes, so an interruption leaves duplicates and loses nothing. */
-async function replaceFiles(
-  directory: CloudDirectory,
-  files: CloudFile[],
-  entries: unknown[],
-): Promise<void> {
-  await writeFiles(directory, entries);
-  for (const file of files) await directory.removeFile(file.id);
+async function replaceFiles(directory: CloudDirectory, files: CloudFile[]): Promise<void> {
+  const entries = [
+    ...getWinnersById(files).values(),
+    ...files.flatMap((file) => [...file.newerEntries, ...file.invalidEntries]),
+  ];
+  const otherFields = Object.assign({}, ...files.map((file) => file.otherFields));
+  await writeFiles(directory, entries, otherFields);
+  for (const batch of splitIntoBatches(files, MAX_CONCURRENT_REQUESTS)) {
+    await Promise.all(batch.map((file) => directory.removeFile(file.id)));
+  }
 }

@@ -1,43 +1,76 @@
-import { difference } from 'd3-array';
-import { CloudError, type PullPage, type SyncStore } from '../syncStore';
-import { guardRequests, type CloudDirectory } from './cloudDirectory';
-import { isMergeable, readFiles, writeFiles } from './cloudFile';
-import { compactFiles } from './compaction';
-import { parseCursor, serializeCursor } from './cursor';
+import { subset } from 'd3-array';
+import {
+  CloudError,
+  type Cursor,
+  type PulledFile,
+  type PullOptions,
+  type PullPage,
+  type SyncStore,
+} from '../syncStore';
+import { guardRequests, verifyAccount, type CloudDirectory } from './cloudDirectory';
+import { findFileProblem, readFiles, writeFiles, type CloudFile } from './cloudFile';
+import { erasePurgedData, mergeSmallFiles } from './compaction';
+import { createVersionLookup, listFingerprints, parseCursor, serializeCursorEntry } from './cursor';
 
-// A failed read repeats one page, not the whole download.
+// An interruption repeats one page, not the whole download.
 const FILES_PER_PAGE = 20;
 
-async function pullPage(directory: CloudDirectory, since: string | null): Promise<PullPage> {
-  const previousEntries = parseCursor(since);
-  const listedIds = new Set(await directory.listFileIds());
-  if (listedIds.size === 0 && previousEntries.length > 0) {
+function toPulledFile(file: CloudFile): PulledFile {
+  const { id, records } = file;
+  return { id, records, cursorEntry: serializeCursorEntry(file), problem: findFileProblem(file) };
+}
+
+function holdAllVersions(files: PulledFile[], removedCursor: Cursor): boolean {
+  if (removedCursor.size === 0) return true;
+  const removedEntries = parseCursor(removedCursor);
+  const addedEntries = parseCursor(new Map(files.map((file) => [file.id, file.cursorEntry])));
+  return (
+    removedEntries.length === removedCursor.size &&
+    subset(listFingerprints(removedEntries), listFingerprints(addedEntries))
+  );
+}
+
+async function pullPage(
+  directory: CloudDirectory,
+  since: Cursor,
+  { accountId, skippedFileIds = [] }: PullOptions = {},
+): Promise<PullPage> {
+  const listedFiles = await directory.listFiles();
+  const listedIds = new Set(listedFiles.map((file) => file.id));
+  const removedCursor = new Map(Array.from(since).filter(([id]) => !listedIds.has(id)));
+  const excludedIds = new Set([...parseCursor(since).map((entry) => entry.id), ...skippedFileIds]);
+  const unreadFiles = listedFiles.filter((file) => !excludedIds.has(file.id));
+  const download = await readFiles(directory, unreadFiles.slice(0, FILES_PER_PAGE));
+
+  // Last, because the account can change during any request above.
+  if (unreadFiles.length + removedCursor.size > 0) await verifyAccount(directory, accountId);
+  if (listedIds.size === 0 && since.size > 0) {
     throw new CloudError('cloudErased', 'File listing is empty but the cursor is not');
   }
-  const retainedEntries = previousEntries.filter((entry) => listedIds.has(entry.id));
-  const retainedIds = retainedEntries.map((entry) => entry.id);
-  const unreadIds = Array.from(difference(listedIds, retainedIds));
-  const files = await readFiles(directory, unreadIds.slice(0, FILES_PER_PAGE));
-  const newEntries = files.map((file) => ({ id: file.id, isMergeable: isMergeable(file) }));
+  const files = download.files.map(toPulledFile);
   return {
-    records: files.flatMap((file) => file.records),
-    cursor: serializeCursor([...retainedEntries, ...newEntries]),
-    // Also true when the cloud was erased and another device has since refilled it.
-    startsFullPull: retainedEntries.length === 0,
-    hasMore: unreadIds.length > FILES_PER_PAGE,
+    files,
+    failures: download.failures,
+    removedFileIds: Array.from(removedCursor.keys()),
+    mayLackVersions: !holdAllVersions(files, removedCursor),
+    skippedFileIds: skippedFileIds.filter((id) => listedIds.has(id)),
+    remainingFileCount: Math.max(0, unreadFiles.length - FILES_PER_PAGE),
   };
 }
 
 /** Implements SyncStore over write-once files, for CloudKit and Drive alike. */
 export function createFileSyncStore(directory: CloudDirectory): SyncStore {
   return {
-    status: (signal) => guardRequests(directory, signal).getAccountStatus(),
-    pull: (since, signal) => pullPage(guardRequests(directory, signal), since),
-    push: (changes, signal) => {
+    status: (options) => guardRequests(directory, options).getAccountStatus(),
+    pull: (since, options) => pullPage(guardRequests(directory, options), since, options),
+    push: (changes, options) => {
       const records = changes.map((record) => ({ ...record, syncState: 'synced' }));
-      return writeFiles(guardRequests(directory, signal), records);
+      return writeFiles(guardRequests(directory, options), records);
     },
-    compactData: (cursor, scope, signal) =>
-      compactFiles(guardRequests(directory, signal), parseCursor(cursor), scope),
+    createVersionLookup,
+    mergeSmallFiles: (cursor, options) =>
+      mergeSmallFiles(guardRequests(directory, options), parseCursor(cursor)),
+    erasePurgedData: (cursor, unreadableFileIds, options) =>
+      erasePurgedData(guardRequests(directory, options), parseCursor(cursor), unreadableFileIds),
   };
 }
