@@ -1,11 +1,9 @@
 import { sort } from 'd3-array';
 
 const DEBOUNCE_MS = 150;
-const ROW_SELECTOR = '[data-testid="reading-row"], [data-testid="report-row"]';
+const ROW_SELECTOR = '[data-testid=reading-row], [data-testid=month-row], [data-testid=report-row]';
 
-function sortCells(): void {
-  const container = document.querySelector(ROW_SELECTOR)?.parentElement?.parentElement;
-  if (!container) return;
+function sortCells(container: Element): void {
   const cells = Array.from(container.querySelectorAll<HTMLElement>(':scope > div'));
   const sortedCells = sort(cells, (cell) => cell.offsetTop);
   if (sortedCells.every((cell, index) => cell === cells[index])) return;
@@ -18,6 +16,10 @@ function sortCells(): void {
   sortedCells[fixedIndex]?.after(...sortedCells.slice(fixedIndex + 1));
 }
 
+function sortAllLists(): void {
+  document.querySelectorAll(`div:has(> div > :is(${ROW_SELECTOR}))`).forEach(sortCells);
+}
+
 /**
  * FlashList recycles cells out of order. Phone screen readers follow screen position, but a
  * browser's screen reader and Tab key follow the DOM.
@@ -26,6 +28,6 @@ export function keepListsInVisualOrder(): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   new MutationObserver(() => {
     clearTimeout(timer);
-    timer = setTimeout(sortCells, DEBOUNCE_MS);
+    timer = setTimeout(sortAllLists, DEBOUNCE_MS);
   }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['aria-label'] });
 }

@@ -1,3 +1,5 @@
+import { useLingui } from '@lingui/react/macro';
+import { isSameYear } from 'date-fns/isSameYear';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -7,59 +9,53 @@ import { useFormatter } from '../../context/formatter';
 import { getAverageMgdl } from '../../domain/statistics';
 import { getRecentDaysRange, selectRange, type Timeline } from '../../domain/timeline';
 import { SPACE } from '../../presentation/tokens';
-import { wording } from '../../presentation/wording';
-
-// In points per unit of text scale.
-const MIN_HEIGHT_FOR_AVERAGE = 440;
+import { useHistoryLayout } from './useHistoryLayout';
 
 interface DayHeaderProps {
   dayStartMs: number;
   /** Unfiltered, so that a filter never changes a day's average. */
   timeline: Timeline;
   isFiltered: boolean;
-  /** The sticky copy repeats a header that is also in the list, so screen readers skip it. */
-  isStickyCopy: boolean;
+  isPinned?: boolean;
 }
 
-export const DayHeader = memo(function DayHeader({
-  dayStartMs,
-  timeline,
-  isFiltered,
-  isStickyCopy,
-}: DayHeaderProps): ReactElement {
-  const { palette, isStacked, windowHeight, textScale } = useAppearance();
+export const DayHeader = memo(function DayHeader(props: DayHeaderProps): ReactElement {
+  const { dayStartMs, timeline, isFiltered, isPinned } = props;
+  const { t } = useLingui();
+  const { palette } = useAppearance();
+  const { isCompact } = useHistoryLayout();
   const formatter = useFormatter();
-  const averageMgdl = getAverageMgdl(selectRange(timeline, getRecentDaysRange(1, dayStartMs)));
-  const day = formatter.formatDay(dayStartMs);
-  const label = isFiltered ? wording.history.wholeDayAverage : wording.history.average;
-  const average = averageMgdl === undefined ? '' : `${label} ${formatter.formatValue(averageMgdl)}`;
-  // With large text, a full sticky header would cover half of the list.
-  const hidesAverage =
-    isStickyCopy && isStacked && windowHeight / textScale < MIN_HEIGHT_FOR_AVERAGE;
+  const dayReadings = selectRange(timeline, getRecentDaysRange(1, dayStartMs));
+  const averageMgdl = getAverageMgdl(dayReadings) ?? NaN;
+  const formatAverage = (average: string): string =>
+    isFiltered ? t`Whole day average ${average}` : t`Average ${average}`;
+  const fullDate = formatter.formatDay(dayStartMs);
+  // A full weekday and a year would push the average onto a second line.
+  const date = isSameYear(dayStartMs, formatter.todayStartMs)
+    ? fullDate
+    : formatter.formatDate(dayStartMs, 'shortWeekdayMonthDayYear');
+  const isDateOnly = isPinned && isCompact;
   return (
     <View
-      accessible={!isStickyCopy}
-      aria-hidden={isStickyCopy}
+      accessible={!isPinned}
       role="heading"
-      aria-label={`${day}. ${average} ${wording.unitNames[formatter.unit]}`}
-      testID={isStickyCopy ? 'sticky-day' : 'day-header'}
-      style={[
-        layout.wrappingRow,
-        styles.header,
-        hidesAverage && styles.dateOnly,
-        { backgroundColor: palette.page },
-      ]}
+      aria-label={`${fullDate}. ${formatAverage(formatter.formatValueWithUnitName(averageMgdl))}`}
+      testID={isPinned ? 'sticky-day' : 'day-header'}
+      style={[layout.wrappingRow, styles.header, isDateOnly && styles.dateOnly]}
     >
       <AppText variant="label" color={palette.heading}>
-        {day}
+        {date}
       </AppText>
-
-      {!hidesAverage && <AppText color={palette.secondaryText}>{average}</AppText>}
+      {!isDateOnly && (
+        <AppText color={palette.secondaryText}>
+          {formatAverage(formatter.formatValue(averageMgdl))}
+        </AppText>
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm, rowGap: 0 },
+  header: { paddingHorizontal: SPACE.xs, paddingTop: SPACE.md, paddingBottom: SPACE.sm, rowGap: 0 },
   dateOnly: { paddingBottom: 0 },
 });

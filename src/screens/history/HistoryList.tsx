@@ -1,29 +1,34 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useState, type ReactElement, type Ref } from 'react';
-import { View } from 'react-native';
-import { layout } from '../../components/layoutStyles';
+import { isFilterActive, type ReadingFilter } from '../../domain/readingFilter';
 import type { Timeline } from '../../domain/timeline';
-import { isDayHeader, type HistoryItem, type HistoryItems } from '../../presentation/historyItems';
+import { useAppearance } from '../../context/appearance';
+import { isDayHeader, type HistoryItem } from '../../presentation/historyItems';
 import { DayHeader } from './DayHeader';
-import { ReadingRow } from './ReadingRow';
+import { HistoryListHeader } from './HistoryListHeader';
+import { SectionedList, type SectionedListHandle } from './list/SectionedList';
+import type { ScrollRequest } from './list/useListPosition';
+import { ReadingRow, type RowHighlight } from './ReadingRow';
+import { useHistoryItems } from './useHistoryItems';
+import { useHistoryLayout } from './useHistoryLayout';
 
 const TOP_OFFSET_LIMIT = 40;
-// About three rows on each side of the viewport. A month jump renders them several times.
-const DRAW_DISTANCE = 250;
 
-interface HistoryListProps extends HistoryItems {
+interface HistoryListProps {
   timeline: Timeline;
-  isFiltered: boolean;
-  header: ReactElement;
-  listRef: Ref<FlashListRef<HistoryItem>>;
+  filter: ReadingFilter;
+  /** The readings of `timeline` that match `filter`. */
+  matches: Timeline;
+  highlightedId: string | undefined;
+  highlight: RowHighlight;
+  /** Its key is the id of a reading. */
+  scrollRequest: ScrollRequest | undefined;
+  onPressReading: (id: string) => void;
+  listRef: Ref<SectionedListHandle<HistoryItem>>;
 }
 
 function getItemKey(item: HistoryItem): string {
   return isDayHeader(item) ? String(item.dayStartMs) : item.id;
-}
-
-function getItemType(item: HistoryItem): string {
-  return isDayHeader(item) ? 'header' : 'row';
 }
 
 function isDayBoundary(item: HistoryItem | undefined): boolean {
@@ -31,48 +36,88 @@ function isDayBoundary(item: HistoryItem | undefined): boolean {
 }
 
 export const HistoryList = memo(function HistoryList(props: HistoryListProps): ReactElement {
-  const { items, headerIndices, timeline, isFiltered, header, listRef } = props;
-  // FlashList keeps the visible rows in place, which would hide a new day above them. Remounting
-  // shows that day, unless the user has scrolled away from the top.
-  const firstKey = items[0] && getItemKey(items[0]);
-  const [mountKey, setMountKey] = useState(firstKey);
-  const [isAtTop, setIsAtTop] = useState(true);
-  if (isAtTop && mountKey !== firstKey) setMountKey(firstKey);
+  const {
+    timeline,
+    filter,
+    matches,
+    highlightedId,
+    highlight,
+    scrollRequest,
+    onPressReading,
+    listRef,
+  } = props;
+  const { isWide } = useAppearance();
+  const { listWidth } = useHistoryLayout();
+  const { items, headerIndices } = useHistoryItems(matches);
+  const isFiltered = isFilterActive(filter);
+  const showsNotes = isFiltered || isWide;
 
+  // FlashList keeps the visible rows in place, which would hide a new day above them. Remounting
+  // shows that day, so the list's key follows the first item until the user scrolls away.
+  const [frozenListKey, setFrozenListKey] = useState<string>();
+  const listKey = frozenListKey ?? (items[0] && getItemKey(items[0]));
+
+  // FlashList estimates heights by type.
+  const getItemType = useCallback(
+    (item: HistoryItem) => {
+      if (isDayHeader(item)) return 'header';
+      return showsNotes && item.note ? 'rowWithNote' : 'row';
+    },
+    [showsNotes],
+  );
   const renderItem = useCallback<ListRenderItem<HistoryItem>>(
-    ({ item, index, target }) =>
+    ({ item, index }) =>
       isDayHeader(item) ? (
-        <DayHeader
-          dayStartMs={item.dayStartMs}
-          timeline={timeline}
-          isFiltered={isFiltered}
-          isStickyCopy={target === 'StickyHeader'}
-        />
+        <DayHeader dayStartMs={item.dayStartMs} timeline={timeline} isFiltered={isFiltered} />
       ) : (
         <ReadingRow
           reading={item}
+          width={listWidth}
           isFirstOfDay={isDayBoundary(items[index - 1])}
           isLastOfDay={isDayBoundary(items[index + 1])}
+          onPress={onPressReading}
+          showsNote={showsNotes}
+          query={filter.query}
+          highlight={item.id === highlightedId ? highlight : undefined}
         />
       ),
-    [items, timeline, isFiltered],
+    [
+      items,
+      timeline,
+      isFiltered,
+      listWidth,
+      onPressReading,
+      showsNotes,
+      filter.query,
+      highlightedId,
+      highlight,
+    ],
   );
   return (
-    <View testID="history-list" style={layout.fill}>
-      <FlashList
-        key={mountKey}
-        ref={listRef}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        drawDistance={DRAW_DISTANCE}
-        ListHeaderComponent={header}
-        // With no row to focus, a keyboard needs the list itself to scroll its header.
-        tabIndex={items.length === 0 ? 0 : undefined}
-        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < TOP_OFFSET_LIMIT)}
-        stickyHeaderIndices={headerIndices}
-      />
-    </View>
+    <SectionedList
+      key={listKey}
+      ref={listRef}
+      testID="history-list"
+      items={items}
+      headerIndices={headerIndices}
+      getKey={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      renderPinnedHeader={(item) =>
+        isDayHeader(item) && (
+          <DayHeader
+            isPinned
+            dayStartMs={item.dayStartMs}
+            timeline={timeline}
+            isFiltered={isFiltered}
+          />
+        )
+      }
+      ListHeaderComponent={<HistoryListHeader filter={filter} matches={matches} />}
+      scrollRequest={scrollRequest}
+      onScrollOffsetChange={(offset) =>
+        setFrozenListKey(offset < TOP_OFFSET_LIMIT ? undefined : listKey)
+      }
+    />
   );
 });

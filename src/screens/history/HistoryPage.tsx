@@ -1,129 +1,131 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { useLingui } from '@lingui/react/macro';
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { BackButton } from '../../components/BackButton';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
-import { PageMessage } from '../../components/PageMessage';
-import { ScreenFrame, ScrollingTitle } from '../../components/ScreenFrame';
-import { StorageNotice } from '../../components/StorageNotice';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppearance } from '../../context/appearance';
-import { useLogbookState } from '../../context/services';
+import { useLogbookState, useServices } from '../../context/services';
 import { clearUndo, useUndoStore } from '../../context/undoStore';
-import { applyFilter, EMPTY_FILTER, isFilterActive } from '../../domain/readingFilter';
-import type { HistoryItem } from '../../presentation/historyItems';
-import { wording } from '../../presentation/wording';
-import { isLogbookEmpty, isLogbookLoaded } from '../../services/logbook/logbookState';
+import { EMPTY_FILTER, isFilterActive, type ReadingFilter } from '../../domain/readingFilter';
+import { isDayHeader, type HistoryItem } from '../../presentation/historyItems';
+import { isLogbookLoaded } from '../../services/logbook/logbookState';
 import { LogReadingButton } from '../LogReadingButton';
-import { FilterBanner } from './FilterBanner';
-import { FindDialog } from './FindDialog';
+import { openReading } from '../navigation';
+import { FilterBanner } from './find/FilterBanner';
+import { FindDialog } from './find/FindDialog';
 import { HistoryList } from './HistoryList';
 import { HistoryToolbar } from './HistoryToolbar';
-import { MonthDialog } from './MonthDialog';
+import type { SectionedListHandle } from './list/SectionedList';
+import { MonthDialog } from './months/MonthDialog';
+import { SelectedReadingPane } from './SelectedReadingPane';
 import { UndoBanner } from './UndoBanner';
-import { useHistoryItems } from './useHistoryItems';
+import { useHistoryLayout } from './useHistoryLayout';
+import { useHistoryView } from './useHistoryView';
 import { useVisibleTimeline } from './useVisibleTimeline';
 
+type Dialog = { type: 'find' } | { type: 'month'; currentDayMs: number };
+
 export function HistoryPage(): ReactElement {
-  const { isStacked, isLandscapePhone, gap } = useAppearance();
+  const { t } = useLingui();
+  const { syncEngine } = useServices();
+  const { gap, gutter } = useAppearance();
+  const { hasReadingPane, fitsUndoAndToolbar } = useHistoryLayout();
   const timeline = useVisibleTimeline();
+  const view = useHistoryView(timeline);
+  const { filter, matches, selectedReading, isRestored } = view;
   const isLoaded = useLogbookState(isLogbookLoaded);
-  const isEmpty = useLogbookState(isLogbookEmpty);
   const deletedReading = useUndoStore((state) => state.deletedReading);
-  const [filter, setFilter] = useState(EMPTY_FILTER);
-  const [openDialog, setOpenDialog] = useState<'find' | 'month'>();
-  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  const [dialog, setDialog] = useState<Dialog>();
+  const listRef = useRef<SectionedListHandle<HistoryItem>>(null);
+  useEffect(() => syncEngine.requestSync(), [syncEngine]);
   useEffect(() => clearUndo, []);
+  useAnnouncement(isRestored && selectedReading ? t`The reading is restored.` : '');
 
-  const matches = useMemo(() => applyFilter(timeline, filter), [timeline, filter]);
-  const historyItems = useHistoryItems(matches);
-  const isFiltered = isFilterActive(filter);
-  const isFilterPinned = !isStacked && !isLandscapePhone;
-  const text = wording.history;
-
-  const closeDialog = (): void => setOpenDialog(undefined);
-  const filterBanner = isFiltered && (
-    <FilterBanner
-      filter={filter}
-      matchCount={matches.length}
-      onClear={() => setFilter(EMPTY_FILTER)}
-    />
-  );
-  const toolbar = matches.length > 0 && (
-    <HistoryToolbar
-      onChooseMonth={() => setOpenDialog('month')}
-      onGoToToday={() => listRef.current?.scrollToTop({ animated: false })}
-    />
+  const closeDialog = (): void => setDialog(undefined);
+  const openMonthDialog = (): void => {
+    const header = listRef.current?.getHeaderInView();
+    if (header && isDayHeader(header))
+      setDialog({ type: 'month', currentDayMs: header.dayStartMs });
+  };
+  const applyFilter = (newFilter: ReadingFilter): void => {
+    view.changeFilter(newFilter);
+    closeDialog();
+  };
+  const [newestMatch] = matches;
+  const filterBanner = isFilterActive(filter) && (
+    <FilterBanner filter={filter} matches={matches} onClear={() => applyFilter(EMPTY_FILTER)} />
   );
 
   return (
     <ScreenFrame
-      title={text.title}
+      title={t`History`}
       contentType="list"
+      hasTwoColumns={hasReadingPane}
       leadingAction={<BackButton />}
       trailingAction={
         timeline.length > 0 && (
           <ActionButton
             kind="link"
             icon={Search}
-            label={text.find}
-            onPress={() => setOpenDialog('find')}
+            label={t`Find`}
+            onPress={() => setDialog({ type: 'find' })}
           />
         )
       }
-      pinnedContent={
-        <>
-          {deletedReading && <UndoBanner key={deletedReading.id} deletedReading={deletedReading} />}
-          {isFilterPinned && filterBanner}
-          {openDialog && !isLoaded && <LoadingIndicator />}
-        </>
+      pinnedContent={dialog && !isLoaded ? <LoadingIndicator /> : filterBanner}
+      footer={
+        <View style={{ gap, paddingTop: gap }}>
+          {deletedReading && (
+            <UndoBanner
+              key={deletedReading.id}
+              deletedReading={deletedReading}
+              onRestored={view.showRestoredReading}
+            />
+          )}
+          {newestMatch && (fitsUndoAndToolbar || !deletedReading) && (
+            <HistoryToolbar
+              onChooseMonth={openMonthDialog}
+              onGoToToday={() => view.jumpToReading(newestMatch)}
+            />
+          )}
+          {timeline.length === 0 && <LogReadingButton />}
+        </View>
       }
-      footer={timeline.length === 0 ? <LogReadingButton /> : toolbar}
     >
-      <HistoryList
-        // A new filter starts at the top of its results.
-        key={JSON.stringify(filter)}
-        {...historyItems}
-        timeline={timeline}
-        isFiltered={isFiltered}
-        listRef={listRef}
-        header={
-          <View style={{ gap }}>
-            <ScrollingTitle title={text.title} />
-            <StorageNotice />
-            {!isFilterPinned && filterBanner}
-            {isEmpty && (
-              <PageMessage
-                icon={ClipboardList}
-                title={wording.home.emptyTitle}
-                hint={wording.home.emptyHint}
-              />
-            )}
-            {timeline.length > 0 && matches.length === 0 && (
-              <PageMessage icon={SearchX} title={text.noMatchesTitle} hint={text.noMatchesHint} />
-            )}
-          </View>
-        }
-      />
-      {isLoaded && openDialog === 'find' && (
+      <View style={[styles.columns, { gap: gutter }]}>
+        <HistoryList
+          // A new filter starts at the top of its results.
+          key={JSON.stringify(filter)}
+          listRef={listRef}
+          timeline={timeline}
+          filter={filter}
+          matches={matches}
+          highlightedId={hasReadingPane || isRestored ? selectedReading?.id : undefined}
+          highlight={isRestored ? 'restored' : 'selected'}
+          scrollRequest={view.scrollRequest}
+          onPressReading={hasReadingPane ? view.selectReading : openReading}
+        />
+        {hasReadingPane && newestMatch && <SelectedReadingPane reading={selectedReading} />}
+      </View>
+      {isLoaded && dialog?.type === 'find' && (
         <FindDialog
+          timeline={timeline}
           initialFilter={filter}
-          onApply={(chosenFilter) => {
-            setFilter(chosenFilter);
-            closeDialog();
-          }}
+          onApply={applyFilter}
           onCancel={closeDialog}
         />
       )}
-      {isLoaded && openDialog === 'month' && (
+      {isLoaded && dialog?.type === 'month' && (
         <MonthDialog
-          items={historyItems.items}
-          onSelect={(index) => {
-            // The extra point stops rounding from leaving the previous day's header stuck on top.
-            void listRef.current?.scrollToIndex({ index, animated: false, viewOffset: 1 });
+          readings={matches}
+          currentDayMs={dialog.currentDayMs}
+          filterBanner={filterBanner}
+          onSelect={({ newestReading }) => {
+            view.jumpToReading(newestReading);
             closeDialog();
           }}
           onCancel={closeDialog}
@@ -132,3 +134,7 @@ export function HistoryPage(): ReactElement {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+});

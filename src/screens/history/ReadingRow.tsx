@@ -1,72 +1,115 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Watch from 'lucide-react-native/icons/watch';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CategoryChips } from '../../components/CategoryChips';
 import { Icon } from '../../components/Icon';
+import { layout } from '../../components/layoutStyles';
 import { PressTarget } from '../../components/PressTarget';
 import { LargeNumber } from '../../components/ReadingValue';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import { getCategory } from '../../domain/category';
+import { segmentNote } from '../../domain/noteSearch';
 import { getTakenAtMs, type Reading } from '../../domain/reading';
 import { MAX_MGDL } from '../../domain/units';
 import { getValueWidthInEm } from '../../presentation/metrics';
 import { describeHistoryRow } from '../../presentation/readingDescriptions';
+import { estimateTextWidth } from '../../presentation/textFit';
 import { MIN_VALUE_SIZE, RADIUS, SPACE } from '../../presentation/tokens';
-import { wording } from '../../presentation/wording';
-import { openReading } from '../navigation';
+import { Chevron } from './Chevron';
 
+// Row widths, in points per unit of text scale.
+const MIN_WIDTH_FOR_COLUMNS = 280;
+const MIN_WIDTH_FOR_CHEVRON = 330;
 const STACKED_VALUE_WIDTH_FRACTION = 0.42;
+const PADDING_LEFT = 18;
+
+export type RowHighlight = 'selected' | 'restored';
+
+const HIGHLIGHT_LABELS: Record<RowHighlight, MessageDescriptor> = {
+  selected: msg({ message: 'Selected', comment: 'The reading shown beside the list' }),
+  restored: msg({ message: 'Restored', comment: 'The reading that Undo brought back' }),
+};
 
 interface ReadingRowProps {
   reading: Reading;
+  /** The width that the parent gives the row, which decides its layout. */
+  width: number;
   isFirstOfDay: boolean;
   isLastOfDay: boolean;
+  onPress: (id: string) => void;
+  /** Shows the note's text instead of an icon. */
+  showsNote?: boolean;
+  /** The words to mark in the note. */
+  query?: string;
+  highlight?: RowHighlight;
 }
 
-export const ReadingRow = memo(function ReadingRow({
-  reading,
-  isFirstOfDay,
-  isLastOfDay,
-}: ReadingRowProps): ReactElement {
-  const { palette, textScale, readableWidth, isStacked, isNarrow, isWide } = useAppearance();
-  const formatter = useFormatter();
+export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): ReactElement {
+  const {
+    reading,
+    width,
+    isFirstOfDay,
+    isLastOfDay,
+    onPress,
+    showsNote,
+    query = '',
+    highlight,
+  } = props;
   const { valueMgdl, timing, note } = reading;
-  const separator = isNarrow && !isStacked && !isWide ? '\n' : ' · ';
+  const { palette, textScale, bodyTextSize } = useAppearance();
+  const formatter = useFormatter();
+  const isStacked = width / textScale < MIN_WIDTH_FOR_COLUMNS;
+  const isNarrow = width / textScale < MIN_WIDTH_FOR_CHEVRON;
   const valueSize = MIN_VALUE_SIZE * textScale;
   const valueWidth = isStacked
-    ? readableWidth * STACKED_VALUE_WIDTH_FRACTION
+    ? width * STACKED_VALUE_WIDTH_FRACTION
     : Math.ceil(valueSize * getValueWidthInEm(formatter.formatValue(MAX_MGDL)));
+  const time = formatter.formatClockTime(getTakenAtMs(reading));
+  const caption = `${time} · ${formatter.formatTiming(timing)}`;
+  const isCaptionSplit = isStacked
+    ? estimateTextWidth(caption, bodyTextSize) > width - PADDING_LEFT - SPACE.sm
+    : isNarrow;
+  const description = describeHistoryRow(reading, formatter);
+  const highlightLabel = highlight && formatter.formatMessage(HIGHLIGHT_LABELS[highlight]);
+  const corners = [isFirstOfDay && styles.topCorners, isLastOfDay && styles.bottomCorners];
+  const categoryColor = palette.categories[getCategory(valueMgdl, timing)].mark;
 
   return (
     <PressTarget
       testID="reading-row"
       isSummary
-      accessibilityLabel={describeHistoryRow(reading, formatter)}
-      onPress={() => openReading(reading.id)}
+      accessibilityLabel={highlightLabel ? `${description}, ${highlightLabel}` : description}
+      onPress={() => onPress(reading.id)}
       style={[
         styles.row,
-        isFirstOfDay && styles.firstRow,
+        corners,
         isLastOfDay && styles.lastRow,
-        { backgroundColor: palette.card, borderColor: palette.hairline },
+        { backgroundColor: highlight ? palette.tint : palette.card, borderColor: palette.hairline },
       ]}
     >
-      <View
-        style={[
-          styles.bar,
-          { backgroundColor: palette.categories[getCategory(valueMgdl, timing)].mark },
-        ]}
-      />
+      <View style={[styles.categoryBar, { backgroundColor: categoryColor }]} />
+      {highlight && <View style={[styles.outline, corners, { borderColor: palette.selected }]} />}
+      {highlight === 'restored' && (
+        <View style={[layout.row, styles.fullLine]}>
+          <Icon icon={Undo2} color={palette.heading} />
+          <AppText variant="label" color={palette.heading}>
+            {formatter.formatMessage(HIGHLIGHT_LABELS.restored)}
+          </AppText>
+        </View>
+      )}
       <View style={isStacked ? styles.stackedValue : { width: valueWidth }}>
         <LargeNumber
           text={formatter.formatValue(valueMgdl)}
           preferredSize={valueSize}
           maxWidth={valueWidth}
         />
-        <AppText color={palette.secondaryText}>{wording.units[formatter.unit]}</AppText>
+        <AppText color={palette.secondaryText}>{formatter.unitSymbol}</AppText>
       </View>
       <View style={[styles.details, isStacked ? styles.stackedDetails : styles.inlineDetails]}>
         <View style={styles.chipRow}>
@@ -75,15 +118,21 @@ export const ReadingRow = memo(function ReadingRow({
             {reading.source === 'watch' && (
               <Icon testID="watch-mark" icon={Watch} color={palette.secondaryText} />
             )}
-            {note && !isWide ? (
+            {note && !showsNote ? (
               <Icon testID="note-mark" icon={NotebookPen} color={palette.secondaryText} />
             ) : null}
-            {!isNarrow && <Icon icon={ChevronRight} color={palette.secondaryText} />}
+            {!isNarrow && <Chevron />}
           </View>
         </View>
-        <AppText>{`${formatter.formatClockTime(getTakenAtMs(reading))}${separator}${wording.timings[timing]}`}</AppText>
-        {note && isWide ? <AppText color={palette.secondaryText}>{note}</AppText> : null}
+        <AppText>{isCaptionSplit ? caption.replace(' · ', '\n') : caption}</AppText>
       </View>
+      {note && showsNote ? (
+        <View style={styles.fullLine}>
+          <AppText testID="row-note" color={palette.secondaryText}>
+            {query ? segmentNote(note, query) : note}
+          </AppText>
+        </View>
+      ) : null}
     </PressTarget>
   );
 });
@@ -94,24 +143,20 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACE.sm,
-    paddingLeft: 18,
+    paddingLeft: PADDING_LEFT,
     paddingRight: SPACE.sm,
     paddingBottom: SPACE.sm,
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
     overflow: 'hidden',
   },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: {
-    marginBottom: SPACE.sm,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-  bar: { position: 'absolute', left: 0, top: 0, bottom: 0, width: SPACE.sm },
+  // Rows of equal height make the list's estimates exact, so a long jump needs no second pass.
+  lastRow: { borderBottomWidth: 1, paddingBottom: SPACE.sm - 1 },
+  topCorners: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  bottomCorners: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  categoryBar: { position: 'absolute', left: 0, top: 0, bottom: 0, width: SPACE.sm },
+  outline: { position: 'absolute', inset: 0, borderWidth: 3 },
+  fullLine: { width: '100%', paddingTop: SPACE.sm },
   stackedValue: {
     width: '100%',
     flexDirection: 'row',
@@ -129,5 +174,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: SPACE.xs,
   },
-  marks: { flexDirection: 'row' },
+  marks: { flexDirection: 'row', alignItems: 'center' },
 });

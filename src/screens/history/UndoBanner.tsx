@@ -1,4 +1,9 @@
-import type { ReactElement } from 'react';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../components/layoutStyles';
+import { MessageDialog } from '../../components/MessageDialog';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import { useServices } from '../../context/services';
@@ -6,26 +11,62 @@ import { useReloadBlocker } from '../../context/timeZoneReload';
 import { clearUndo } from '../../context/undoStore';
 import { useAsyncAction } from '../../context/useAsyncAction';
 import { getTakenAtMs, type Reading } from '../../domain/reading';
-import { wording } from '../../presentation/wording';
-import { ActionBanner } from './ActionBanner';
+import { SPACE } from '../../presentation/tokens';
+import { getWriteErrorAdvice } from '../../presentation/writeErrorMessage';
+import { Banner, BannerButton, BannerText } from './Banner';
+import { useHistoryLayout } from './useHistoryLayout';
 
-export function UndoBanner({ deletedReading }: { deletedReading: Reading }): ReactElement {
+// In points per unit of text scale. With less, the buttons wrap below the text.
+const MIN_TEXT_WIDTH = 140;
+
+interface UndoBannerProps {
+  deletedReading: Reading;
+  onRestored: (reading: Reading) => void;
+}
+
+export function UndoBanner({ deletedReading, onRestored }: UndoBannerProps): ReactElement {
+  const { t } = useLingui();
   const { commands } = useServices();
   const formatter = useFormatter();
-  const { isStacked } = useAppearance();
-  const [restoreReading, status] = useAsyncAction('history.restoreReading', () =>
-    commands.restoreReading(deletedReading).then(clearUndo),
-  );
+  const { textScale } = useAppearance();
+  const { isCompact } = useHistoryLayout();
+  const [isErrorDismissed, setIsErrorDismissed] = useState(false);
+  const [restoreReading, status, error] = useAsyncAction('history.restoreReading', async () => {
+    setIsErrorDismissed(false);
+    await commands.restoreReading(deletedReading);
+    clearUndo();
+    onRestored(deletedReading);
+  });
   useReloadBlocker(true);
-  const takenAt = formatter.formatDayAndTime(getTakenAtMs(deletedReading));
-  const title = wording.history.formatDeleted(formatter.formatValue(deletedReading.valueMgdl));
+
+  const value = formatter.formatValue(deletedReading.valueMgdl);
+  const title = t`Deleted ${value}`;
+  const takenAtMs = getTakenAtMs(deletedReading);
+  const date = formatter.formatDate(takenAtMs, 'monthDay');
+  const time = formatter.formatClockTime(takenAtMs);
+  useAnnouncement(`${title}. ${formatter.formatDayAndTime(takenAtMs)}`);
   return (
-    <ActionBanner
-      title={status === 'failed' ? wording.history.undoFailed : title}
-      // The banner is pinned, so with large text it must leave room for the list.
-      detail={isStacked ? undefined : takenAt}
-      actionLabel={wording.history.undo}
-      onAction={restoreReading}
-    />
+    <Banner style={layout.wrappingRow}>
+      <View role="status" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * textScale }]}>
+        <BannerText variant="label">{title}</BannerText>
+        {!isCompact && <BannerText>{t`${date}, ${time}`}</BannerText>}
+      </View>
+      <View style={styles.buttons}>
+        <BannerButton label={t`Undo`} onPress={restoreReading} />
+        <BannerButton kind="selected" label={t`Close`} onPress={clearUndo} />
+      </View>
+      {status === 'failed' && !isErrorDismissed && (
+        <MessageDialog
+          title={t`Could not undo`}
+          message={t(getWriteErrorAdvice(error))}
+          onClose={() => setIsErrorDismissed(true)}
+        />
+      )}
+    </Banner>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: 2 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, maxWidth: '100%' },
+});

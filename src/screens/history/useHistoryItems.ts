@@ -1,12 +1,19 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useFormatter } from '../../context/formatter';
 import type { Timeline } from '../../domain/timeline';
-import { buildHistoryItems, type HistoryItems } from '../../presentation/historyItems';
+import {
+  buildHistoryItems,
+  type HistoryItem,
+  type SectionedItems,
+} from '../../presentation/historyItems';
 
 const FIRST_RENDER_READING_COUNT = 50;
 
-/** The first render groups only the newest readings, so it is as quick for any logbook. */
-export function useHistoryItems(timeline: Timeline): HistoryItems {
+/**
+ * The first render groups only the newest readings, so it is as quick for any logbook. FlashList
+ * then estimates the other rows from measured heights instead of its default.
+ */
+export function useHistoryItems(timeline: Timeline): SectionedItems<HistoryItem> {
   const { timeZone } = useFormatter().region;
   const readingLimit = useDeferredValue(Infinity, FIRST_RENDER_READING_COUNT);
   return useMemo(

@@ -1,0 +1,45 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { layout } from '../../../components/layoutStyles';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useAppearance } from '../../../context/appearance';
+import { SPACE } from '../../../presentation/tokens';
+import { Banner, BannerButton, BannerText } from '../Banner';
+import { useFilterSummary, type FilterResult } from './useFilterSummary';
+
+/** Always pinned, so that a search is never mistaken for lost readings. */
+export function FilterBanner(props: FilterResult & { onClear: () => void }): ReactElement {
+  const { t } = useLingui();
+  const { isStacked } = useAppearance();
+  const { title, pinnedDetails, scrollingDetails } = useFilterSummary(props);
+  useAnnouncement([title, ...pinnedDetails, ...scrollingDetails].join('. '));
+  const details = pinnedDetails.map((detail) => <BannerText key={detail}>{detail}</BannerText>);
+  return (
+    <Banner role="status">
+      <View style={layout.row}>
+        <View style={[styles.text, layout.fill]}>
+          <BannerText variant="label">{title}</BannerText>
+          {!isStacked && details}
+        </View>
+        <BannerButton
+          label={t({ message: 'Clear', comment: 'Ends the search' })}
+          onPress={props.onClear}
+        />
+      </View>
+      {isStacked && <View style={styles.text}>{details}</View>}
+    </Banner>
+  );
+}
+
+/** The details that `FilterBanner` has no room for. */
+export function FilterOverflow(props: FilterResult): ReactElement[] {
+  return useFilterSummary(props).scrollingDetails.map((detail) => (
+    <AppText key={detail}>{detail}</AppText>
+  ));
+}
+
+const styles = StyleSheet.create({
+  text: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, paddingVertical: 2 },
+});
