@@ -58,6 +58,10 @@ export function createImportDevice(directory = new MemoryDirectory(), options = 
   return {
     ...device,
     getTimeline,
+    async commitAndSync(readings) {
+      await device.logbook.commitRecords(() => readings);
+      await device.syncEngine.syncNow();
+    },
     planFile,
     commitPlan,
     importFile: async (content, choices) => commitPlan(await planFile(content, choices)),

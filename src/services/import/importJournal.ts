@@ -4,6 +4,7 @@ import type { CoreAdapters } from '../adapters';
 import type { Logbook } from '../logbook/logbook';
 import { parseVersionedJson, serializeVersionedJson } from '../storage';
 
+const JOURNAL_VERSION = 1;
 const PROGRESS_KEY = 'tallydrop:import:progress';
 const UNDO_KEY = 'tallydrop:import:undo';
 
@@ -29,7 +30,7 @@ async function writeEntry(
   entry: object | undefined,
 ): Promise<void> {
   try {
-    if (entry) await adapters.storage.setItem(key, serializeVersionedJson(entry));
+    if (entry) await adapters.storage.setItem(key, serializeVersionedJson(entry, JOURNAL_VERSION));
     else await adapters.storage.removeItem(key);
   } catch (error) {
     adapters.reportError('import.writeJournal', error);
@@ -42,7 +43,10 @@ async function readEntry<Entry>(
   schema: v.GenericSchema<Entry>,
 ): Promise<Entry | undefined> {
   try {
-    const document = parseVersionedJson((await adapters.storage.getItem(key)) ?? '');
+    const document = parseVersionedJson(
+      (await adapters.storage.getItem(key)) ?? '',
+      JOURNAL_VERSION,
+    );
     return document.status === 'current' ? v.parse(schema, document.content) : undefined;
   } catch (error) {
     adapters.reportError('import.readJournal', error);
