@@ -59,7 +59,7 @@ test.describe('on a phone in landscape', () => {
 
   test('the note and Done fit above a system keyboard', async ({ app, page }) => {
     await app.launch({ path: '/log' });
-    await app.tap('Add note');
+    await app.tapFormField('Add note');
     await page.setViewportSize({ width: 667, height: 375 - 200 });
     await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 0.8 });
     await expect(app.getButton('Done')).toBeInViewport({ ratio: 1 });

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Droplet from 'lucide-react-native/icons/droplet';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { PageMessage } from '../../components/PageMessage';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { StorageNotice } from '../../components/StorageNotice';
@@ -12,6 +12,7 @@ import { useEnvironment, useLogbookState } from '../../context/services';
 import { findLastReading } from '../../domain/timeline';
 import { isLogbookEmpty } from '../../services/logbook/logbookState';
 import { ImportButton } from '../import/ImportButton';
+import { InterruptedImportDialog } from '../import/InterruptedImportDialog';
 import { LogReadingButton } from '../LogReadingButton';
 import { ChangeCard } from './ChangeCard';
 import { HomeChart } from './HomeChart';
@@ -20,6 +21,7 @@ import { HomeMenu } from './HomeMenu';
 import { LastReadingHero } from './LastReadingHero';
 import { OptionalContent } from './OptionalContent';
 import { TodayReadings } from './TodayReadings';
+import { useScrollReset } from './useScrollReset';
 
 function EmptyLogbookMessage(): ReactElement {
   const { t } = useLingui();
@@ -41,11 +43,7 @@ export function HomePage(): ReactElement {
   const lastReading = useLogbookState((state) => findLastReading(state.timeline, nowMs));
   const isEmpty = useLogbookState(isLogbookEmpty);
   const backDatedId = useBackDatedSaveStore((state) => state.readingId);
-  const scrollRef = useRef<ScrollView>(null);
-  // With large text, Home may have been left scrolled past what was just saved.
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [lastReading?.id, backDatedId]);
+  const scrollRef = useScrollReset(`${lastReading?.id} ${backDatedId}`);
 
   const summary = (
     <>
@@ -75,6 +73,7 @@ export function HomePage(): ReactElement {
     <ScreenFrame hasTwoColumns contentGap={gap} footer={logButton} scrollRef={scrollRef}>
       <HomeHeader lastReading={lastReading} />
       <StorageNotice />
+      <InterruptedImportDialog />
       {isWide ? (
         <TwoColumns
           first={

@@ -29,6 +29,8 @@ export function TodayReadings({ width }: { width: number }): ReactElement | null
           <ReadingRow
             key={reading.id}
             reading={reading}
+            width={width}
+            onPress={openReading}
             isFirstOfDay={index === 0}
             isLastOfDay={index === listedReadings.length - 1}
           />

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import Database from 'lucide-react-native/icons/database';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -7,7 +8,9 @@ import type { ReactElement } from 'react';
 import { BackButton } from '../../components/BackButton';
 import { TitledPanel } from '../../components/Panel';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import { DeleteAllPanel } from './DeleteAllPanel';
+import { ImportButton } from '../import/ImportButton';
+import { SaveCopyButton } from '../import/SaveCopyButton';
+import { DeleteAllButton } from './deletion/DeleteAllButton';
 import { LinkRow } from './OptionRows';
 import { DisplayOptionsPanel, UnitsPanel } from './PreferencePanels';
 import { SyncPanel } from './SyncPanel';
@@ -18,7 +21,6 @@ export function SettingsPage(): ReactElement {
     <ScreenFrame title={t`Settings`} leadingAction={<BackButton />}>
       <UnitsPanel />
       <DisplayOptionsPanel />
-      <SyncPanel />
       <TitledPanel title={t`This app`} icon={Droplet}>
         <LinkRow icon={Info} label={t`About`} onPress={() => router.navigate('/about')} />
         <LinkRow
@@ -27,7 +29,13 @@ export function SettingsPage(): ReactElement {
           onPress={() => router.navigate('/privacy')}
         />
       </TitledPanel>
-      <DeleteAllPanel />
+      <TitledPanel title={t`Your data`} icon={Database}>
+        <SaveCopyButton />
+        <ImportButton />
+        <DeleteAllButton />
+      </TitledPanel>
+      {/* Last, because its status text changes height by itself. */}
+      <SyncPanel />
     </ScreenFrame>
   );
 }
