@@ -118,7 +118,38 @@ describe('a save', () => {
   });
 });
 
+test('a moved reading stays in its old month of the replica until the new one is written', async () => {
+  const { storage, replica } = await createReplicatedStorage();
+  const { logbook, commands } = await openLogbook(storage);
+  const { setItem } = replica;
+  replica.setItem = (key, value) => (key === OLD_KEY ? rejectCall() : setItem(key, value));
+  await commands.editReading(recentReading, { takenAt: '2020-05-01T08:00:00Z' });
+  await logbook.flushReplica();
+  storage.values.clear();
+  expect(await loadTimeline(storage)).toEqual(allReadings);
+});
+
 describe('a deletion', () => {
+  test('does not reach the primary copy while its replica write is still running', async () => {
+    const { storage, replica } = await createReplicatedStorage();
+    const { commands } = await openLogbook(storage);
+    replica.setItem = () => new Promise(() => undefined);
+    void commands.deleteReading(recentReading.id);
+    await new Promise(setImmediate);
+    expect(JSON.parse(storage.values.get(RECENT_KEY)).records).toEqual([recentReading]);
+  });
+
+  test('also erases the version that an interrupted move left behind', async () => {
+    const { storage } = await createReplicatedStorage();
+    const { commands } = await openLogbook(storage);
+    const { setItem } = storage;
+    storage.setItem = (key, value) => (key === OLD_KEY ? rejectCall() : setItem(key, value));
+    await commands.editReading(oldReadings[2], { takenAt: '2027-01-02T08:00:00Z' });
+    storage.setItem = setItem;
+    await commands.deleteReading(oldReadings[2].id);
+    expect(joinStoredValues(storage)).not.toContain('Cake');
+  });
+
   test('survives the loss of the primary copy when the replica refuses writes', async () => {
     const { storage, replica } = await createReplicatedStorage();
     const { commands } = await openLogbook(storage);
