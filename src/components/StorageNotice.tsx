@@ -9,15 +9,13 @@ import { selectMissingMonths, type MissingMonth } from '../services/logbook/logb
 import { ActionButton } from './ActionButton';
 import { Notice } from './Notice';
 
-const ALL_TIME: TimeRange = { startMs: -Infinity, endMs: Infinity };
-
 interface StorageNoticeProps {
   /** Limits the notice to these months, and shows it for as long as they lack readings. */
   range?: TimeRange;
 }
 
 /** Returns "" when no month in `range` lacks readings for `reason`. */
-function useMonthNames(reason: MissingMonth['reason'], range = ALL_TIME): string {
+function useMonthNames(reason: MissingMonth['reason'], range?: TimeRange): string {
   const formatter = useFormatter();
   return useLogbookState((state) => {
     const months = selectMissingMonths(state, range).filter((month) => month.reason === reason);

@@ -27,14 +27,8 @@ export class SettingsRepository {
   private document: SettingsDocument = {};
   private isLoaded = false;
 
-  private readonly adapters: StorageAdapters;
-
-  constructor(adapters: StorageAdapters | KeyValueStorage) {
-    this.adapters =
-      'storage' in adapters
-        ? adapters
-        : { storage: adapters, replicaStorage: adapters, reportError: () => undefined };
-    this.replicaWriter = new ReplicaWriter(this.adapters);
+  constructor(private readonly adapters: StorageAdapters) {
+    this.replicaWriter = new ReplicaWriter(adapters);
   }
 
   /** Reads storage once. After a rejection, the next call reads again. */

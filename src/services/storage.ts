@@ -17,8 +17,6 @@ export const STORAGE_KEYS = {
   dataLossSignal: 'tallydrop:data-loss',
   legacyMarkerPrefix: 'tallydrop:exists:',
   legacyCorruptionNotice: 'tallydrop:damage-notice',
-  /** Removed whenever local records are dropped, so that the next pull restores them. */
-  syncCursor: 'tallydrop:sync:cursor',
 } as const;
 
 export type StorageErrorCode = 'unreadable' | 'newerVersion' | 'capacityExceeded';

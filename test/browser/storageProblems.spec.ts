@@ -39,6 +39,14 @@ test('a typed reading and the unit survive the loss of the primary storage', asy
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
+test('Delete all leaves no reading in the replica', async ({ app, page }) => {
+  const readReplica = async () => (await callReplicaStore(page, 'getAll')).join();
+  await app.launch({ path: '/settings', readings: [{ note: 'Walk' }] });
+  expect(await readReplica()).toContain('Walk');
+  await app.tap('Delete all data', 'Continue', 'Delete for good', 'OK');
+  expect(await readReplica()).not.toMatch(/Walk|valueMgdl|takenAt/);
+});
+
 test('a corrupt month is named and quarantined, and the rest opens', async ({ app, page }) => {
   await launchWithDecember(app, CORRUPT_JSON, [{ valueMgdl: 112 }]);
   await expect(page.getByRole('alert')).toContainText('December 2026 may be missing');

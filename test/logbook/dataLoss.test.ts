@@ -89,6 +89,12 @@ describe('on storage too full for a quarantine', () => {
     expect(await loadTimeline(storage)).toHaveLength(2);
   });
 
+  test('the corrupt month can be discarded', async () => {
+    const { storage, logbook } = await openOnFullStorage();
+    await logbook.discardUnreadableData();
+    expect(JSON.parse(storage.values.get(OLD_KEY)).records).toEqual([]);
+  });
+
   test('the data loss signal is raised', async () => {
     expect(await hasDataLossSignal((await openOnFullStorage()).logbook)).toBe(true);
   });

@@ -3,7 +3,6 @@ import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { isLive, logRecordSchema, type LogRecord, type Reading } from '../../domain/reading';
 import type { CoreAdapters, Unsubscribe } from '../adapters';
-import { StorageError } from '../storage';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { DataLossSignal } from './dataLossSignal';
 import { migrateLegacyKeys } from './legacyMigration';
@@ -41,7 +40,7 @@ export class Logbook {
   private activeLoad: Promise<void> | undefined;
 
   constructor(private readonly adapters: CoreAdapters) {
-    this.dataLossSignal = new DataLossSignal(adapters.storage);
+    this.dataLossSignal = new DataLossSignal(adapters);
     this.repository = new PartitionRepository(adapters, this.dataLossSignal, (loadedRecords) => {
       if (isLogbookLoaded(this.store.getState())) this.notifyListeners(loadedRecords);
     });
@@ -69,13 +68,6 @@ export class Logbook {
       this.activeLoad = undefined;
     });
     await this.activeLoad;
-  }
-
-  /** Resolves once `getRecord` knows every stored id. Rejects if a partition cannot be loaded. */
-  async requireAllRecords(): Promise<void> {
-    await this.loadRecords();
-    const { loadFailure } = this.store.getState();
-    if (loadFailure) throw new StorageError(loadFailure, `Logbook is incomplete: ${loadFailure}`);
   }
 
   getRecord(id: string): LogRecord | undefined {

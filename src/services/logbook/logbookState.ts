@@ -1,5 +1,7 @@
 import type { Timeline, TimeRange } from '../../domain/timeline';
 
+const ALL_TIME: TimeRange = { startMs: -Infinity, endMs: Infinity };
+
 export type LoadFailure = 'unreadable' | 'newerVersion';
 
 /** A UTC month whose stored readings are not all in the timeline. */
@@ -39,13 +41,13 @@ export function isLogbookIncomplete(state: LogbookState): boolean {
 }
 
 /** Returns the months in `range` that lack readings, whether or not the notice was dismissed. */
-export function selectMissingMonths(state: LogbookState, range: TimeRange): MissingMonth[] {
+export function selectMissingMonths(state: LogbookState, range = ALL_TIME): MissingMonth[] {
   return state.missingMonths.filter(
     ({ startMs, endMs }) => startMs < range.endMs && endMs > range.startMs,
   );
 }
 
 /** Also true when the missing months are unknown. */
-export function isRangeIncomplete(state: LogbookState, range: TimeRange): boolean {
+export function isRangeIncomplete(state: LogbookState, range = ALL_TIME): boolean {
   return state.hasKeyListingFailed || selectMissingMonths(state, range).length > 0;
 }

@@ -192,7 +192,7 @@ export class PartitionRepository {
 
   private async discardPartition(partition: PartitionState): Promise<void> {
     this.dataLossSignal.raise();
-    await this.dataLossSignal.persist();
+    await this.dataLossSignal.tryPersist();
     await this.storage.removePartition(partition.key);
     partition.status = 'loaded';
     partition.metadata = EMPTY_METADATA;
@@ -202,7 +202,9 @@ export class PartitionRepository {
   private async discardUnindexedContent(partition: PartitionState): Promise<void> {
     const { key, metadata } = partition;
     const hasUnreadCopy = this.storage.getUnreadKeys().includes(key);
-    if (hasUnreadCopy || metadata.loss || metadata.newerEntries.length > 0) {
+    const discardsReadings =
+      hasUnreadCopy || metadata.loss !== undefined || metadata.newerEntries.length > 0;
+    if (discardsReadings) {
       this.dataLossSignal.raise();
       this.storage.allowOverwrite(key);
       partition.metadata = { ...metadata, newerEntries: [], loss: undefined };
@@ -210,6 +212,11 @@ export class PartitionRepository {
       partition.needsRepair = true;
       partition.isDirty = true;
     }
-    await this.writer.flushPartition(partition, { isDeletion: true });
+    if (discardsReadings || partition.staleIds.size > 0) {
+      await this.writer.flushPartition(partition, { isDeletion: true });
+    } else {
+      // A pending repair can need space that only the following purge frees.
+      await this.writer.tryFlushPartition(partition, { isDeletion: true });
+    }
   }
 }

@@ -58,7 +58,7 @@ export class PartitionWriter {
   /** Makes the stored value of a dirty partition match the one in memory. */
   async flushPartition(partition: PartitionState, { isDeletion = false } = {}): Promise<void> {
     if (!partition.isDirty) return;
-    await this.prepareOverwrite(partition);
+    await this.prepareOverwrite(partition, isDeletion);
     await this.writeJson(
       partition,
       serializePartition(this.buildContent(partition, [], {})),
@@ -104,13 +104,13 @@ export class PartitionWriter {
   }
 
   /** Rejects unless overwriting `partition` destroys neither unread data nor evidence of a loss. */
-  private async prepareOverwrite(partition: PartitionState): Promise<void> {
+  private async prepareOverwrite(partition: PartitionState, isDeletion: boolean): Promise<void> {
     const { adapters, dataLossSignal } = this.dependencies;
     const failure = getLoadFailure(partition);
     if (failure)
       throw new StorageError(failure, `Cannot write partition ${partition.key}: ${failure}`);
     if (!partition.needsRepair) return;
-    await dataLossSignal.persist();
+    await (isDeletion ? dataLossSignal.tryPersist() : dataLossSignal.persist());
     for (const text of partition.corruptTexts) {
       await quarantineText(adapters, partition.key, text);
       partition.corruptTexts = partition.corruptTexts.slice(1);
@@ -134,7 +134,7 @@ export class PartitionWriter {
     changedIds: readonly string[],
     { isDeletion }: { isDeletion: boolean },
   ): Promise<void> {
-    await this.prepareOverwrite(partition);
+    await this.prepareOverwrite(partition, isDeletion);
     await this.flushStaleVersions(partition.key, changedIds);
     try {
       await this.writeJson(partition, json, isDeletion);

@@ -74,16 +74,6 @@ export class ReadingCommands {
     );
   }
 
-  /** Fresh timestamps make the purge win over every version that other devices hold. */
-  async purgeAllRecords(): Promise<void> {
-    await this.logbook.requireAllRecords();
-    await this.logbook.commitRecords(() =>
-      this.logbook
-        .getAllRecords()
-        .map((record) => toPurgedRecord(record.id, getNextTimestamp(record, this.getNowMs()))),
-    );
-  }
-
   /**
    * Purges exactly `ids`, with timestamps that supersede every version from before `purgedAtMs`.
    * Repeating a call with the same arguments only finishes what is left.
