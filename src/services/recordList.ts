@@ -38,7 +38,7 @@ function createEmptyList(status: RecordList['status']): RecordList {
 }
 
 /** Parses `{ version, records }`, the format of a stored partition and of a cloud file. */
-export function parseRecordList(json: string, supportedVersion?: number): RecordList {
+export function parseRecordList(json: string, supportedVersion: number): RecordList {
   const document = parseVersionedJson(json, supportedVersion);
   if (document.status !== 'current') return createEmptyList(document.status);
   const { records: entries, ...otherFields } = document.content;

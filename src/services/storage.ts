@@ -1,14 +1,12 @@
 import * as v from 'valibot';
 
-/** The subset of AsyncStorage that the app uses. Only single-key writes are atomic on iOS. */
+/** The subset of AsyncStorage that both copies implement. Only single-key writes are atomic on iOS. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
 }
-
-export const FORMAT_VERSION = 1;
 
 export const STORAGE_KEYS = {
   partitionPrefix: 'tallydrop:readings:',
@@ -41,17 +39,14 @@ export type VersionedDocument =
   | { status: 'newerVersion' }
   | { status: 'malformed' };
 
-export function parseVersionedJson(
-  json: string,
-  supportedVersion = FORMAT_VERSION,
-): VersionedDocument {
+export function parseVersionedJson(json: string, supportedVersion: number): VersionedDocument {
   const result = v.safeParse(versionedJsonSchema, json);
   if (!result.success) return { status: 'malformed' };
   const { version, ...content } = result.output;
   return version > supportedVersion ? { status: 'newerVersion' } : { status: 'current', content };
 }
 
-export function serializeVersionedJson(content: object, version = FORMAT_VERSION): string {
+export function serializeVersionedJson(content: object, version: number): string {
   return JSON.stringify({ version, ...content });
 }
 

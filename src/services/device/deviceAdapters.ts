@@ -6,7 +6,7 @@ import type { PlatformAdapters } from '../platformAdapters';
 import { commonAdapters } from './commonAdapters';
 import { deviceFileExchange } from './deviceFileExchange';
 import { deviceReportExporter } from './deviceReportExporter';
-import { fileStorage } from './fileStorage';
+import { createFileStorage } from './fileStorage';
 import { SystemDatePicker } from './SystemDatePicker';
 import { useHardwareKeys } from './useHardwareKeys';
 
@@ -16,7 +16,7 @@ function useSystemTextScale(): number {
 
 export const deviceAdapters: PlatformAdapters = {
   ...commonAdapters,
-  replicaStorage: fileStorage,
+  replicaStorage: createFileStorage(commonAdapters.reportError),
   getScreenSize: () => Dimensions.get('screen'),
   applyTimeZoneChange: () => void reloadAppAsync('Time zone changed'),
   useSystemTextScale,

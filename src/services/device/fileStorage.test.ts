@@ -1,4 +1,4 @@
-import { fileStorage } from './fileStorage';
+import { createFileStorage } from './fileStorage';
 
 const mockReadBytes = jest.fn();
 
@@ -12,6 +12,7 @@ jest.mock('expo-file-system/legacy', () =>
 );
 
 const fileSystem = jest.requireMock('expo-file-system/legacy');
+const fileStorage = createFileStorage(() => undefined);
 const KEY = 'tallydrop:readings:2027-01';
 
 /** Like Android on a full disk, it leaves part of the value in the file. */

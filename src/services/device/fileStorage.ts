@@ -11,6 +11,7 @@ import {
   readDirectoryAsync,
   writeAsStringAsync,
 } from 'expo-file-system/legacy';
+import type { ErrorReporter } from '../errorReporter';
 import type { KeyValueStorage } from '../storage';
 
 const DIRECTORY_URI = `${documentDirectory}replica/`;
@@ -30,14 +31,15 @@ async function getAllKeys(): Promise<string[]> {
     .map((fileName) => fileName.slice(0, -FILE_EXTENSION.length).replaceAll('_', ':'));
 }
 
-async function getItem(key: string): Promise<string | null> {
+async function getItem(key: string, reportError: ErrorReporter): Promise<string | null> {
   const uri = getFileUri(key);
   if (!(await getInfoAsync(uri)).exists) return null;
   // iOS rejects invalid UTF-8. A lossy decode lets the caller salvage and repair the file, and an
   // I/O error rejects again.
-  return readAsStringAsync(uri).catch(async () =>
-    new TextDecoder().decode(await new File(uri).bytes()),
-  );
+  return readAsStringAsync(uri).catch(async (error: unknown) => {
+    reportError('fileStorage.readText', error);
+    return new TextDecoder().decode(await new File(uri).bytes());
+  });
 }
 
 /** Android truncates a file before writing it, so a full disk would destroy the previous value. */
@@ -58,4 +60,6 @@ function removeItem(key: string): Promise<void> {
 }
 
 /** Stores one file for each key in the app's documents directory. Keys must not contain "_". */
-export const fileStorage: KeyValueStorage = { getAllKeys, getItem, setItem, removeItem };
+export function createFileStorage(reportError: ErrorReporter): KeyValueStorage {
+  return { getAllKeys, getItem: (key) => getItem(key, reportError), setItem, removeItem };
+}
