@@ -10,10 +10,15 @@ const THOUSANDS_SEPARATOR_PATTERN = /([1-9]\d*)[.,](?=\d{3}\b)/;
 // Arabic and Persian number pads type these. The last hex digit of each code point is its value.
 const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
-export function parseDayCount(text: string): ParsedDayCount {
-  const normalizedText = text
+/** Converts full-width, Arabic and Persian digits to ASCII. */
+export function normalizeDigits(text: string): string {
+  return text
     .normalize('NFKC')
-    .replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+export function parseDayCount(text: string): ParsedDayCount {
+  const normalizedText = normalizeDigits(text)
     .replace(THOUSANDS_SEPARATOR_PATTERN, '$1')
     .replace(',', '.')
     .trim();
