@@ -1,4 +1,8 @@
-import type { ReportDocument, ReportExporter } from '../../src/services/reportExporter';
+import type {
+  RenderedPdf,
+  ReportDocument,
+  ReportExporter,
+} from '../../src/services/reportExporter';
 
 const FRAME_ID = 'report-frame';
 
@@ -6,15 +10,15 @@ function removeReportFiles(): void {
   document.getElementById(FRAME_ID)?.remove();
 }
 
-/** Opens the browser's print dialog, where the user picks "Save as PDF". */
-async function sharePdf({ html }: ReportDocument): Promise<void> {
+/** The browser's print dialog, with its "Save as PDF", replaces the share sheet. */
+async function renderPdf({ html }: ReportDocument): Promise<RenderedPdf> {
   removeReportFiles();
   const frame = document.createElement('iframe');
   Object.assign(frame, { id: FRAME_ID, hidden: true, srcdoc: html });
   const loaded = new Promise((resolve) => frame.addEventListener('load', resolve));
   document.body.append(frame);
   await loaded;
-  frame.contentWindow?.print();
+  return { openShareSheet: async () => frame.contentWindow?.print() };
 }
 
-export const browserReportExporter: ReportExporter = { sharePdf, removeReportFiles };
+export const browserReportExporter: ReportExporter = { renderPdf, removeReportFiles };

@@ -1,3 +1,4 @@
+import { escape } from 'html-escaper';
 import type { Drawing, DrawingLabel, DrawingPath } from '../chart/drawing';
 
 function renderPath(path: DrawingPath): string {
@@ -8,7 +9,7 @@ function renderPath(path: DrawingPath): string {
 }
 
 function renderLabel({ text, x, y, textAnchor }: DrawingLabel): string {
-  return `<text x="${x}" y="${y}" text-anchor="${textAnchor}">${text}</text>`;
+  return `<text x="${x}" y="${y}" text-anchor="${textAnchor}">${escape(text)}</text>`;
 }
 
 /** Renders inline SVG in which one unit is one point. */

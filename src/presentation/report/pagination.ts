@@ -1,39 +1,38 @@
-import type { Reading } from '../../domain/reading';
-import type { Timeline } from '../../domain/timeline';
-import type { PageSize } from '../../services/reportExporter';
-import { estimateLineCount } from './noteLayout';
-import {
-  CELL_PADDING,
-  FONT_SIZE,
-  FOOTER_HEIGHT,
-  getContentSize,
-  getNoteWidth,
-  LINE_HEIGHT,
-  OVERVIEW_HEIGHT,
-  RULE_WIDTH,
-  TABLE_HEAD_HEIGHT,
-} from './pageLayout';
+import { TABLE_GAP } from './pageLayout';
+import { toTableBlock, type Table } from './tableLayout';
 
-function estimateRowHeight({ note }: Reading, pageSize: PageSize): number {
-  const lineCount = note ? estimateLineCount(note, getNoteWidth(pageSize) / FONT_SIZE) : 1;
-  return lineCount * LINE_HEIGHT + 2 * CELL_PADDING.vertical + RULE_WIDTH;
+const MIN_ROW_COUNT_BELOW_HEADING = 3;
+
+function countFittingRows(table: Table, availableHeight: number): number {
+  let height = toTableBlock({ ...table, rows: [] }).height;
+  for (const [rowIndex, row] of table.rows.entries()) {
+    height += row.height;
+    if (height > availableHeight) return rowIndex;
+  }
+  return table.rows.length;
 }
 
-/** Returns the rows of each page. The first page has none if the overview leaves too little height. */
-export function paginateReadings(readings: Timeline, pageSize: PageSize): Timeline[] {
-  const bodyHeight = getContentSize(pageSize).height - TABLE_HEAD_HEIGHT - FOOTER_HEIGHT;
-  let currentPage: Reading[] = [];
-  let remainingHeight = bodyHeight - OVERVIEW_HEIGHT;
-  const pages = [currentPage];
-  for (const reading of readings) {
-    const rowHeight = estimateRowHeight(reading, pageSize);
-    if (rowHeight > remainingHeight) {
-      currentPage = [];
-      remainingHeight = bodyHeight;
-      pages.push(currentPage);
+/** Returns the parts of `tables` on each page. A table follows the one before on the same page. */
+export function paginateTables(tables: Table[], pageHeight: number): Table[][] {
+  const pages: Table[][] = [];
+  let currentPage: Table[] = [];
+  let remainingHeight = 0;
+  for (const table of tables) {
+    let { rows } = table;
+    while (rows.length > 0) {
+      const smallestPart = { ...table, rows: rows.slice(0, MIN_ROW_COUNT_BELOW_HEADING) };
+      if (toTableBlock(smallestPart).height > remainingHeight) {
+        currentPage = [];
+        pages.push(currentPage);
+        remainingHeight = pageHeight;
+      }
+      // A row that is taller than a page gets a page of its own.
+      const rowCount = Math.max(1, countFittingRows({ ...table, rows }, remainingHeight));
+      const part = { ...table, rows: rows.slice(0, rowCount) };
+      currentPage.push(part);
+      remainingHeight -= toTableBlock(part).height + TABLE_GAP;
+      rows = rows.slice(rowCount);
     }
-    currentPage.push(reading);
-    remainingHeight -= rowHeight;
   }
   return pages;
 }

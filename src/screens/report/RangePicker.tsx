@@ -1,71 +1,53 @@
-import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
-import { LabeledInput } from '../../components/LabeledInput';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppearance } from '../../context/appearance';
-import { parseDayCount, type ParsedDayCount } from '../../domain/dayCountInput';
-import { wording } from '../../presentation/wording';
+import { useFormatter } from '../../context/formatter';
+import { PRESET_DAY_COUNTS } from '../../domain/reportRange';
+import { getCellWidth } from '../../presentation/metrics';
+import { formatDayCount } from '../../presentation/report/reportContent';
+import { CustomRangeFields } from './CustomRangeFields';
+import type { RangeSelection } from './useReportRange';
 
-const RANGE_OPTIONS = [30, 90, 'custom'] as const;
-
-interface RangeSelection {
-  option: (typeof RANGE_OPTIONS)[number];
-  customText: string;
-}
-
-export const DEFAULT_SELECTION: RangeSelection = { option: 30, customText: '30' };
-
-export function resolveDayCount({ option, customText }: RangeSelection): ParsedDayCount {
-  return option === 'custom' ? parseDayCount(customText) : { dayCount: option };
-}
-
-function getOptionLabel(option: RangeSelection['option']): string {
-  return option === 'custom'
-    ? wording.report.customRange
-    : wording.statistics.formatDayCount(option);
-}
-
-function FieldError({ message }: { message: string }): ReactElement {
-  const { palette } = useAppearance();
-  useAnnouncement(message);
-  return (
-    <AppText role="alert" variant="label" color={palette.error}>
-      {message}
-    </AppText>
-  );
-}
+const RANGE_OPTIONS = [...PRESET_DAY_COUNTS, 'custom'] as const;
+type RangeOption = (typeof RANGE_OPTIONS)[number];
 
 interface RangePickerProps {
   selection: RangeSelection;
-  onChange: (selection: RangeSelection) => void;
+  isRangeEmpty: boolean;
 }
 
-export function RangePicker({ selection, onChange }: RangePickerProps): ReactElement {
-  const { isWide } = useAppearance();
-  const { error } = resolveDayCount(selection);
+export function RangePicker(props: RangePickerProps): ReactElement {
+  const { range, selectRange } = props.selection;
+  const { t } = useLingui();
+  const { isNarrow, isWide, readableWidth, gap, textScale } = useAppearance();
+  const formatter = useFormatter();
+  // A remembered custom range must not open the keyboard.
+  const [hasPressedCustom, setHasPressedCustom] = useState(false);
+
+  const selectOption = (option: RangeOption): void => {
+    if (option !== 'custom') {
+      selectRange({ type: 'preset', dayCount: option });
+    } else if (range.type === 'preset') {
+      setHasPressedCustom(true);
+      selectRange({ type: 'dayCount', text: String(range.dayCount) });
+    }
+  };
+  const columnCount = isNarrow && !isWide ? 2 : RANGE_OPTIONS.length;
+  const choiceWidth = getCellWidth(readableWidth, columnCount, gap);
   return (
     <>
       <ChoiceGroup
-        accessibilityLabel={wording.statistics.rangeGroup}
+        accessibilityLabel={t`Days to show`}
         options={RANGE_OPTIONS}
-        selectedOption={selection.option}
-        onSelect={(option) => onChange({ ...selection, option })}
-        getLabel={getOptionLabel}
-        columnCount={isWide ? RANGE_OPTIONS.length : 2}
+        selectedOption={range.type === 'preset' ? range.dayCount : 'custom'}
+        onSelect={selectOption}
+        getLabel={(option) => (option === 'custom' ? t`Custom` : formatDayCount(option, formatter))}
+        columnCount={columnCount}
+        minCellWidth={choiceWidth / textScale}
+        fitWidth={choiceWidth}
       />
-      {selection.option === 'custom' && (
-        <LabeledInput
-          label={wording.report.dayCountField}
-          labelAccessory={error && <FieldError message={wording.report.dayCountErrors[error]} />}
-          value={selection.customText}
-          onChangeText={(customText) => onChange({ ...selection, customText })}
-          inputMode="numeric"
-          enterKeyHint="done"
-          autoFocus
-          selectTextOnFocus
-        />
-      )}
+      {range.type !== 'preset' && <CustomRangeFields {...props} autoFocus={hasPressedCustom} />}
     </>
   );
 }

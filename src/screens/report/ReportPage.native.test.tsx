@@ -1,22 +1,35 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createStore } from 'zustand/vanilla';
-import { buildFormatter, buildPeriod, listDailyFields } from '../../../test/support/periodFixtures';
+import { buildFormatter } from '../../../test/support/buildFormatter';
+import { createStorageAdapters } from '../../../test/support/memoryStorage';
+import { buildTimeline, listDailyFields } from '../../../test/support/periodFixtures';
 import { AppearanceProvider } from '../../context/appearance';
 import { FormatterProvider } from '../../context/formatter';
 import { ServicesContext } from '../../context/services';
+import { SettingsRepository } from '../../services/settings';
 import { ReportPage } from './ReportPage';
 
 jest.mock('expo-router', () => ({ router: { back: jest.fn() } }));
 jest.useFakeTimers();
 
-function renderReportPage({ sharePdf = jest.fn(), loadPhase = 'complete' } = {}) {
+const TIMEOUT_MS = 21_000;
+
+function renderReportPage({ loadPhase = 'complete' } = {}) {
   const { region, todayStartMs } = buildFormatter();
-  const timeline = buildPeriod(listDailyFields(5)).readings;
+  const timeline = buildTimeline(listDailyFields(5));
+  const openShareSheet = jest.fn().mockResolvedValue();
+  const renderPdf = jest.fn().mockResolvedValue({ openShareSheet });
+  const settings = new SettingsRepository(createStorageAdapters());
   const services = {
-    adapters: { useSystemTextScale: () => 1, reportExporter: { sharePdf } },
-    logbook: { store: createStore(() => ({ loadPhase, timeline })) },
-    settings: { store: createStore(() => ({ unitMode: 'auto', largeText: false })) },
+    adapters: {
+      useSystemTextScale: () => 1,
+      reportError: jest.fn(),
+      reportExporter: { renderPdf },
+    },
+    logbook: { store: createStore(() => ({ loadPhase, timeline, missingMonths: [] })) },
+    settings,
     environment: { store: createStore(() => ({ region, nowMs: todayStartMs })) },
   };
   render(
@@ -30,37 +43,101 @@ function renderReportPage({ sharePdf = jest.fn(), loadPhase = 'complete' } = {})
       </SafeAreaInsetsContext>
     </ServicesContext>,
   );
+  return { renderPdf, openShareSheet, settings };
 }
 
-function pressShareButton() {
-  const button = screen.getByRole('button', { name: 'Share PDF' });
-  return act(async () => fireEvent.press(button, { nativeEvent: {} }));
+function pressControl(name, role = 'button') {
+  const control = screen.getByRole(role, { name });
+  return act(async () => fireEvent.press(control, { nativeEvent: {} }));
 }
-
-test('the chart is one image with an accessibility label', () => {
-  renderReportPage();
-  expect(screen.getByRole('img', { name: /^Line chart of 5 readings/ })).toBeOnTheScreen();
-});
 
 test('offers neither figures nor a PDF until the whole logbook is loaded', () => {
   renderReportPage({ loadPhase: 'recent' });
-  expect(screen.queryByTestId('average-tile')).toBeNull();
+  expect(screen.queryByTestId('average-figure')).toBeNull();
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
 });
 
-test('the button is busy until the exporter resolves', async () => {
-  let resolveShare;
-  renderReportPage({ sharePdf: () => new Promise((resolve) => (resolveShare = resolve)) });
-  await pressShareButton();
-  expect(screen.getByRole('button', { name: 'Making PDF…' })).toBeDisabled();
-  await act(async () => resolveShare());
+describe('while the print engine does not respond', () => {
+  let mocks;
+  let resolveRender;
+
+  beforeEach(async () => {
+    mocks = renderReportPage();
+    mocks.renderPdf.mockReturnValueOnce(new Promise((resolve) => (resolveRender = resolve)));
+    await pressControl('Share PDF');
+  });
+
+  test('the button is busy', () => {
+    expect(screen.getByRole('button', { name: 'Making PDF…' })).toBeDisabled();
+  });
+
+  test('the export times out with a message', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(TIMEOUT_MS));
+    expect(screen.getByText(/^The PDF took too long/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
+  });
+
+  test('a PDF that arrives after the timeout is not shared', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(TIMEOUT_MS));
+    await act(async () => resolveRender({ openShareSheet: mocks.openShareSheet }));
+    expect(mocks.openShareSheet).not.toHaveBeenCalled();
+  });
+});
+
+test('a share sheet that stays open neither times out nor blocks the button', async () => {
+  renderReportPage().openShareSheet.mockReturnValue(new Promise(() => undefined));
+  await pressControl('Share PDF');
+  await act(() => jest.advanceTimersByTimeAsync(TIMEOUT_MS));
+  expect(screen.queryByText(/took too long/)).toBeNull();
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
 });
 
-test('a failure shows a message until a retry succeeds', async () => {
-  renderReportPage({ sharePdf: jest.fn().mockRejectedValueOnce(new Error('Disk full')) });
-  await pressShareButton();
-  expect(screen.getByText('The PDF could not be shared. Please try again.')).toBeOnTheScreen();
-  await pressShareButton();
-  expect(screen.queryByText(/could not be shared/)).toBeNull();
+describe.each(['renderPdf', 'openShareSheet'])('after %s fails', (stepName) => {
+  let mocks;
+
+  beforeEach(async () => {
+    mocks = renderReportPage();
+    mocks[stepName].mockRejectedValueOnce(new Error('Disk full'));
+    await pressControl('Share PDF');
+  });
+
+  test('a message is shown', () => {
+    expect(screen.getByText('The PDF could not be shared. Please try again.')).toBeOnTheScreen();
+  });
+
+  test('a successful retry removes the message', async () => {
+    await pressControl('Share PDF');
+    expect(screen.queryByText(/could not be shared/)).toBeNull();
+  });
+
+  test('a change of range removes the message', async () => {
+    await pressControl('90 days', 'radio');
+    expect(screen.queryByText(/could not be shared/)).toBeNull();
+  });
+
+  test('no report date is stored', () => {
+    expect(mocks.settings.store.getState().reportPreferences).toEqual({});
+  });
+});
+
+describe('with a typed name', () => {
+  let settings;
+
+  beforeEach(async () => {
+    ({ settings } = renderReportPage());
+    await pressControl('Add name and date of birth');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Ada Okafor');
+  });
+
+  test('system Back asks before discarding it', () => {
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  test('a failed write shows a message and keeps the text', async () => {
+    jest.spyOn(settings, 'updateSettings').mockRejectedValue(new Error('Disk full'));
+    await pressControl('Save');
+    expect(screen.getByText(/^This could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Ada Okafor')).toBeOnTheScreen();
+  });
 });

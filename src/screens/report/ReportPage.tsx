@@ -1,6 +1,7 @@
+import { useLingui } from '@lingui/react/macro';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BackButton } from '../../components/BackButton';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
@@ -11,12 +12,14 @@ import { StorageNotice } from '../../components/StorageNotice';
 import { useAppearance } from '../../context/appearance';
 import { useLogbookState } from '../../context/services';
 import type { Reading } from '../../domain/reading';
-import { wording } from '../../presentation/wording';
-import { isLogbookIncomplete, isLogbookLoaded } from '../../services/logbook/logbookState';
+import { isLogbookLoaded, isRangeIncomplete } from '../../services/logbook/logbookState';
+import { PatientDialog } from './PatientDialog';
 import { PreviewRow } from './PreviewRow';
-import { DEFAULT_SELECTION, RangePicker, resolveDayCount } from './RangePicker';
-import { ReportSummary } from './ReportSummary';
+import { RangePicker } from './RangePicker';
+import { PreviewFooter, PreviewHeader } from './ReportPreview';
 import { SharePdfButton } from './SharePdfButton';
+import { useReportLayout } from './useReportLayout';
+import { useReportRange } from './useReportRange';
 
 function renderRow({ item }: ListRenderItemInfo<Reading>): ReactElement {
   return <PreviewRow reading={item} />;
@@ -27,19 +30,25 @@ function getRowKey(reading: Reading): string {
 }
 
 export function ReportPage(): ReactElement {
+  const { t } = useLingui();
   const { gap, gutter } = useAppearance();
+  const selection = useReportRange();
+  const period = usePeriod(selection.resolvedRange.dayCount);
+  const report = useReportLayout(period);
   const isLoaded = useLogbookState(isLogbookLoaded);
-  const isIncomplete = useLogbookState(isLogbookIncomplete);
-  const [selection, setSelection] = useState(DEFAULT_SELECTION);
-  const period = usePeriod(resolveDayCount(selection).dayCount);
-  const text = wording.report;
+  const isRangeEmpty = useLogbookState(
+    (state) => period?.readings.length === 0 && !isRangeIncomplete(state, period.range),
+  );
+  const [isPatientDialogOpen, setIsPatientDialogOpen] = useState(false);
+  const openPatientDialog = useCallback(() => setIsPatientDialogOpen(true), []);
+  const title = t`Report`;
 
   return (
     <ScreenFrame
-      title={text.title}
+      title={title}
       contentType="list"
       leadingAction={<BackButton />}
-      footer={<SharePdfButton period={period} />}
+      footer={<SharePdfButton report={report} range={selection.range} />}
     >
       <FlashList
         testID="report-preview"
@@ -50,18 +59,24 @@ export function ReportPage(): ReactElement {
         // Anchoring to a row would scroll the range picker away when the summary changes height.
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
-          <View style={{ gap: gutter, paddingVertical: gap }}>
-            <ScrollingTitle title={text.title} />
-            <StorageNotice />
-            <RangePicker selection={selection} onChange={setSelection} />
+          <View style={{ gap: gutter, paddingTop: gap }}>
+            <ScrollingTitle title={title} />
+            <RangePicker selection={selection} isRangeEmpty={isRangeEmpty} />
+            {period && <StorageNotice range={period.range} />}
             {!isLoaded && <LoadingIndicator />}
-            {period && period.readings.length > 0 && <ReportSummary period={period} />}
-            {period?.readings.length === 0 && !isIncomplete && (
-              <PageMessage icon={FileText} title={text.emptyTitle} hint={text.emptyHint} />
+            {report && <PreviewHeader report={report} onEditPatient={openPatientDialog} />}
+            {isRangeEmpty && (
+              <PageMessage
+                icon={FileText}
+                title={t`No readings in these days`}
+                hint={t`Choose more days, or log a reading first.`}
+              />
             )}
           </View>
         }
+        ListFooterComponent={report && <PreviewFooter report={report} />}
       />
+      {isPatientDialogOpen && <PatientDialog onClose={() => setIsPatientDialogOpen(false)} />}
     </ScreenFrame>
   );
 }

@@ -21,6 +21,11 @@ async function writePrintedFile({ html }) {
   return { uri: file.uri, numberOfPages: 1 };
 }
 
+async function sharePdf(document) {
+  const pdf = await deviceReportExporter.renderPdf(document);
+  await pdf.openShareSheet();
+}
+
 function listReportFileNames() {
   const directory = new Directory(Paths.cache, 'Print');
   return directory.exists ? directory.list().map((file) => file.name) : [];
@@ -33,7 +38,7 @@ beforeEach(() => {
 });
 
 test('prints at the page size of the document, without the system text zoom', async () => {
-  await deviceReportExporter.sharePdf(DOCUMENT);
+  await sharePdf(DOCUMENT);
   expect(printToFileAsync).toHaveBeenCalledWith({
     html: DOCUMENT.html,
     width: 595,
@@ -43,7 +48,7 @@ test('prints at the page size of the document, without the system text zoom', as
 });
 
 test('shares the printed file as a PDF under its dated name', async () => {
-  await deviceReportExporter.sharePdf(DOCUMENT);
+  await sharePdf(DOCUMENT);
   const [uri, options] = shareAsync.mock.lastCall;
   expect(uri).toMatch(/^file:.*\/report-2027-01-07\.pdf$/);
   expect(await new File(uri).text()).toBe(DOCUMENT.html);
@@ -53,14 +58,14 @@ test('shares the printed file as a PDF under its dated name', async () => {
 test.each([DOCUMENT.fileName, 'report-2027-01-08.pdf'])(
   'a second report named %s replaces the first',
   async (fileName) => {
-    await deviceReportExporter.sharePdf(DOCUMENT);
-    await deviceReportExporter.sharePdf({ ...DOCUMENT, fileName });
+    await sharePdf(DOCUMENT);
+    await sharePdf({ ...DOCUMENT, fileName });
     expect(listReportFileNames()).toEqual([fileName]);
   },
 );
 
 test('removeReportFiles deletes a shared report', async () => {
-  await deviceReportExporter.sharePdf(DOCUMENT);
+  await sharePdf(DOCUMENT);
   deviceReportExporter.removeReportFiles();
   expect(listReportFileNames()).toEqual([]);
 });
@@ -73,11 +78,11 @@ test('removeReportFiles deletes a file that was printed but never renamed', asyn
 
 test('rejects without sharing when printing fails', async () => {
   printToFileAsync.mockRejectedValue(new Error('PdfNotRenderedException'));
-  await expect(deviceReportExporter.sharePdf(DOCUMENT)).rejects.toThrow('PdfNotRendered');
+  await expect(sharePdf(DOCUMENT)).rejects.toThrow('PdfNotRendered');
   expect(shareAsync).not.toHaveBeenCalled();
 });
 
 test('rejects when the share sheet cannot open', async () => {
   shareAsync.mockRejectedValue(new Error('SharingFailedException'));
-  await expect(deviceReportExporter.sharePdf(DOCUMENT)).rejects.toThrow('SharingFailed');
+  await expect(sharePdf(DOCUMENT)).rejects.toThrow('SharingFailed');
 });

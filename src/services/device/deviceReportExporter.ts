@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { ReportDocument, ReportExporter } from '../reportExporter';
+import type { RenderedPdf, ReportDocument, ReportExporter } from '../reportExporter';
 
 // expo-print writes to this cache subdirectory on both platforms.
 const PRINT_DIRECTORY_NAME = 'Print';
@@ -11,13 +11,17 @@ function removeReportFiles(): void {
   if (directory.exists) directory.delete();
 }
 
-async function sharePdf({ html, fileName, pageSize }: ReportDocument): Promise<void> {
-  // The receiving app may read the file after the sheet closes, so it stays until the next report.
-  removeReportFiles();
-  const { uri } = await printToFileAsync({ html, ...pageSize, textZoom: 100 });
+async function shareFile(uri: string, fileName: string): Promise<void> {
   const namedFile = new File(Paths.cache, PRINT_DIRECTORY_NAME, fileName);
   await new File(uri).move(namedFile);
   await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }
 
-export const deviceReportExporter: ReportExporter = { sharePdf, removeReportFiles };
+async function renderPdf({ html, fileName, pageSize }: ReportDocument): Promise<RenderedPdf> {
+  // The receiving app may read the file after the sheet closes, so it stays until the next report.
+  removeReportFiles();
+  const { uri } = await printToFileAsync({ html, ...pageSize, textZoom: 100 });
+  return { openShareSheet: () => shareFile(uri, fileName) };
+}
+
+export const deviceReportExporter: ReportExporter = { renderPdf, removeReportFiles };

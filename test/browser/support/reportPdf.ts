@@ -2,7 +2,9 @@ import { extractText, getDocumentProxy } from 'unpdf';
 
 /** Runs inside the report. Text extraction cannot see overlap, so this compares boxes. */
 function findOverflows() {
-  const overflowingElements = [...document.querySelectorAll('td, th, .overview')].filter(
+  const overflowingElements = [
+    ...document.querySelectorAll('td, th, .tile, .summary, footer'),
+  ].filter(
     (element) =>
       element.scrollWidth > element.clientWidth + 1 ||
       element.scrollHeight > element.clientHeight + 1,
@@ -32,4 +34,22 @@ export async function exportReportPdf(app) {
     pageSize: [Math.round(width), Math.round(height)],
     overflows: await reportPage.evaluate(findOverflows),
   };
+}
+
+export async function enterDayCount(app, text) {
+  await app.tap('Custom');
+  await app.page.getByRole('textbox', { name: 'Number of days' }).fill(text);
+}
+
+/** `textsByLabel` maps the labels of the open dialog's fields to what is typed into them. */
+export async function fillPatientForm(app, textsByLabel) {
+  for (const [name, text] of Object.entries(textsByLabel)) {
+    await app.page.getByRole('textbox', { name, exact: true }).fill(text);
+  }
+}
+
+export async function submitPatientForm(app, textsByLabel) {
+  await app.tap('Add name and date of birth');
+  await fillPatientForm(app, textsByLabel);
+  await app.tap('Save');
 }

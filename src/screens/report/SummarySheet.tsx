@@ -1,0 +1,66 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText, Heading } from '../../components/AppText';
+import { useAppearance } from '../../context/appearance';
+import { useFormatter } from '../../context/formatter';
+import { describeDates } from '../../presentation/report/periodDescriptions';
+import {
+  describeBirthDate,
+  describeMissingMonths,
+  REPORT_LABELS,
+} from '../../presentation/report/reportContent';
+import type { ReportLayout } from '../../presentation/report/reportDocument';
+import { Sheet, SheetFooter, SheetHeader } from './Sheet';
+import {
+  CategoriesSection,
+  ChartSections,
+  KeyFiguresSection,
+  LowsSection,
+  TimingsSection,
+} from './SummarySections';
+
+export interface SummarySheetProps {
+  report: ReportLayout;
+  onEditPatient: () => void;
+}
+
+/** Page 1 of the report, at the app's text sizes. */
+export function SummarySheet({ report, onEditPatient }: SummarySheetProps): ReactElement {
+  const { content, pageCount } = report;
+  const { period, figures, patientName, birthDate, missingMonths } = content;
+  const { t } = useLingui();
+  const { palette } = useAppearance();
+  const formatter = useFormatter();
+  const disclaimer = formatter.formatMessage(REPORT_LABELS.disclaimer);
+  return (
+    <Sheet>
+      <SheetHeader>
+        <Heading variant="title">{formatter.formatMessage(REPORT_LABELS.title)}</Heading>
+        <AppText testID="report-dates">{describeDates(period, formatter)}</AppText>
+        {patientName ? <AppText variant="label">{patientName}</AppText> : null}
+        {birthDate ? <AppText>{describeBirthDate(birthDate, formatter)}</AppText> : null}
+        <ActionButton
+          kind="tinted"
+          label={
+            patientName || birthDate
+              ? t`Change name or date of birth`
+              : t`Add name and date of birth`
+          }
+          onPress={onEditPatient}
+        />
+        {missingMonths && (
+          <AppText variant="label" color={palette.error}>
+            {describeMissingMonths(missingMonths, formatter)}
+          </AppText>
+        )}
+      </SheetHeader>
+      <KeyFiguresSection content={content} />
+      <TimingsSection rows={figures.timingSummary.rows} />
+      <CategoriesSection content={content} />
+      <ChartSections period={period} />
+      {figures.lows.length > 0 && <LowsSection lows={figures.lows} />}
+      <SheetFooter firstPage={1} lastPage={1} pageCount={pageCount} text={disclaimer} />
+    </Sheet>
+  );
+}
