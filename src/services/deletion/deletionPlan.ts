@@ -7,7 +7,7 @@ import type { SettingsRepository } from '../settings';
 import { selectWinningVersions } from '../sync/merge';
 import type { TransferOptions } from '../sync/pullPages';
 import type { SyncEngine } from '../sync/syncEngine';
-import { CloudError } from '../sync/syncStore';
+import { AccountMissingError } from '../sync/syncStore';
 import type { WatchInbox } from '../watch/watchInbox';
 
 export interface DeletionDependencies {
@@ -49,8 +49,7 @@ async function pullAndChooseScope(
   } catch (error) {
     if (options.signal?.aborted) throw error;
     adapters.reportError('deletion.pullWholeCloud', error);
-    isAccountMissing =
-      error instanceof CloudError && ['signedOut', 'needsAccount'].includes(error.code);
+    isAccountMissing = error instanceof AccountMissingError;
   }
   const hasNeverSynced = syncEngine.localState.metadata.getAccountId() === null;
   return isAccountMissing && hasNeverSynced ? 'device' : 'deviceExceptCloud';

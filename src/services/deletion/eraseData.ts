@@ -34,12 +34,11 @@ async function removeFromDevice(
   { scope }: DeletionIntent,
   recordIds: readonly string[],
 ): Promise<void> {
+  await syncEngine.localState.clearCursor();
   await syncEngine.localState.removeRecords(recordIds);
   if (scope === 'deviceExceptCloud') {
     await settings.updateSettings({ syncEnabled: false, lastSyncAt: null });
   }
-  await syncEngine.localState.loadState();
-  await syncEngine.localState.clearCursor();
 }
 
 /** The local part of a deletion. It is idempotent, and frees space before it needs any. */

@@ -84,7 +84,9 @@ export class LocalSyncState {
     await this.metadata.bindAccount(accountId);
   }
 
+  /** Needs neither `loadState` nor free space. */
   async clearCursor(): Promise<void> {
+    await this.cursorStorage.loadCursor();
     await this.cursorStorage.removeEntries(Array.from(this.cursorStorage.getCursor().keys()));
     this.unstoredRecords.clear();
     this.problemsByFileId.clear();

@@ -8,17 +8,12 @@ import type { TransferOptions } from './pullPages';
 import type { SyncDependencies } from './syncDependencies';
 import { createSyncRun, type SyncRun } from './syncRun';
 import { POLL_INTERVAL_MS, SyncScheduler } from './syncScheduler';
-import { SyncStatePublisher, type SyncState as EngineState } from './syncState';
-import { CloudError, type AccountChoice } from './syncStore';
-
-/** The statuses that presentation/wording/sync.ts knows. Remove it with that file. */
-export interface SyncState {
-  status: Exclude<EngineState['status'], 'purgesHeld' | 'updateRequired' | 'cloudUnreadable'>;
-}
+import { SyncStatePublisher, type SyncState } from './syncState';
+import { AccountMissingError, CloudError, type AccountChoice } from './syncStore';
 
 /** Runs one sync at a time and publishes its state. */
 export class SyncEngine {
-  readonly store: StoreApi<EngineState>;
+  readonly store: StoreApi<SyncState>;
   /** Other services may change it only while sync is suspended. */
   readonly localState: LocalSyncState;
   private readonly mutex = new Mutex();
@@ -159,7 +154,7 @@ export class SyncEngine {
       if (!signal.aborted) publisher.publishState(outcome);
     } catch (error) {
       if (signal.aborted) return;
-      adapters.reportError('sync.syncRecords', error);
+      if (!(error instanceof AccountMissingError)) adapters.reportError('sync.syncRecords', error);
       const isCloudError = error instanceof CloudError;
       scheduler.scheduleRetry(isCloudError ? error.retryAfterMs : 0);
       publisher.publishState(isCloudError ? error.code : 'storageFailed');

@@ -65,9 +65,12 @@ export class CloudError extends Error {
   }
 }
 
+/** An ordinary state of a device, not a fault. */
+export class AccountMissingError extends CloudError {}
+
 export function requireAccountId(account: AccountStatus): string {
   if (account.state === 'signedIn') return account.accountId;
-  throw new CloudError(account.state, `Account state is ${account.state}`);
+  throw new AccountMissingError(account.state, `Account state is ${account.state}`);
 }
 
 /**
