@@ -1,4 +1,5 @@
 import { greatest } from 'd3-array';
+import { getTimingGroup, TIMING_GROUPS } from './category';
 import { TIMINGS, type Timing } from './reading';
 import { getRecentDaysRange, selectRange, type Timeline, type TimeRange } from './timeline';
 
@@ -24,6 +25,14 @@ export function filterPeriod(period: Period, timing: TimingFilter): Period {
   if (timing === 'Any') return period;
   const readings = period.readings.filter((reading) => reading.timing === timing);
   return { ...period, timing, readings };
+}
+
+/** Returns one period for each timing group that has readings. */
+export function splitByTimingGroup(period: Period): Period[] {
+  return TIMING_GROUPS.map((group) => ({
+    ...period,
+    readings: period.readings.filter(({ timing }) => getTimingGroup(timing) === group),
+  })).filter(({ readings }) => readings.length > 0);
 }
 
 export function hasTrend({ readings }: Period): boolean {

@@ -11,7 +11,7 @@ export const TARGET_LIMITS = [
 ] as const;
 export type TargetLimit = (typeof TARGET_LIMITS)[number];
 
-/** From this value on the app tells people to follow their care plan, so no target is higher. */
+/** A higher limit is taken for a typing error. */
 export const MAX_TARGET_MGDL = 300;
 
 /** `otherMgdl` is the limit that the typed one contradicts. */

@@ -70,10 +70,3 @@ export function listLegendEntries(layout: ChartLayout): LegendEntry[] {
     addEntry(getTargetLabel(targetRange, formatter), drawTargetLines([centerLine], style));
   return entries;
 }
-
-/** @deprecated Use `Chart.legend`. */
-export function buildLegend(
-  ..._: unknown[]
-): { swatch: Drawing; title: string; detail?: string }[] {
-  return [];
-}

@@ -73,10 +73,10 @@ function listAveragePoints(
   });
 }
 
-/** Markers shrink as they get denser. Lows keep their size and are painted last. */
+/** Dense markers shrink to a constant total area. Lows keep their size and are painted last. */
 function drawReadingMarkers(layout: ChartLayout): DrawingPath[] {
   const { period, outliers, style } = layout;
-  const fittingScale = getReadingSpacing(layout) / SPACING_FOR_FULL_SIZE_MARKERS;
+  const fittingScale = Math.sqrt(getReadingSpacing(layout) / SPACING_FOR_FULL_SIZE_MARKERS);
   const scale = Math.max(MIN_MARKER_SCALE, Math.min(fittingScale, 1));
   const scaledStyle = { ...style, lineWidth: style.lineWidth * scale };
   const inliers = period.readings.filter((reading) => !outliers.includes(reading));

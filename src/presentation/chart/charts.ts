@@ -4,10 +4,9 @@ import {
   getTimingGroup,
   LOW_LIMIT_MGDL,
   THRESHOLDS,
-  TIMING_GROUPS,
   type TimingGroup,
 } from '../../domain/category';
-import type { Period } from '../../domain/period';
+import { splitByTimingGroup, type Period } from '../../domain/period';
 import { TIMING_LABELS } from '../messages';
 import { drawTimeAxis, drawValueAxis } from './chartAxes';
 import { describeChart } from './chartDescription';
@@ -66,10 +65,11 @@ function drawChart(layout: ChartLayout): Drawing {
 /** Returns one chart for each timing group that has readings in `period`. */
 export function buildCharts(period: Period, options: ChartOptions): Chart[] {
   const { formatter } = options;
-  return TIMING_GROUPS.flatMap((group) => {
-    const readings = period.readings.filter(({ timing }) => getTimingGroup(timing) === group);
-    if (!readings[0]) return [];
-    const layout = createChartLayout({ ...period, readings }, readings[0].timing, options);
+  return splitByTimingGroup(period).flatMap((groupPeriod) => {
+    const timing = groupPeriod.readings[0]?.timing;
+    if (!timing) return [];
+    const group = getTimingGroup(timing);
+    const layout = createChartLayout(groupPeriod, timing, options);
     const title = period.timing === 'Any' ? GROUP_TITLES[group] : TIMING_LABELS[period.timing];
     return {
       group,

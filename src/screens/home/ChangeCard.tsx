@@ -25,13 +25,14 @@ export function ChangeCard(): ReactElement | null {
 
   const { title, comparison } = describeChangeCard(change, formatter);
   const colors = { backgroundColor: palette.card, borderColor: palette.hairline };
+  const padding = { paddingHorizontal: gutter, paddingVertical: gutter / 2 };
   return (
     <PressTarget
       isSummary
       testID="change-card"
       accessibilityLabel={`${title}: ${formatter.formatValueWithUnit(change.averageMgdl)}. ${comparison}.`}
       onPress={() => router.navigate('/trends')}
-      style={[styles.card, colors, { paddingHorizontal: gutter }]}
+      style={[styles.card, colors, padding]}
     >
       <View style={[layout.row, styles.titleRow]}>
         <AppText variant="label" color={palette.heading}>
@@ -54,7 +55,7 @@ export function ChangeCard(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: BORDER_WIDTH, borderRadius: RADIUS.card, paddingVertical: SPACE.sm },
+  card: { borderWidth: BORDER_WIDTH, borderRadius: RADIUS.card },
   titleRow: { justifyContent: 'space-between' },
   figureRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
 });

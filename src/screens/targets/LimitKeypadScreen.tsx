@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { FooterButton } from '../../components/FooterButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -55,7 +55,7 @@ export function LimitKeypadScreen({ form, leadingAction }: LimitKeypadScreenProp
   useAnnouncement(labelText);
 
   const label = (
-    <View style={[styles.label, labelBox]}>
+    <View style={[labelBox, { justifyContent: isLandscape ? 'center' : 'flex-end' }]}>
       <Heading fitBox={labelBox}>{labelText}</Heading>
     </View>
   );
@@ -93,7 +93,3 @@ export function LimitKeypadScreen({ form, leadingAction }: LimitKeypadScreenProp
     />
   );
 }
-
-const styles = StyleSheet.create({
-  label: { justifyContent: 'center' },
-});

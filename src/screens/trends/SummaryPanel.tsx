@@ -12,7 +12,7 @@ import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import { useSettings } from '../../context/services';
 import type { Period } from '../../domain/period';
-import { formatAverage } from '../../presentation/report/periodDescriptions';
+import { getAverageMgdl } from '../../domain/statistics';
 import { describeA1c, type A1cDescription } from '../../presentation/statistics/a1cDescriptions';
 import { describeChange } from '../../presentation/statistics/changeDescriptions';
 import { describeTargetShare } from '../../presentation/statistics/targetDescriptions';
@@ -40,12 +40,13 @@ function AverageFigure({ period, isFullWidth }: AverageFigureProps): ReactElemen
   const { t } = useLingui();
   const { palette } = useAppearance();
   const formatter = useFormatter();
+  const averageMgdl = getAverageMgdl(period.readings);
   return (
     <Figure
       testID="average-tile"
       title={t`Average`}
       subtitle={period.timing === 'Any' ? undefined : formatter.formatTiming(period.timing)}
-      value={formatAverage(period, formatter)}
+      value={averageMgdl === undefined ? undefined : formatter.formatValue(averageMgdl)}
       unitText={formatter.unitSymbol}
       isFullWidth={isFullWidth}
     >

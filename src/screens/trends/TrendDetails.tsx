@@ -1,22 +1,34 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ControlGrid } from '../../components/ControlGrid';
-import { CategoryCountsPanel } from '../../components/statistics/CategoryCountsPanel';
 import { ChartPanels } from '../../components/statistics/ChartPanels';
 import { useAppearance } from '../../context/appearance';
+import { splitByTimingGroup } from '../../domain/period';
+import { CategoryCountsPanel } from './CategoryCountsPanel';
 import { SummaryPanel, type SummaryPanelProps } from './SummaryPanel';
 
-export function TrendDetails(props: SummaryPanelProps): ReactElement {
+export function TrendDetails({ period, filteredPeriod }: SummaryPanelProps): ReactElement {
   const { fullWidth, isWide } = useAppearance();
-  const categoryCounts = <CategoryCountsPanel period={props.filteredPeriod} />;
+  const [firstGroup, secondGroup] = useMemo(
+    () => splitByTimingGroup(filteredPeriod),
+    [filteredPeriod],
+  );
+  // What lies below the first screen renders after the first frame.
+  const deferredGroup = useDeferredValue(secondGroup, null);
+  const deferredPeriod = useDeferredValue(filteredPeriod, null);
   return (
     <>
       <ControlGrid>
-        <SummaryPanel {...props} />
-        {isWide && categoryCounts}
+        <SummaryPanel period={period} filteredPeriod={filteredPeriod} />
+        {isWide && <CategoryCountsPanel period={filteredPeriod} />}
       </ControlGrid>
-      <ChartPanels period={props.filteredPeriod} width={fullWidth} />
-      {!isWide && <View>{categoryCounts}</View>}
+      {firstGroup && <ChartPanels period={firstGroup} width={fullWidth} />}
+      {secondGroup && deferredGroup && <ChartPanels period={deferredGroup} width={fullWidth} />}
+      {!isWide && deferredPeriod && (
+        <View>
+          <CategoryCountsPanel period={deferredPeriod} />
+        </View>
+      )}
     </>
   );
 }

@@ -1,19 +1,23 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppText, Heading } from '../../components/AppText';
+import { LevelChip } from '../../components/CategoryChips';
+import { layout } from '../../components/layoutStyles';
+import { Panel } from '../../components/Panel';
+import { CategoryBar } from '../../components/statistics/CategoryBar';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import type { Period } from '../../domain/period';
 import { countCategories } from '../../domain/statistics';
 import { listCategoryShares } from '../../presentation/statistics/categoryDescriptions';
 import { RADIUS, SPACE } from '../../presentation/tokens';
-import { AppText, Heading } from '../AppText';
-import { LevelChip } from '../CategoryChips';
-import { layout } from '../layoutStyles';
-import { Panel } from '../Panel';
-import { CategoryBar } from './CategoryBar';
 
-export function CategoryCountsPanel({ period }: { period: Period }): ReactElement {
+export const CategoryCountsPanel = memo(function CategoryCountsPanel({
+  period,
+}: {
+  period: Period;
+}): ReactElement {
   const { t } = useLingui();
   const { palette } = useAppearance();
   const counts = countCategories(period.readings);
@@ -41,7 +45,7 @@ export function CategoryCountsPanel({ period }: { period: Period }): ReactElemen
       ))}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   category: { gap: SPACE.xs },

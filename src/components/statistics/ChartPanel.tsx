@@ -1,2 +1,0 @@
-/** @deprecated Use ChartPanels. */
-export { ChartPanels as ChartPanel } from './ChartPanels';
