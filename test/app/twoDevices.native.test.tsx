@@ -22,7 +22,7 @@ async function showDevice(device, interact) {
   await screen.findByText('Tallydrop');
   await advanceMinutes(1);
   await interact();
-  await advanceMinutes(10);
+  await advanceMinutes(2);
   screen.unmount();
 }
 

@@ -157,3 +157,13 @@ describe('an unreadable old month', () => {
     expect(phone.getTimeline()).toHaveLength(9);
   });
 });
+
+test('a full month blocks neither uploads nor downloads into other months', async () => {
+  // Each character is stored as a six-byte escape, so 1,200 readings overfill the month.
+  const fields = { takenAt: '2020-03-01T08:00:00.000Z', note: '\u0001'.repeat(280) };
+  const readings = Array.from({ length: 1200 }, () => buildReading(fields));
+  await createFileSyncStore(directory).push([...readings, buildReading({ id: 'downloaded' })]);
+  await phone.commitAndSync([buildReading({ note: 'uploaded' })]);
+  expect(phone.getSyncState()).toMatchObject({ status: 'storageFailed', pendingCount: 0 });
+  expect(phone.logbook.getLiveReading('downloaded')).toBeDefined();
+});

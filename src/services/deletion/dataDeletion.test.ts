@@ -12,6 +12,7 @@ import {
   joinValues,
   syncInOrder,
 } from '../../../test/sync/testDevice';
+import { loadInterruptedProgress, saveProgress } from '../import/importJournal';
 import { STORAGE_KEYS } from '../storage';
 
 const HEALTH_DATA_PATTERN = /valueMgdl|takenAt|Fasting|private/;
@@ -186,6 +187,12 @@ test('removes the name and the targets, and keeps the unit', async () => {
   await deleteAllData();
   expect(phone.settings.store.getState()).toMatchObject({ unitMode: 'mmol', targets: null });
   expect(joinStoredValues(phone.storage)).not.toContain('private');
+});
+
+test('forgets an interrupted import', async () => {
+  await saveProgress(phone.adapters, { operation: 'import', totalCount: 9, storedCount: 1 }, []);
+  await deleteAllData();
+  expect(await loadInterruptedProgress(phone.adapters, phone.logbook)).toBeUndefined();
 });
 
 test('removes report files', async () => {

@@ -1,5 +1,6 @@
 import { isPurged } from '../../domain/reading';
 import { compareVersions } from '../../domain/versioning';
+import { clearProgress, saveUndoTimestamps } from '../import/importJournal';
 import type { DeletionIntent } from './deletionIntent';
 import type { DeletionDependencies } from './deletionPlan';
 
@@ -53,5 +54,7 @@ export async function eraseData(
   await eraseRecords(dependencies, intent, recordIds);
   await settings.updateSettings({ targets: null, reportPreferences: {} });
   await watchInbox.discardMessages(intent.watchMessageKeys);
+  await clearProgress(adapters);
+  await saveUndoTimestamps(adapters, []);
   adapters.reportExporter.removeReportFiles();
 }

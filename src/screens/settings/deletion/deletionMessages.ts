@@ -48,7 +48,7 @@ export function describeFirstConfirmation(plan: DeletionPlan): DeletionDescripti
     other: 'This deletes # readings and every note from this device.',
   })}`;
   if (scope === 'device') return { message, details };
-  const cloudNotice = msg`Your cloud is not in reach, so any copy there or on your other devices stays. Sync will be off afterwards.`;
+  const cloudNotice = msg`This device is not syncing now, so any copy in your cloud or on your other devices stays. Sync will be off afterwards.`;
   return { message, details: [cloudNotice, CLOUD_ERASURE_ADVICE, ...details] };
 }
 
