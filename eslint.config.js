@@ -13,6 +13,12 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   from: LAYERS.slice(0, index + 1).map((upperLayer) => `./src/${upperLayer}`),
 }));
 
+const droppedErrorSyntax = [
+  'CatchClause[param=null]',
+  'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+  'CallExpression[callee.property.name="then"] > :function:nth-child(2)[params.length=0]',
+].map((selector) => ({ selector, message: 'Pass the error to reportError, or rethrow it.' }));
+
 module.exports = defineConfig([
   { ignores: ['dist', 'build', 'ios', 'android', 'test-results', '**/.expo', 'src/locales'] },
   expoConfig,
@@ -52,7 +58,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-globals': ['error', ...hermesGlobals],
       'no-restricted-properties': ['error', ...hermesProperties],
-      'no-restricted-syntax': ['error', ...hermesSyntax],
+      'no-restricted-syntax': ['error', ...hermesSyntax, ...droppedErrorSyntax],
     },
   },
 ]);

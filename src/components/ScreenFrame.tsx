@@ -51,7 +51,7 @@ export function useFrameHeight(): number {
 
 export function ScreenFrame({ scrollRef, ...props }: ScreenFrameProps): ReactElement {
   const { title, pinnedContent, footer, children, contentType = 'controls' } = props;
-  const { palette, gutter, gap, isStacked, isSpacious, fullWidth, readableWidth } = useAppearance();
+  const { palette, gutter, gap, isSpacious, fullWidth, readableWidth } = useAppearance();
   const insets = useSafeAreaInsets();
   const contentWidth = props.hasTwoColumns ? fullWidth : readableWidth;
   const column = [styles.column, { width: contentWidth + 2 * gutter, paddingHorizontal: gutter }];

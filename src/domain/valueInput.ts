@@ -1,4 +1,4 @@
-import { isInValidRange, MAX_MGDL, toMgdl, toValueText, type Unit } from './units';
+import { isInValidRange, MAX_MGDL, toMgdl, type Unit } from './units';
 
 export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
 export type KeypadKey = Digit | 'decimal' | 'erase';

@@ -1,4 +1,5 @@
 import { sum } from 'd3-array';
+import { countWrappedLines } from './lineWrapping';
 import { MIN_TEXT_SIZE } from './tokens';
 
 const LINE_HEIGHT_RATIO = 1.25;
@@ -37,25 +38,9 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   );
 }
 
-function countLines(paragraph: string, fontSize: number, lineWidth: number): number {
-  const spaceWidth = estimateTextWidth(' ', fontSize);
-  let lineCount = 0;
-  let remainingWidth = 0;
-  for (const word of paragraph.split(' ')) {
-    const wordWidth = estimateTextWidth(word, fontSize);
-    if (spaceWidth + wordWidth <= remainingWidth) {
-      remainingWidth -= spaceWidth + wordWidth;
-    } else {
-      lineCount += Math.ceil(wordWidth / lineWidth);
-      remainingWidth = lineWidth - wordWidth;
-    }
-  }
-  return lineCount;
-}
-
 export function estimateTextHeight(text: string, fontSize: number, lineWidth: number): number {
   const lineCount = sum(text.split('\n'), (paragraph) =>
-    countLines(paragraph, fontSize, lineWidth),
+    countWrappedLines(paragraph, (part) => estimateTextWidth(part, fontSize), lineWidth),
   );
   return lineCount * getLineHeight(fontSize);
 }

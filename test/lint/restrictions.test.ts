@@ -10,13 +10,19 @@ const MISSING_BUILT_INS = [
   'new Map().values().filter(Boolean);',
   '"a".matchAll(/a/g).toArray();',
 ];
+const DROPPED_ERRORS = [
+  'try { JSON.parse(""); } catch {}',
+  'Promise.reject().catch(() => undefined);',
+  'Promise.reject().then(String, () => undefined);',
+];
 const ALLOWED_STATEMENTS = [
+  'Promise.reject().then(() => undefined).catch((error) => console.warn(error));',
   '[2, 1].findLast(Boolean);',
   'Object.values({}).filter(Boolean);',
   'Array.from(new Map().values()).filter(Boolean);',
   'new Intl.PluralRules("en");',
 ];
-const STATEMENTS = [...MISSING_BUILT_INS, ...ALLOWED_STATEMENTS];
+const STATEMENTS = [...MISSING_BUILT_INS, ...DROPPED_ERRORS, ...ALLOWED_STATEMENTS];
 
 /** Lints one statement a line as `filePath`. ESLint cannot import its config inside Jest. */
 function listRejectedStatements(filePath) {
@@ -40,6 +46,10 @@ describe('in shipped code', () => {
   });
 
   test.each(MISSING_BUILT_INS)('rejects a built-in that Hermes lacks: %s', (statement) => {
+    expect(rejectedStatements).toContain(statement);
+  });
+
+  test.each(DROPPED_ERRORS)('rejects a handler that drops its error: %s', (statement) => {
     expect(rejectedStatements).toContain(statement);
   });
 

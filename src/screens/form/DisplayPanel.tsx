@@ -1,13 +1,15 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { MessageDialog } from '../../components/MessageDialog';
 import { Panel } from '../../components/Panel';
 import { SuffixedNumber } from '../../components/ReadingValue';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppearance } from '../../context/appearance';
 import { DISPLAY_PADDING, type DisplayLayout } from '../../presentation/displayLayout';
 import { fitValueSize, getValueWidthInEm } from '../../presentation/metrics';
-import { estimateTextWidth } from '../../presentation/textFit';
+import { estimateTextHeight, estimateTextWidth } from '../../presentation/textFit';
 import { BORDER_WIDTH, MIN_TEXT_SIZE, SPACE } from '../../presentation/tokens';
 
 interface DisplayPanelProps {
@@ -16,8 +18,8 @@ interface DisplayPanelProps {
   text: string;
   suffix: string;
   placeholder: string;
-  /** Replaces all other content, so that no control moves. */
-  errorMessage?: string;
+  /** Replaces all other content, so that no control moves. If it cannot fit, it opens a dialog. */
+  error?: { message: string; onClose: () => void };
   accessory?: ReactNode;
   testID: string;
 }
@@ -39,16 +41,26 @@ function DisplayNumber({ layout, text, suffix, testID }: DisplayPanelProps): Rea
   );
 }
 
-function DisplayBody(props: DisplayPanelProps): ReactElement {
-  const { layout, errorMessage } = props;
+function DisplayError({
+  layout,
+  error,
+}: Required<Pick<DisplayPanelProps, 'layout' | 'error'>>): ReactElement {
+  const { t } = useLingui();
   const { palette } = useAppearance();
-  if (errorMessage !== undefined) {
-    return (
-      <AppText role="alert" variant="label" color={palette.error} fitBox={layout.contentBox}>
-        {errorMessage}
-      </AppText>
-    );
+  const { width, height } = layout.contentBox;
+  if (estimateTextHeight(error.message, MIN_TEXT_SIZE, width) > height) {
+    return <MessageDialog title={t`Not saved yet`} {...error} />;
   }
+  return (
+    <AppText role="alert" variant="label" color={palette.error} fitBox={layout.contentBox}>
+      {error.message}
+    </AppText>
+  );
+}
+
+function DisplayBody(props: DisplayPanelProps): ReactElement {
+  const { layout } = props;
+  const { palette } = useAppearance();
   return (
     <>
       {props.text === '' ? (
@@ -65,19 +77,19 @@ function DisplayBody(props: DisplayPanelProps): ReactElement {
 
 /** Shows and announces what the keypad has typed. Its height never changes. */
 export function DisplayPanel(props: DisplayPanelProps): ReactElement {
-  const { layout, errorMessage } = props;
+  const { layout, error } = props;
   const { palette } = useAppearance();
-  useAnnouncement(errorMessage ?? props.text);
+  useAnnouncement(error?.message ?? props.text);
   return (
     <Panel
       style={[
         styles.panel,
         layout.accessoryPosition === 'beside' ? styles.row : styles.column,
         { height: layout.contentBox.height + 2 * BORDER_WIDTH },
-        errorMessage !== undefined && { borderColor: palette.error },
+        error && { borderColor: palette.error },
       ]}
     >
-      <DisplayBody {...props} />
+      {error ? <DisplayError layout={layout} error={error} /> : <DisplayBody {...props} />}
     </Panel>
   );
 }

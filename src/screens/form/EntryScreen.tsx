@@ -70,7 +70,11 @@ export function EntryScreen({ form, ...frameProps }: EntryScreenProps): ReactEle
           text={formatter.localizeDecimal(getDraftValueText(draft, context.unit))}
           suffix={unit}
           placeholder={t`Type the number in ${unit}`}
-          errorMessage={isValueMissing ? emptyValueMessage : undefined}
+          error={
+            isValueMissing
+              ? { message: emptyValueMessage, onClose: () => actions.cancelSave() }
+              : undefined
+          }
           accessory={
             previewMgdl !== undefined && (
               <LevelChip level={getLevel(previewMgdl, getDraftTiming(draft, context))} />

@@ -80,6 +80,7 @@ export function TimeEditor({
     <TimeKeypadScreen
       draft={draft}
       error={error}
+      onCloseError={() => setResolution(undefined)}
       onKey={pressKey}
       onChangeDay={changeDay}
       onPickDate={() => setIsPickingDate(true)}

@@ -27,6 +27,7 @@ const DAY_LABEL_WIDTH = 136;
 interface TimeKeypadScreenProps {
   draft: TimeDraft;
   error: TimeError | undefined;
+  onCloseError: () => void;
   onKey: (key: KeypadKey) => void;
   onChangeDay: (dayMs: number) => void;
   onPickDate: () => void;
@@ -77,7 +78,7 @@ export function TimeKeypadScreen(props: TimeKeypadScreenProps): ReactElement {
             text={digits && splitTimeDigits(digits).join(':')}
             suffix={initialMeridiem ? t(MERIDIEM_LABELS[initialMeridiem]) : ''}
             placeholder={t`Type the time`}
-            errorMessage={error && errorMessages[error]}
+            error={error && { message: errorMessages[error], onClose: props.onCloseError }}
             accessory={
               !isDayFolded && (
                 <View style={{ maxWidth: dayLabelBox.width }}>
