@@ -19,6 +19,11 @@ test.each([
     'fileTooLarge',
     buildWorkbook({ Log: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }),
   ],
+  [
+    'a workbook with an impossible row',
+    'corruptWorkbook',
+    buildWorkbook({ Log: '<row r="99999999999"></row>' }),
+  ],
   ['JSON', 'notATable', '{"date":"2025-03-14","value":100}'],
   [
     'Windows-1250 text',

@@ -62,6 +62,13 @@ describe('a copy that was edited in a spreadsheet', () => {
     ]);
   });
 
+  test('reports a row whose technical cells were broken', async () => {
+    const { changes } = await planOnEmptyDevice(
+      copy.replace(',141,Fasting,phone', ',#REF!,Fasting,phone'),
+    );
+    expect(changes[0]).toMatchObject({ adjustments: ['editedRow'], reading: { valueMgdl: 141 } });
+  });
+
   test('adds a duplicated and changed row as a reading of its own', async () => {
     const [header, firstRow, ...otherRows] = copy.split('\r\n');
     const addedRow = firstRow.replace('07:30,141', '09:00,155');

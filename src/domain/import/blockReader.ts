@@ -1,7 +1,6 @@
 import { parseDate, type WrittenDate } from './cells/dateText';
 import { parseOffsetMinutes, parseTime, type WrittenTime } from './cells/timeText';
 import {
-  hasTimingHints,
   mergeTimingHints,
   parseMark,
   parseTimingInNote,
@@ -103,7 +102,7 @@ export class BlockReader {
     source: ValueSource,
     filledSourceCount: number,
   ): Entry[] | ExclusionReason {
-    const { row } = rowFields;
+    const { row, date, isDateInherited } = rowFields;
     if (this.hasStraySeparator(row, source)) return 'splitValue';
     const valueText = getCellText(row, source.value);
     const values = parseValues(valueText);
@@ -124,7 +123,9 @@ export class BlockReader {
     if (savedVersion && source.timings.some(lacksTiming)) return 'unclearTiming';
     const notes = source.notes.map((column) => readNote(row, column, this.layout));
     return values.map((value) => ({
-      ...rowFields,
+      row,
+      date,
+      isDateInherited,
       cellText: filledSourceCount * values.length > 1 ? valueText : undefined,
       number: value.number,
       unitLabel:
@@ -135,6 +136,7 @@ export class BlockReader {
       hints: this.readHints(row, timedSource, value),
       note: [value.remark, ...notes].filter(Boolean).join('; '),
       person: getCellText(row, this.block.person),
+      isCopyRow: technicalIndexes !== undefined,
       savedVersion,
     }));
   }
@@ -166,9 +168,11 @@ export class BlockReader {
     const isUtc = [block.date, source.time].some(
       (each) => each && hasAnyConcept(each.words, 'utc'),
     );
-    const columnOffset = isUtc ? 0 : parseOffsetMinutes(getCellText(row, block.zone));
+    const columnOffset = isUtc ? 0 : block.zone && parseOffsetMinutes(getCellText(row, block.zone));
     return {
-      ...time,
+      hour: time.hour,
+      minute: time.minute,
+      second: time.second,
       lacksMeridiem: time.lacksMeridiem && !block.has24HourTimes,
       offsetMinutes: time.offsetMinutes ?? columnOffset,
     };
@@ -183,16 +187,14 @@ export class BlockReader {
     });
     const notes = this.layout.technicalIndexes ? [] : source.notes;
     const timeWords = getCellText(row, source.time).replace(/[\d:.]{3,}/, '');
-    return mergeTimingHints(
-      [
-        this.parseTimingInNote(value.remark ?? ''),
-        source.value.hints,
-        ...source.timings.map((column) => this.parseTimingTags(getCellText(row, column))),
-        ...markHints,
-        this.parseTimingTags(timeWords),
-        source.time?.hints ?? {},
-        ...notes.map((column) => this.parseTimingInNote(getCellText(row, column))),
-      ].filter(hasTimingHints),
-    );
+    return mergeTimingHints([
+      this.parseTimingInNote(value.remark ?? ''),
+      source.value.hints,
+      ...source.timings.map((column) => this.parseTimingTags(getCellText(row, column))),
+      ...markHints,
+      this.parseTimingTags(timeWords),
+      source.time?.hints ?? {},
+      ...notes.map((column) => this.parseTimingInNote(getCellText(row, column))),
+    ]);
   }
 }

@@ -11,7 +11,7 @@ import {
 import { isTooFarInFuture } from '../timeInput';
 import { getDayStartMs } from '../timeline';
 import { guessTiming } from '../timingGuess';
-import { isInValidRange, toMgdl, toWholeMgdl, type Unit } from '../units';
+import { isInValidRange, MAX_MGDL, toMgdl, toWholeMgdl, type Unit } from '../units';
 import { MIN_YEAR, type CalendarDate } from './cells/dateText';
 import type { WrittenTime } from './cells/timeText';
 import type { Entry } from './entry';
@@ -37,8 +37,8 @@ export interface Candidate {
 }
 
 /** Two readings with the same key are duplicates. */
-export function getDuplicateKey(takenAtMs: number, valueMgdl: number): string {
-  return `${Math.floor(takenAtMs / millisecondsInMinute)}:${toWholeMgdl(valueMgdl)}`;
+export function getDuplicateKey(takenAtMs: number, valueMgdl: number): number {
+  return Math.floor(takenAtMs / millisecondsInMinute) * (MAX_MGDL + 1) + toWholeMgdl(valueMgdl);
 }
 
 function resolveValueMgdl(entry: Entry, fileUnit: FileUnit): number | ExclusionReason {
@@ -123,7 +123,7 @@ export class CandidateBuilder {
     if (entry.isDateInherited) adjustments.push('inheritedDate');
     if (note !== entry.note) adjustments.push('shortenedNote');
     const isAsSaved = savedTime?.valueMgdl === valueMgdl && savedTime.timing === fields.timing;
-    if (savedReading && !isAsSaved) adjustments.push('editedRow');
+    if (entry.isCopyRow && !isAsSaved) adjustments.push('editedRow');
     const { unit } = FILE_UNITS[fileUnit];
     return { row: entry.row, fields, takenAtMs, unit, adjustments, savedReading };
   }

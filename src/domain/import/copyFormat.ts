@@ -32,6 +32,7 @@ export function escapeNote(note: string): string {
 
 /** Excel keeps the prefix when it saves the file again, and Sheets removes it. */
 export function unescapeNote(cell: string): string {
-  const isEscaped = cell.startsWith(TEXT_PREFIX) && isConvertibleNote(cell.slice(1));
-  return isEscaped ? cell.slice(1) : cell.trim();
+  const text = cell.trimStart();
+  const isEscaped = text.startsWith(TEXT_PREFIX) && isConvertibleNote(text.slice(1));
+  return isEscaped ? text.slice(1) : text.trimEnd();
 }

@@ -18,5 +18,7 @@ export interface Entry {
   hints: TimingHints;
   note: string;
   person: string;
+  isCopyRow: boolean;
+  /** Undefined in a row of a copy whose technical cells are missing or invalid. */
   savedVersion: SavedVersion | undefined;
 }

@@ -11,9 +11,9 @@ const MIN_TYPICAL_MMOL = 3;
 
 /** Returns the only unit that suits `number`. Whole numbers from 20 to 33 suit both. */
 export function findOnlyUnit(number: number): Unit | undefined {
-  const units = UNITS.filter((unit) => isInValidRange(toMgdl(number, unit)));
-  if (units.length === 1) return units[0];
-  return units.length > 1 && !Number.isInteger(number) ? 'mmol' : undefined;
+  const suitsMgdl = isInValidRange(number);
+  if (!isInValidRange(toMgdl(number, 'mmol'))) return suitsMgdl ? 'mgdl' : undefined;
+  return suitsMgdl && Number.isInteger(number) ? undefined : 'mmol';
 }
 
 /** Returns a copy's exact value, but only if the visible value is still its rounded form. */
@@ -24,7 +24,7 @@ export function findSavedMgdl({ number, savedVersion }: Entry, unit: Unit): numb
 
 /** Returns the units that the numbers support: one, or both when they are mixed or neutral. */
 function findLikelyUnits(entries: readonly Entry[]): Unit[] {
-  const votes = entries.flatMap(({ number }) => findOnlyUnit(number) ?? []);
+  const votes = entries.map(({ number }) => findOnlyUnit(number)).filter(Boolean);
   return UNITS.filter((unit) => {
     const count = votes.filter((vote) => vote === unit).length;
     return votes.length === 0 || count * MIN_VOTE_RATIO > votes.length - count;

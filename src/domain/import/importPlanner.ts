@@ -54,10 +54,11 @@ export class ImportPlanner {
   existingCount = 0;
   /** How many of the existing readings were edited after the copy was saved. */
   newerCount = 0;
-  private readonly liveIdsByKey = new Map<string, string[]>();
-  private readonly deletedKeys = new Set<string>();
-  private readonly plannedKeys = new Set<string>();
+  private readonly liveIdsByKey = new Map<number, string[]>();
+  private readonly deletedKeys = new Set<number>();
+  private readonly plannedKeys = new Set<number>();
   private readonly plannedIds = new Set<string>();
+  private template: Reading | undefined;
 
   /** `savedIds` are all the ids in the file. */
   constructor(
@@ -85,19 +86,21 @@ export class ImportPlanner {
     this.plannedKeys.add(key);
   }
 
-  private planNewReading(candidate: Candidate, key: string): void {
+  private planNewReading(candidate: Candidate, key: number): void {
     if (this.plannedKeys.has(key)) {
       this.exclusions.push({ row: candidate.row, reason: 'repeatedRow' });
     } else if (this.liveIdsByKey.has(key)) {
       this.existingCount += 1;
     } else {
       const { createId, source, nowMs } = this.context;
-      const reading = createReading({ ...candidate.fields, id: createId(), source }, nowMs);
+      // New readings share their timestamps, which are slow to format.
+      this.template ??= createReading({ ...candidate.fields, id: '', source }, nowMs);
+      const reading = { ...this.template, ...candidate.fields, id: createId() };
       this.addChange(this.deletedKeys.has(key) ? 'restore' : 'add', candidate, reading);
     }
   }
 
-  private planSavedReading(candidate: Candidate, reading: Reading, key: string): void {
+  private planSavedReading(candidate: Candidate, reading: Reading, key: number): void {
     const stored = this.context.getRecord(reading.id);
     if (!stored) {
       const isDuplicate = this.liveIdsByKey.get(key)?.some((id) => !this.savedIds.has(id));

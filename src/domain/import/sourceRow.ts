@@ -39,12 +39,12 @@ export interface Exclusion {
   cellText?: string;
 }
 
-const PLACEHOLDER_PATTERN = /^([-–—_.?/]+|n\/?a|nan|null|none)$/i;
+const PLACEHOLDER_PATTERN = /^([-–—_.?/]{1,9}|n\/?a|nan|null|none)$/i;
 
 /** Returns the trimmed cell, or "" for a missing column or a placeholder such as "n/a". */
 export function getCellText(row: SourceRow, column: { index: number } | undefined): string {
-  const text = (column && row.cells[column.index]?.trim()) ?? '';
-  return text === '' || PLACEHOLDER_PATTERN.test(text) ? '' : text;
+  const text = column && row.cells[column.index]?.trim();
+  return !text || PLACEHOLDER_PATTERN.test(text) ? '' : text;
 }
 
 export function listFilledCells(row: SourceRow): string[] {

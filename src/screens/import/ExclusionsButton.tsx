@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { groups } from 'd3-array';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -80,7 +81,9 @@ export function ExclusionsButton({ exclusions }: { exclusions: Exclusion[] }): R
             isModal
             title={title}
             contentType="text"
-            leadingAction={<ActionButton kind="link" label={t`Back`} onPress={closeList} />}
+            leadingAction={
+              <ActionButton kind="link" icon={ChevronLeft} label={t`Back`} onPress={closeList} />
+            }
           >
             {exclusionsByReason.map(([reason, items]) => (
               <ReasonPanel

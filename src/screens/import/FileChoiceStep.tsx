@@ -1,4 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FileInput from 'lucide-react-native/icons/file-input';
 import type { ReactElement } from 'react';
 import { FooterButton } from '../../components/FooterButton';
 import { ImportFrame } from './ImportFrame';
@@ -12,7 +14,7 @@ export function FileChoiceStep({ children, ...statement }: StatementProps): Reac
   const label = statement.isError ? t`Choose another file` : t`Choose a file`;
   return (
     <ImportFrame footer={<FooterButton label={label} onPress={pickFile} />}>
-      <StatementPanel {...statement} />
+      <StatementPanel icon={statement.isError ? CircleAlert : FileInput} {...statement} />
       {children}
     </ImportFrame>
   );

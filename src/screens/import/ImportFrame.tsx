@@ -1,19 +1,34 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { ScreenFrame, type ScreenFrameProps } from '../../components/ScreenFrame';
+import { MIN_TARGET_SIZE } from '../../presentation/tokens';
 
-/** Pass null as `leadingAction` once there is nothing left to cancel. */
-export function ImportFrame(props: Omit<ScreenFrameProps, 'title'>): ReactElement {
+interface ImportFrameProps extends Omit<ScreenFrameProps, 'title' | 'leadingAction'> {
+  canCancel?: boolean;
+}
+
+export function ImportFrame({ canCancel = true, ...frameProps }: ImportFrameProps): ReactElement {
   const { t } = useLingui();
   return (
     <ScreenFrame
       title={t`Bring in readings`}
       isTitleOptional
       contentType="text"
-      leadingAction={<ActionButton kind="link" label={t`Cancel`} onPress={router.back} />}
-      {...props}
+      leadingAction={
+        canCancel ? (
+          <ActionButton kind="link" label={t`Cancel`} onPress={router.back} />
+        ) : (
+          <View style={styles.spacer} />
+        )
+      }
+      {...frameProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  spacer: { height: MIN_TARGET_SIZE },
+});

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import List from 'lucide-react-native/icons/list';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/ActionButton';
@@ -23,17 +23,17 @@ export function OutcomeStep({ outcome, onUndo }: OutcomeStepProps): ReactElement
   const hasFailed = failure !== undefined;
   const canUndo = operation === 'import' ? storedCount > 0 : hasFailed;
   return (
-    <ImportFrame
-      leadingAction={null}
-      footer={<FooterButton label={t`Done`} onPress={returnHome} />}
-    >
-      <StatementPanel {...describeOutcome(outcome, useFormatter())} isError={hasFailed} />
+    <ImportFrame canCancel={false} footer={<FooterButton label={t`Done`} onPress={returnHome} />}>
+      <StatementPanel
+        {...describeOutcome(outcome, useFormatter())}
+        icon={hasFailed ? undefined : CircleCheck}
+        isError={hasFailed}
+      />
       {canUndo && (
         <>
           {/* Pushed, so that Back from History returns to Undo. */}
           <ActionButton
             kind="tinted"
-            icon={List}
             label={t`Check them in History`}
             onPress={() => router.push('/history')}
           />

@@ -23,6 +23,7 @@ import { FileChoiceStep } from './FileChoiceStep';
 import { ImportFrame } from './ImportFrame';
 import { CountPanel, NewestPanel } from './PreviewSummary';
 import { UnitOffer } from './UnitOffer';
+import { usePanelContentWidth } from './usePanelContentWidth';
 
 interface PreviewStepProps {
   plan: ImportPlan;
@@ -52,6 +53,7 @@ function ConfirmButton({
 export function PreviewStep({ plan, onChangeAnswers, onConfirm }: PreviewStepProps): ReactElement {
   const { t } = useLingui();
   const { gap } = useAppearance();
+  const contentWidth = usePanelContentWidth();
   const formatter = useFormatter();
   const [daytimeTiming, setDaytimeTiming] = useState<MealTiming>('BeforeMeal');
   const facts = useMemo(() => listPlanFacts(plan, formatter), [plan, formatter]);
@@ -60,7 +62,7 @@ export function PreviewStep({ plan, onChangeAnswers, onConfirm }: PreviewStepPro
     [plan, daytimeTiming],
   );
   const [newestChange] = changes;
-  const daytimeLabel = t`Guessed daytime readings count as:`;
+  const daytimeLabel = t`Daytime readings with no meal timing count as:`;
   const reviewButtons = (
     <>
       {plan.exclusions.length > 0 && <ExclusionsButton exclusions={plan.exclusions} />}
@@ -99,6 +101,8 @@ export function PreviewStep({ plan, onChangeAnswers, onConfirm }: PreviewStepPro
           <AppText>{daytimeLabel}</AppText>
           <ChoiceGroup
             accessibilityLabel={daytimeLabel}
+            columnCount={1}
+            fitWidth={contentWidth}
             options={MEAL_TIMINGS}
             selectedOption={daytimeTiming}
             onSelect={setDaytimeTiming}

@@ -12,16 +12,18 @@ import { countChanges } from '../../domain/import/importPlan';
 import type { Change } from '../../domain/import/importPlanner';
 import { toValueText, UNITS } from '../../domain/units';
 import { UNIT_SYMBOLS } from '../../presentation/messages';
-import { scaleTextSize } from '../../presentation/metrics';
-import { BORDER_WIDTH, MIN_VALUE_SIZE, SPACE } from '../../presentation/tokens';
+import { getValueWidthInEm, scaleTextSize } from '../../presentation/metrics';
+import { MIN_VALUE_SIZE, SPACE } from '../../presentation/tokens';
+import { usePanelContentWidth } from './usePanelContentWidth';
 
 const NEWEST_COUNT = 2;
+const WIDEST_VALUE_TEXT = '33.3';
 
 function useNumberSize(): { preferredSize: number; maxWidth: number } {
-  const { textScale, readableWidth, gutter } = useAppearance();
+  const { textScale } = useAppearance();
   return {
     preferredSize: scaleTextSize(MIN_VALUE_SIZE, textScale),
-    maxWidth: readableWidth - 2 * (gutter + BORDER_WIDTH),
+    maxWidth: usePanelContentWidth(),
   };
 }
 
@@ -62,13 +64,16 @@ export function CountPanel({ changes }: { changes: Change[] }): ReactElement {
 function NewestReading({ reading, takenAtMs, unit }: Change): ReactElement {
   const { palette } = useAppearance();
   const formatter = useFormatter();
+  const numberSize = useNumberSize();
   const date = formatter.formatDate(takenAtMs, 'monthDay');
   return (
     <View accessible testID="import-reading" style={styles.reading}>
-      <LargeNumber
-        {...useNumberSize()}
-        text={formatter.localizeDecimal(toValueText(reading.valueMgdl, unit))}
-      />
+      <View style={{ minWidth: numberSize.preferredSize * getValueWidthInEm(WIDEST_VALUE_TEXT) }}>
+        <LargeNumber
+          {...numberSize}
+          text={formatter.localizeDecimal(toValueText(reading.valueMgdl, unit))}
+        />
+      </View>
       <View style={styles.details}>
         <AppText>{`${date}, ${formatter.formatClockTime(takenAtMs)}`}</AppText>
         <AppText color={palette.secondaryText}>{formatter.formatTiming(reading.timing)}</AppText>

@@ -18,7 +18,7 @@ export function ProgressStep({ operation, storedCount, totalCount }: ImportProgr
   const title = operation === 'import' ? t`Adding readings…` : t`Removing readings…`;
   const doneCount = i18n.number(storedCount);
   return (
-    <ImportFrame leadingAction={null}>
+    <ImportFrame canCancel={false}>
       <StatementPanel title={title} message={t`Keep Tallydrop open.`}>
         <View
           accessible

@@ -10,12 +10,14 @@ import { useAsyncAction } from '../../context/useAsyncAction';
 import { resolveUnit, type Unit, type UnitMode } from '../../domain/units';
 import { UNIT_SYMBOLS } from '../../presentation/messages';
 import { getWriteErrorAdvice } from '../../presentation/writeErrorMessage';
+import { usePanelContentWidth } from './usePanelContentWidth';
 
 /** Offers the file's unit when Automatic shows the other one. */
 export function UnitOffer({ fileUnit }: { fileUnit: Unit }): ReactElement | null {
   const { t } = useLingui();
   const { settings } = useServices();
   const automaticUnit = resolveUnit('auto', useFormatter().region.regionCode);
+  const contentWidth = usePanelContentWidth();
   const unitMode = useSettings((state) => state.unitMode);
   const [initialUnitMode] = useState(unitMode);
   const [setUnitMode, status, error] = useAsyncAction('import.setUnitMode', (mode: UnitMode) =>
@@ -32,6 +34,7 @@ export function UnitOffer({ fileUnit }: { fileUnit: Unit }): ReactElement | null
       <ChoiceGroup<UnitMode>
         accessibilityLabel={message}
         columnCount={1}
+        fitWidth={contentWidth}
         options={['auto', fileUnit]}
         selectedOption={unitMode}
         onSelect={setUnitMode}

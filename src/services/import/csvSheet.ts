@@ -11,7 +11,7 @@ import { appendRow, type Sheet } from './sheet';
 
 /** On a tie the earlier one wins, because a comma may be a decimal separator. */
 const DELIMITERS = ['\t', ';', '|', ','];
-const SAMPLE_LENGTH = 8000;
+const SAMPLE_LENGTH = 12_000;
 const CHUNK_LENGTH = 200_000;
 /** What Polish, Mac, Cyrillic and broken UTF-8 text look like when read as Windows-1252. */
 const MOJIBAKE_PATTERN =

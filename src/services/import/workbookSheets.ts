@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { ImportError } from '../../domain/import/importError';
@@ -9,22 +10,29 @@ import { appendRow, MAX_FILE_BYTES, type Sheet } from './sheet';
 
 // The library fills the rectangle up to the farthest cell, however few cells it has.
 const MAX_GRID_CELL_COUNT = 20_000_000;
-const FILLED_CELL_PATTERN = /<(?:\w+:)?c [^<>]*?r="([A-Z]+)(\d+)"(?:[^<>]*[^</>])?>/g;
+const POSITIONED_TAG_PATTERN = /<(?:\w+:)?(c|row)\s[^<>]*>/g;
+const POSITION_PATTERN = /\sr=["']([A-Z]{0,3})(\d{1,7})["']/;
 // A time without a date counts from 1899 or 1904.
 const MAX_EPOCH_YEAR = 1904;
 
+/** Returns how many cells the library would allocate for a sheet. */
 function countGridCells(xml: string): number {
   let rowCount = 0;
+  let filledRowCount = 0;
   let columnCount = 0;
-  for (const [, letters = '', digits] of xml.matchAll(FILLED_CELL_PATTERN)) {
+  for (const [tag, tagName] of xml.matchAll(POSITIONED_TAG_PATTERN)) {
+    const [, letters = '', digits] = POSITION_PATTERN.exec(tag) ?? [];
+    if (!digits && /\sr=/.test(tag)) throw new Error(`Invalid r attribute in a <${tagName}> tag`);
+    rowCount = Math.max(rowCount, Number(digits ?? 0));
+    if (tagName === 'row' || tag.endsWith('/>')) continue;
     const columnNumber = Array.from(letters).reduce(
       (number, letter) => number * 26 + Number.parseInt(letter, 36) - 9,
       0,
     );
-    rowCount = Math.max(rowCount, Number(digits));
+    filledRowCount = rowCount;
     columnCount = Math.max(columnCount, columnNumber);
   }
-  return rowCount * columnCount;
+  return rowCount + filledRowCount * columnCount;
 }
 
 function unzipXmlFiles(bytes: Uint8Array): Unzipped {
@@ -38,10 +46,10 @@ function unzipXmlFiles(bytes: Uint8Array): Unzipped {
     },
   });
   if (!files['xl/workbook.xml']) throw new ImportError('archive');
-  for (const content of Object.values(files)) {
-    const cellCount = countGridCells(new TextDecoder().decode(content));
-    if (cellCount > MAX_GRID_CELL_COUNT) throw new ImportError('fileTooLarge');
-  }
+  const cellCount = sum(Object.values(files), (xml) =>
+    countGridCells(new TextDecoder().decode(xml)),
+  );
+  if (cellCount > MAX_GRID_CELL_COUNT) throw new ImportError('fileTooLarge');
   return files;
 }
 

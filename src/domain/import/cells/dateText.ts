@@ -76,22 +76,24 @@ function parseDatePart(text: string): Omit<DateFields, 'time'> | undefined {
   return { numbers: [first, month, second], order: first > 31 ? 'YMD' : 'DMY' };
 }
 
+/** Turns "24.09.2025 06.50.04" into "24.09.2025 06:50:04". */
+function replaceTimeDots(text: string): string {
+  return text.replace(/\d,? \d\d?(\.\d\d){1,2}$/, (ending) => ending.replace(/\./g, ':'));
+}
+
 /** Parses a date with an optional time. It does not check that the day exists. */
 export function parseDate(text: string): WrittenDate | undefined {
   const cell = normalizeCell(text);
   if (!/\d/.test(cell)) return undefined;
-  const numberFields = parseDateNumber(cell);
+  const numberFields = parseNumber(cell) !== undefined && parseDateNumber(cell);
   if (numberFields) return { text, ...numberFields };
-  // Danish and Finnish write the time with dots. JavaScript appends the zone's name.
-  const plainCell = cell
-    .replace(/( \d\d?)\.(\d\d)\.(\d\d)$/, (time, ...parts: string[]) =>
-      /\d/.test(cell.slice(0, -time.length)) ? parts.slice(0, 3).join(':') : time,
-    )
-    .replace(/(\d,? \d\d?)\.(\d\d)$/, '$1:$2')
-    .replace(/\(\D*\)$/, '');
-  const extracted = extractTime(plainCell);
+  // JavaScript appends the zone's name in brackets.
+  const plainCell = cell.replace(/\(\D*\)$/, '');
+  const extracted = extractTime(plainCell) ?? extractTime(replaceTimeDots(plainCell));
   const datePart = parseDatePart(extracted?.rest ?? plainCell);
-  return datePart && { text, ...datePart, time: extracted?.time };
+  return (
+    datePart && { text, numbers: datePart.numbers, order: datePart.order, time: extracted?.time }
+  );
 }
 
 function expandYear(year: number): number {

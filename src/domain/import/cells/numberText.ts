@@ -5,11 +5,10 @@ const NUMBER_PATTERN = /^[+-]?\d+([.,]\d*)?(e[+-]?\d+)?$/i;
 /** Folds case, full-width digits and special spaces. Returns "" for text too long to be data. */
 export function normalizeCell(text: string): string {
   if (text.length > MAX_CELL_LENGTH) return '';
-  return text
-    .normalize('NFKC')
-    .replace(/^'|[\u200b-\u200f]/g, '')
-    .toLowerCase()
-    .trim();
+  const plainText = /[^ -~]/.test(text)
+    ? text.normalize('NFKC').replace(/[\u200b-\u200f]/g, '')
+    : text;
+  return plainText.replace(/^'/, '').toLowerCase().trim();
 }
 
 /** Accepts a decimal point or a decimal comma. */

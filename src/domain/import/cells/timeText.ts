@@ -17,15 +17,14 @@ function toAlternatives(lines: string[]): string {
 
 const MERIDIEM = `(?:(${toAlternatives(TIMING_WORDS.am)}|a$)|${toAlternatives(TIMING_WORDS.pm)}|p$)(?![a-z])\\.?`;
 const MERIDIEM_PATTERN = new RegExp(`^ ?${MERIDIEM}`);
-const CLOCK_PATTERNS = [
-  // 7:30, 07:30:15.250, 7h30, 7u30
-  /(^|[^\d:+])(\d\d?)(?::| ?h ?|u)(\d\d)(?::(\d\d)(?:[.,]\d+)?)?(?![\d:])/,
-  // 7 am, 730pm, 7.30 pm, 7.30 Uhr, 7h
-  new RegExp(
-    `(^|[ (@])(\\d\\d?)(?:\\.?(\\d\\d))?(?:\\.(\\d\\d))?(?: ?(?:uhr|uur|h)\\b|(?= ?${MERIDIEM}))`,
-  ),
-];
-const OFFSET_PATTERN = /^ ?(?:(?:utc|gmt)? ?([+-])(\d\d?)(?::?(\d\d))?|z|utc|gmt)(?![a-z\d])/;
+/** 7:30, 07:30:15.250, 7h30, 7u30 */
+const CLOCK_PATTERN = /(^|[^\d:+])(\d\d?)(?::| ?h ?|u)(\d\d)(?::(\d\d)(?:[.,]\d+)?)?(?![\d:])/;
+/** 7 am, 730pm, 7.30 pm, 7.30 Uhr, 7h */
+const SUFFIXED_CLOCK_PATTERN = new RegExp(
+  `(^|[ (@])(\\d\\d?)(?:\\.?(\\d\\d))?(?:\\.(\\d\\d))?(?: ?(?:uhr|uur|h)\\b|(?= ?${MERIDIEM}))`,
+);
+const OFFSET_PATTERN =
+  /^ ?(?:(?:utc|gmt)? ?([+-])(\d\d|\d(?!\d))(?::?(\d\d))?|z|utc|gmt)(?![a-z\d])/;
 const MAX_OFFSET_HOURS = 14;
 
 function matchOffset(text: string): { minutes: number; length: number } | undefined {
@@ -44,7 +43,7 @@ export function parseOffsetMinutes(text: string): number | undefined {
 
 /** Finds a clock time in normalized text, and returns it with the text around it. */
 export function extractTime(text: string): { time: WrittenTime; rest: string } | undefined {
-  const match = CLOCK_PATTERNS.map((pattern) => pattern.exec(text)).find(Boolean);
+  const match = CLOCK_PATTERN.exec(text) ?? SUFFIXED_CLOCK_PATTERN.exec(text);
   if (!match) return undefined;
   const [matchedText, separator = '', hourText = '', minuteText = '0', secondText] = match;
   const before = text.slice(0, match.index) + separator;
@@ -65,7 +64,13 @@ export function extractTime(text: string): { time: WrittenTime; rest: string } |
   const offset = isTimeSpan ? undefined : matchOffset(after);
   const lacksMeridiem = !meridiemMatch && !offset && clock.hour <= 12 && hourText[0] !== '0';
   return {
-    time: { ...clock, second, lacksMeridiem, offsetMinutes: offset?.minutes },
+    time: {
+      hour: clock.hour,
+      minute: clock.minute,
+      second,
+      lacksMeridiem,
+      offsetMinutes: offset?.minutes,
+    },
     rest: `${before} ${after.slice(offset?.length)}`.trim(),
   };
 }

@@ -58,13 +58,16 @@ export function getTimingHints(words: TextAnalysis): TimingHints {
   return hints;
 }
 
-export function hasTimingHints(hints: TimingHints): boolean {
-  return Object.keys(hints).length > 0;
+export function hasTimingHints({ timing, hour, meridiem, isNotFasting }: TimingHints): boolean {
+  return (timing ?? hour ?? meridiem ?? isNotFasting) !== undefined;
 }
 
 /** For each field, the first source that has it wins. */
 export function mergeTimingHints(sources: TimingHints[]): TimingHints {
-  return sources.reduce((merged, source) => ({ ...source, ...merged }), {});
+  return sources.reduce((merged, source) => {
+    if (!hasTimingHints(source)) return merged;
+    return hasTimingHints(merged) ? { ...source, ...merged } : source;
+  }, {});
 }
 
 function analyzeTags(text: string): TextAnalysis[] {

@@ -19,6 +19,8 @@ export interface WrittenValue {
   remark?: string;
 }
 
+/** Nearly every cell, which then skips the slower checks. */
+const PLAIN_VALUE_PATTERN = /^\d{1,3}(\.\d)?$/;
 const EVERY_UNIT_PATTERN = new RegExp(UNIT_PATTERN, 'gi');
 /** What a meter shows beyond its range. */
 const OUT_OF_RANGE_PATTERN = /^(hi|high|lo|low)$|^[<>≤≥−-] ?\d/;
@@ -45,6 +47,7 @@ function getRemark(text: string, numberText: string): string {
 
 /** Parses a cell with one or more values, each with an optional unit and time. */
 export function parseValues(text: string): WrittenValue[] | ExclusionReason {
+  if (PLAIN_VALUE_PATTERN.test(text)) return [{ number: Number(text) }];
   const cell = normalizeCell(text);
   if (COMMA_LIST_PATTERN.test(cell))
     return cell.split(',').map((part) => ({ number: Number(part) }));

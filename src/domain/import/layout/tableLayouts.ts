@@ -1,7 +1,7 @@
 import { TECHNICAL_HEADINGS } from '../copyFormat';
 import { ImportError } from '../importError';
 import type { Answers, ColumnSummary } from '../questions';
-import { analyzeText, hasAnyConcept } from '../vocabulary/textAnalysis';
+import { analyzeText, hasAnyConcept, splitWords } from '../vocabulary/textAnalysis';
 import { buildBlockLayouts, type BlockLayout } from './blockLayout';
 import { classifyColumns, namesGlucose, selectColumns, type Column } from './columns';
 import { removeSideTables } from './sideTables';
@@ -29,8 +29,11 @@ export interface TableLayout extends Pick<ClassifiedTable, 'table' | 'technicalI
 const COPY_VISIBLE_HEADINGS = ['Date', 'Time', 'Value', 'Unit', '', '', 'Note'];
 
 function findTechnicalIndexes({ headings }: Table): number[] | undefined {
-  const names = headings.map((heading) => heading.toLowerCase().split(' ').pop());
-  const indexes = TECHNICAL_HEADINGS.map((heading) => names.indexOf(heading));
+  // A row of group names above the header adds words in front.
+  const names = headings.map((heading) => splitWords(heading).join('_'));
+  const indexes = TECHNICAL_HEADINGS.map((heading) =>
+    names.findIndex((name) => name.endsWith(heading)),
+  );
   return indexes[0] === -1 ? undefined : indexes;
 }
 

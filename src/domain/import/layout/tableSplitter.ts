@@ -50,7 +50,8 @@ export class TableSplitter {
     }
     const hasData = this.dataColumnIndex >= 0;
     if (hasData) this.maxFilledCount = Math.max(this.maxFilledCount, filledCells.length);
-    this.table.rows.push({ ...row, period: this.period });
+    const { sheetName, rowNumber, cells } = row;
+    this.table.rows.push({ sheetName, rowNumber, cells, period: this.period });
   }
 
   /** A header in unknown words is a row of text above data, and no narrower than earlier data. */
