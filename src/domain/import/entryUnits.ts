@@ -1,7 +1,8 @@
-import { groups, median } from 'd3-array';
+import { groups } from 'd3-array';
 import { fromMgdl, isInValidRange, toMgdl, UNITS, type Unit } from '../units';
 import type { Entry } from './entry';
 import type { FileUnit } from './fileUnit';
+import { getMedian } from './quantile';
 import { requireAnswer, type Answers } from './questions';
 
 const EXAMPLE_COUNT = 3;
@@ -51,7 +52,7 @@ function resolveUnit(
       options,
     });
 
-  if (!label && (median(numbers) ?? Infinity) < MIN_TYPICAL_MMOL)
+  if (!label && (getMedian(numbers) ?? Infinity) < MIN_TYPICAL_MMOL)
     return askUnit(['gramsPerLiter', 'mmol'], numbers);
   const likelyUnits = findLikelyUnits(entries);
   const unit = label ?? likelyUnits[0];

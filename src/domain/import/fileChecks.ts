@@ -1,8 +1,9 @@
-import { pairs, quantile, sort } from 'd3-array';
+import { pairs, sort } from 'd3-array';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Candidate } from './candidate';
 import type { Entry } from './entry';
 import { ImportError } from './importError';
+import { getQuantile } from './quantile';
 import { requireAnswer, type Answers } from './questions';
 
 // More names than a household has are labels of some other kind.
@@ -32,7 +33,7 @@ export function assertNotSensorSeries(candidates: readonly Candidate[], answers:
     .map(({ takenAtMs }) => takenAtMs);
   if (timesMs.length < MIN_SENSOR_VALUE_COUNT) return;
   const intervalsMs = pairs(sort(timesMs), (previous, next) => next - previous);
-  if ((quantile(intervalsMs, TYPICAL_INTERVAL_QUANTILE) ?? 0) > MAX_SENSOR_INTERVAL_MS) return;
+  if ((getQuantile(intervalsMs, TYPICAL_INTERVAL_QUANTILE) ?? 0) > MAX_SENSOR_INTERVAL_MS) return;
   if (requireAnswer(answers, { id: 'isSensor', kind: 'isSensor', options: [false, true] })) {
     throw new ImportError('onlySensorValues');
   }

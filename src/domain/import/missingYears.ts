@@ -1,6 +1,7 @@
-import { greatest, group, median, pairs, range, sum } from 'd3-array';
+import { greatest, group, pairs, range, sum } from 'd3-array';
 import { getDayStartMs } from '../timeline';
 import { LEAP_YEAR, toLocalNoonMs, type CalendarDate } from './cells/dateText';
+import { getMedian } from './quantile';
 import { requireAnswer, type Answers } from './questions';
 
 export interface YearlessDate {
@@ -29,7 +30,8 @@ function getYearOffsets(dates: CalendarDate[]): number[] {
   // The median of three hides a single mistyped month.
   const months = dates.map(
     ({ month }, index) =>
-      median([dates[index - 1]?.month ?? month, month, dates[index + 1]?.month ?? month]) ?? month,
+      getMedian([dates[index - 1]?.month ?? month, month, dates[index + 1]?.month ?? month]) ??
+      month,
   );
   let offset = 0;
   return months.map((month, index) => {

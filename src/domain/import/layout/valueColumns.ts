@@ -1,9 +1,10 @@
-import { max, median } from 'd3-array';
+import { max } from 'd3-array';
 import { isInValidRange, toMgdl, UNITS } from '../../units';
 import { parseNumber } from '../cells/numberText';
 import { parseClockTime } from '../cells/timeText';
 import { hasTimingHints } from '../cells/timingText';
 import { parseValues } from '../cells/valueText';
+import { getMedian } from '../quantile';
 import { requireAnswer, type Answers, type ColumnSummary } from '../questions';
 import { getCellText, type SourceRow } from '../sourceRow';
 import { hasAnyConcept, splitWords } from '../vocabulary/textAnalysis';
@@ -20,11 +21,11 @@ export function summarizeColumn({ index, heading, samples }: Column): ColumnSumm
   return { index, heading, examples: samples.slice(0, EXAMPLE_COUNT) };
 }
 
-function getMedian({ samples }: Column): number {
+function getMedianValue({ samples }: Column): number {
   const values = samples
     .map(parseValues)
     .flatMap((result) => (Array.isArray(result) ? result : []));
-  return median(values, (value) => value.number) ?? 0;
+  return getMedian(values.map((value) => value.number)) ?? 0;
 }
 
 function isFilled(column: Column): boolean {
@@ -84,12 +85,12 @@ function chooseGridColumns(candidates: Column[], answers: Answers): Column[] {
   const knownColumns = candidates.filter(
     (column) => namesGlucose(column) || isTimingColumn(column),
   );
-  const typicalValue = max(knownColumns, getMedian) ?? 0;
+  const typicalValue = max(knownColumns, getMedianValue) ?? 0;
   // Beside a plain "Glucose" column, "Breakfast" may hold carbohydrates or a dose.
   const hasPlainGlucoseColumn = knownColumns.some((column) => !isTimingColumn(column));
   return candidates.filter((column) => {
     if (namesGlucose(column)) return true;
-    const ratio = getMedian(column) / typicalValue;
+    const ratio = getMedianValue(column) / typicalValue;
     const isSimilar = ratio > 1 / MAX_MEDIAN_RATIO && ratio < MAX_MEDIAN_RATIO;
     if (isTimingColumn(column)) {
       if (!hasPlainGlucoseColumn && (isSimilar || column.hints.timing)) return true;
@@ -104,7 +105,7 @@ function chooseGridColumns(candidates: Column[], answers: Answers): Column[] {
 }
 
 function hasPlausibleValues(column: Column): boolean {
-  return UNITS.some((unit) => isInValidRange(toMgdl(getMedian(column), unit)));
+  return UNITS.some((unit) => isInValidRange(toMgdl(getMedianValue(column), unit)));
 }
 
 function chooseListColumns(candidates: Column[], answers: Answers): Column[] {
