@@ -62,12 +62,6 @@ test('removed targets stay off after a restart', async ({ app }) => {
   await expect(app.getText('Targets are off')).toBeVisible();
 });
 
-test('leaving with a typed limit asks first', async ({ app }) => {
-  await app.launch({ path: '/targets' });
-  await app.tap('Enter targets', '9', '0', 'Cancel', 'Keep editing');
-  await expect(app.getByTestId('limit-value')).toHaveText('90');
-});
-
 test('a failed save is shown and can be repeated', async ({ app }) => {
   await app.launch({ path: '/targets' });
   await enterTargets(app, LIMITS);

@@ -143,6 +143,5 @@ export function SummaryPanel({ period, filteredPeriod }: SummaryPanelProps): Rea
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', gap: SPACE.md },
   advice: { marginTop: SPACE.sm },
-  // The button is taller than its label, and that space serves as the margin.
-  sourcesButton: { alignSelf: 'flex-start', marginTop: -SPACE.sm, marginBottom: -SPACE.md },
+  sourcesButton: { alignSelf: 'flex-start' },
 });
