@@ -78,6 +78,9 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
   const description = describeHistoryRow(reading, formatter);
   const highlightLabel = highlight && formatter.formatMessage(HIGHLIGHT_LABELS[highlight]);
   const corners = [isFirstOfDay && styles.topCorners, isLastOfDay && styles.bottomCorners];
+  const isFromWatch = reading.source === 'watch';
+  const hasHiddenNote = Boolean(note) && !showsNote;
+  const chevron = !isNarrow && <Chevron />;
   const categoryColor = palette.categories[getCategory(valueMgdl, timing)].mark;
 
   return (
@@ -114,15 +117,19 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
       <View style={[styles.details, isStacked ? styles.stackedDetails : styles.inlineDetails]}>
         <View style={styles.chipRow}>
           <CategoryChips valueMgdl={valueMgdl} timing={timing} />
-          <View style={styles.marks}>
-            {reading.source === 'watch' && (
-              <Icon testID="watch-mark" icon={Watch} color={palette.secondaryText} />
-            )}
-            {note && !showsNote ? (
-              <Icon testID="note-mark" icon={NotebookPen} color={palette.secondaryText} />
-            ) : null}
-            {!isNarrow && <Chevron />}
-          </View>
+          {isFromWatch || hasHiddenNote ? (
+            <View style={styles.marks}>
+              {isFromWatch && (
+                <Icon testID="watch-mark" icon={Watch} color={palette.secondaryText} />
+              )}
+              {hasHiddenNote && (
+                <Icon testID="note-mark" icon={NotebookPen} color={palette.secondaryText} />
+              )}
+              {chevron}
+            </View>
+          ) : (
+            chevron
+          )}
         </View>
         <AppText>{isCaptionSplit ? caption.replace(' · ', '\n') : caption}</AppText>
       </View>

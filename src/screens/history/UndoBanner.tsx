@@ -42,14 +42,18 @@ export function UndoBanner({ deletedReading, onRestored }: UndoBannerProps): Rea
   const value = formatter.formatValue(deletedReading.valueMgdl);
   const title = t`Deleted ${value}`;
   const takenAtMs = getTakenAtMs(deletedReading);
-  const date = formatter.formatDate(takenAtMs, 'monthDay');
-  const time = formatter.formatClockTime(takenAtMs);
+
   useAnnouncement(`${title}. ${formatter.formatDayAndTime(takenAtMs)}`);
   return (
     <Banner style={layout.wrappingRow}>
       <View role="status" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * textScale }]}>
         <BannerText variant="label">{title}</BannerText>
-        {!isCompact && <BannerText>{t`${date}, ${time}`}</BannerText>}
+        {!isCompact && (
+          <View style={styles.takenAt}>
+            <BannerText>{formatter.formatDate(takenAtMs, 'monthDay')}</BannerText>
+            <BannerText>{formatter.formatClockTime(takenAtMs)}</BannerText>
+          </View>
+        )}
       </View>
       <View style={styles.buttons}>
         <BannerButton label={t`Undo`} onPress={restoreReading} />
@@ -68,5 +72,6 @@ export function UndoBanner({ deletedReading, onRestored }: UndoBannerProps): Rea
 
 const styles = StyleSheet.create({
   text: { flexGrow: 1, flexShrink: 1, paddingVertical: 2 },
+  takenAt: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, maxWidth: '100%' },
 });

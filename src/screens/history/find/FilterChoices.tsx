@@ -9,7 +9,7 @@ import { PressTarget } from '../../../components/PressTarget';
 import { useAppearance } from '../../../context/appearance';
 import { BORDER_WIDTH, RADIUS, SPACE, type Palette } from '../../../presentation/tokens';
 
-const BADGE_SIZE = 28;
+const BADGE_SIZE = 26;
 const BADGE_ICON_SIZE = 20;
 
 /** A chip has a round badge, with or without an icon, before its label. */
@@ -89,8 +89,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingLeft: 10,
-    paddingRight: SPACE.xs,
+    paddingLeft: SPACE.sm,
+    paddingRight: 2,
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.control,
   },

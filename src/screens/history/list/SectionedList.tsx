@@ -34,7 +34,8 @@ interface SectionedListProps<Item>
 export function SectionedList<Item>({ ref, ...props }: SectionedListProps<Item>): ReactElement {
   const { items, onScrollOffsetChange } = props;
   const { palette } = useAppearance();
-  const { listRef, pinnedHeader, updatePosition, setPinnedHeight } = useListPosition(props);
+  const { listRef, pinnedHeader, updatePosition, handleScroll, setPinnedHeight } =
+    useListPosition(props);
   useImperativeHandle(ref, () => ({ getHeaderInView: () => pinnedHeader ?? items[0] }));
   return (
     <View testID={props.testID} style={layout.fill}>
@@ -52,7 +53,7 @@ export function SectionedList<Item>({ ref, ...props }: SectionedListProps<Item>)
         tabIndex={items.length === 0 ? 0 : undefined}
         onCommitLayoutEffect={updatePosition}
         onScroll={({ nativeEvent }) => {
-          updatePosition();
+          handleScroll();
           onScrollOffsetChange?.(nativeEvent.contentOffset.y);
         }}
       />

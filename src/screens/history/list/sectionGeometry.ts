@@ -22,7 +22,7 @@ export class SectionGeometry {
   constructor(
     private readonly list: ListMeasurements,
     private readonly headerIndices: readonly number[],
-    private readonly pinnedHeight: number,
+    private readonly getPinnedHeight: () => number,
   ) {}
 
   /** The position of the viewport among the items. It is negative while the list header shows. */
@@ -54,7 +54,7 @@ export class SectionGeometry {
     if (alignment === 'top') return -leadingHeight;
     // With large text, the headers alone can push the item out of view.
     const spareHeight = this.list.getWindowSize().height - this.getLayout(index).height;
-    return leadingHeight <= spareHeight ? -leadingHeight : -this.pinnedHeight;
+    return leadingHeight <= spareHeight ? -leadingHeight : -this.getPinnedHeight();
   }
 
   getScrollOffset(index: number, alignment: Alignment): number {
@@ -62,7 +62,12 @@ export class SectionGeometry {
     return itemOffset + this.getViewOffset(index, alignment);
   }
 
-  isFullyVisible(index: number): boolean {
+  isAligned(index: number, alignment: Alignment): boolean {
+    if (alignment === 'visible') return this.isFullyVisible(index);
+    return this.getScrollOffset(index, alignment) === this.list.getAbsoluteLastScrollOffset();
+  }
+
+  private isFullyVisible(index: number): boolean {
     const { y, height } = this.getLayout(index);
     const top = y - this.getViewportTop();
     return (

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type RefObject } from 'react';
 import { useAppearance } from '../../../context/appearance';
 import type { SectionedItems } from '../../../presentation/historyItems';
+import { ItemScroller } from './itemScroller';
 import { SectionGeometry, type Alignment } from './sectionGeometry';
 
 /** Each new object scrolls the list once, as soon as the list has an item with `key`. */
@@ -19,8 +20,9 @@ interface ListPosition<Item> {
   listRef: RefObject<FlashListRef<Item> | null>;
   /** Undefined until the first header has scrolled out of view. */
   pinnedHeader: Item | undefined;
-  /** Must run after each scroll event and each layout pass of the list. */
+  /** Must run after each layout pass of the list. */
   updatePosition: () => void;
+  handleScroll: () => void;
   setPinnedHeight: (height: number) => void;
 }
 
@@ -37,15 +39,13 @@ export function useListPosition<Item>(options: ListPositionOptions<Item>): ListP
   const [pinnedHeader, setPinnedHeader] = useState<Item>();
   const listRef = useRef<FlashListRef<Item>>(null);
   const anchorRef = useRef<{ key: string; layoutKey: string }>(undefined);
-  const activeScrollRef = useRef<{ index: number; alignment: Alignment; offset: number }>(
-    undefined,
-  );
+  const [scroller] = useState(() => new ItemScroller());
   const pinnedHeightRef = useRef(0);
 
   const updatePosition = useCallback(() => {
     const list = listRef.current;
     if (!list) return;
-    const geometry = new SectionGeometry(list, headerIndices, pinnedHeightRef.current);
+    const geometry = new SectionGeometry(list, headerIndices, () => pinnedHeightRef.current);
     // A rotation changes the measured width and the window's metrics in either order.
     const layoutKey = [list.getWindowSize().width, fullWidth, textScale].join();
 
@@ -53,14 +53,9 @@ export function useListPosition<Item>(options: ListPositionOptions<Item>): ListP
       const index = items.findIndex((item) => getKey(item) === key);
       if (index === -1) return false;
       anchorRef.current = { key, layoutKey };
-      const scroll = { index, alignment, offset: geometry.getScrollOffset(index, alignment) };
-      const isAligned = scroll.offset === list.getAbsoluteLastScrollOffset();
-      if (isAligned || (alignment === 'visible' && geometry.isFullyVisible(index))) return true;
-      activeScrollRef.current = scroll;
-      const viewOffset = geometry.getViewOffset(index, alignment);
-      void list.scrollToIndex({ index, viewOffset, animated: false }).then(() => {
-        if (activeScrollRef.current === scroll) activeScrollRef.current = undefined;
-      });
+      if (!geometry.isAligned(index, alignment)) {
+        void scroller.scrollToItem(list, geometry, index, alignment);
+      }
       return true;
     };
 
@@ -72,25 +67,24 @@ export function useListPosition<Item>(options: ListPositionOptions<Item>): ListP
       startScroll({ key: anchorRef.current.key, alignment: 'top' });
     }
 
-    // FlashList suspends its offset correction during scrollToIndex, yet measuring moves the item.
-    const activeScroll = activeScrollRef.current;
-    if (activeScroll) {
-      const offset = geometry.getScrollOffset(activeScroll.index, activeScroll.alignment);
-      if (offset !== activeScroll.offset) list.scrollToOffset({ offset, animated: false });
-      activeScroll.offset = offset;
-    }
+    scroller.correctOffset(list, geometry);
 
     const topIndex = geometry.findTopIndex();
     const topItem = items[topIndex];
-    if (!activeScroll)
+    if (!scroller.isScrolling) {
       anchorRef.current = topItem ? { key: getKey(topItem), layoutKey } : undefined;
+    }
     const isScrolled = geometry.getViewportTop() > 0;
     setPinnedHeader(isScrolled ? items[geometry.findHeaderIndex(topIndex)] : undefined);
-  }, [items, headerIndices, getKey, scrollRequest, fullWidth, textScale]);
+  }, [items, headerIndices, getKey, scrollRequest, scroller, fullWidth, textScale]);
 
+  const handleScroll = (): void => {
+    scroller.handleScrollEvent();
+    updatePosition();
+  };
   const setPinnedHeight = (height: number): void => {
     pinnedHeightRef.current = height;
     updatePosition();
   };
-  return { listRef, pinnedHeader, updatePosition, setPinnedHeight };
+  return { listRef, pinnedHeader, updatePosition, handleScroll, setPinnedHeight };
 }
