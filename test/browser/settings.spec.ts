@@ -6,11 +6,12 @@ test('Automatic names the unit of the region', async ({ app }) => {
   await expect(app.getText('Automatic means mg/dL')).toBeVisible();
 });
 
-test('a setting that cannot be stored is reported and not applied', async ({ app, page }) => {
+test('a setting that cannot be stored is reported and not applied', async ({ app }) => {
   await app.launch({ path: '/settings' });
   await app.breakStorage('setItem');
   await app.tap('mmol/L');
-  await expect(page.getByRole('alert')).toContainText('could not be saved');
+  await expect(app.getDialog()).toContainText('could not be saved');
+  await app.tap('OK');
   await expect(app.getRadio('Automatic')).toBeChecked();
 });
 
