@@ -8,8 +8,6 @@ import { roundHalfUp } from './units';
 export const MIN_A1C_READING_COUNT = 10;
 export const MIN_A1C_DISTINCT_DAY_COUNT = 7;
 export const MIN_A1C_SPAN_DAY_COUNT = 14;
-/** @deprecated Only presentation/wording imports this. */
-export const MIN_A1C_DAY_COUNT = MIN_A1C_SPAN_DAY_COUNT;
 
 /** The fewest further readings that give an estimate on the earliest possible day. */
 export interface A1cShortfall {
