@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import * as v from 'valibot';
 import { version } from './package.json';
+import languages from './src/locales/languages.json';
 
 const APPLICATION_ID = 'com.tallydrop.app';
 /** Both stores require a higher number for every upload. */
@@ -97,7 +98,7 @@ const config: ExpoConfig = {
     // An app built with the iOS 27 SDK crashes at launch without a scene manifest.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // A right-to-left layout would mirror the keypad and the charts.
-    ['expo-localization', { supportsRTL: false }],
+    ['expo-localization', { supportsRTL: false, supportedLocales: languages }],
     './plugins/withAndroidRtlDisabled.ts',
     [
       'expo-splash-screen',

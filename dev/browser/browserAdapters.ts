@@ -1,5 +1,6 @@
 import { Dimensions } from 'react-native';
 import { create } from 'zustand';
+import { useCatalogStore } from '../../src/context/catalogStore';
 import { commonAdapters } from '../../src/services/device/commonAdapters';
 import type { PlatformAdapters } from '../../src/services/platformAdapters';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -16,6 +17,11 @@ export const useSystemTextScale = create(() => Number(launchParameters.get('font
 const uses24HourClock = !new Intl.DateTimeFormat(navigator.language, {
   hour: 'numeric',
 }).resolvedOptions().hour12;
+
+// A browser's screen reader chooses its voice by this attribute.
+useCatalogStore.subscribe(({ catalog }) => {
+  if (catalog) document.documentElement.lang = catalog.language;
+});
 
 export const browserAdapters = {
   ...commonAdapters,

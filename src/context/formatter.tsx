@@ -3,24 +3,34 @@ import { createContext, use, useMemo, type PropsWithChildren, type ReactElement 
 import { getDayStartMs } from '../domain/timeline';
 import { resolveUnit } from '../domain/units';
 import { Formatter } from '../presentation/formatter';
+import { useCatalogStore } from './catalogStore';
 import { useEnvironment, useSettings } from './services';
 
 const FormatterContext = createContext<Formatter | undefined>(undefined);
 
-/** Provides a new formatter when the unit, the region, the time zone or the day changes. */
-export function FormatterProvider({ children }: PropsWithChildren): ReactElement {
-  const region = useEnvironment((state) => state.region);
-  const todayStartMs = useEnvironment((state) => getDayStartMs(state.nowMs));
-  const unit = useSettings((settings) => resolveUnit(settings.unitMode, region.regionCode));
-  const formatter = useMemo(
-    () => new Formatter(unit, region, todayStartMs),
-    [unit, region, todayStartMs],
-  );
+/** Makes `children` use `formatter` and its language. */
+export function FormatterScope({
+  formatter,
+  children,
+}: PropsWithChildren<{ formatter: Formatter }>): ReactElement {
   return (
     <FormatterContext value={formatter}>
       <I18nProvider i18n={formatter.i18n}>{children}</I18nProvider>
     </FormatterContext>
   );
+}
+
+/** Provides a new formatter when the language, unit, region, time zone or day changes. */
+export function FormatterProvider({ children }: PropsWithChildren): ReactElement {
+  const region = useEnvironment((state) => state.region);
+  const todayStartMs = useEnvironment((state) => getDayStartMs(state.nowMs));
+  const unit = useSettings((settings) => resolveUnit(settings.unitMode, region.regionCode));
+  const catalog = useCatalogStore((state) => state.catalog);
+  const formatter = useMemo(
+    () => new Formatter(unit, region, todayStartMs, catalog),
+    [unit, region, todayStartMs, catalog],
+  );
+  return <FormatterScope formatter={formatter}>{children}</FormatterScope>;
 }
 
 export function useFormatter(): Formatter {

@@ -5,6 +5,7 @@ import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { FONT_FAMILY } from '../presentation/tokens';
 import { loadInitialData, startBackgroundWork, type AppServices } from '../services/appServices';
+import { activateCatalog, subscribeToLanguageChanges } from './catalogStore';
 
 const FONT_ASSETS = {
   [FONT_FAMILY.medium]: Figtree_500Medium,
@@ -19,7 +20,10 @@ export function useStartup(services: AppServices): boolean {
     const fontLoad = loadAsync(FONT_ASSETS).catch((error: unknown) =>
       services.adapters.reportError('startup.loadFonts', error),
     );
-    void Promise.all([fontLoad, loadInitialData(services)]).then(() => setIsReady(true));
+    void Promise.all([fontLoad, activateCatalog(services), loadInitialData(services)]).then(() =>
+      setIsReady(true),
+    );
+    return subscribeToLanguageChanges(services);
   }, [services]);
   useEffect(() => (isReady ? startBackgroundWork(services) : undefined), [isReady, services]);
   return isReady;

@@ -47,3 +47,28 @@ test.each(['TH', 'SA'])(
     createFormat.mockRestore();
   },
 );
+
+function createLocalizedFormatter(languageTag) {
+  const [language, regionCode] = languageTag.split('-');
+  const { messages } = jest.requireActual(`../locales/${language}`);
+  return new Formatter('mgdl', { regionCode }, TODAY_MS, { language, messages });
+}
+
+test.each([
+  ['es-US', 'weekdayMonthDay', 'Jueves, 7 de enero'],
+  ['fr-FR', 'month', 'Janvier'],
+  ['it-IT', 'monthYear', 'gennaio 2027'],
+  ['de-AT', 'longMonthDayYear', '7. Jänner 2027'],
+])('%s writes the date style %s as "%s"', (languageTag, style, expectedText) => {
+  expect(createLocalizedFormatter(languageTag).formatDate(TODAY_MS, style)).toBe(expectedText);
+});
+
+test('Polish counts use all three plural forms', () => {
+  const formatter = createLocalizedFormatter('pl-PL');
+  expect([1, 3, 12, 22].map((count) => formatter.formatReadingCount(count))).toEqual([
+    '1 pomiar',
+    '3 pomiary',
+    '12 pomiarów',
+    '22 pomiary',
+  ]);
+});

@@ -2,6 +2,7 @@ import type { I18n, MessageDescriptor } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { DEFAULT_LANGUAGE } from '../domain/catalogLocale';
 import type { Level } from '../domain/category';
 import type { Timing } from '../domain/reading';
 import {
@@ -14,7 +15,7 @@ import {
 import { getDayStartMs } from '../domain/timeline';
 import { toValueText, type Unit } from '../domain/units';
 import type { RegionSettings } from '../services/adapters';
-import { createI18n } from './i18n';
+import { createI18n, getEnglishCatalog, type Catalog } from './i18n';
 import { LEVEL_LABELS, MERIDIEM_LABELS, TIMING_LABELS, UNIT_NAMES, UNIT_SYMBOLS } from './messages';
 
 const DATE_STYLES = {
@@ -32,9 +33,19 @@ const DATE_STYLES = {
 
 type DateStyle = keyof typeof DATE_STYLES;
 
+/** These begin a label, and many languages write weekdays and months in lower case. */
+const CAPITALIZED_STYLES: readonly DateStyle[] = [
+  'weekday',
+  'month',
+  'weekdayMonthDay',
+  'shortWeekdayMonthDay',
+  'shortWeekdayMonthDayYear',
+];
+
 /** Formats messages, values, dates and times for one unit, locale and current day. */
 export class Formatter {
   readonly i18n: I18n;
+  readonly isEnglish: boolean;
   readonly unitSymbol: string;
   private readonly dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
@@ -42,9 +53,16 @@ export class Formatter {
     readonly unit: Unit,
     readonly region: RegionSettings,
     readonly todayStartMs: number,
+    catalog: Catalog = getEnglishCatalog(),
   ) {
-    this.i18n = createI18n(region.regionCode);
+    this.i18n = createI18n(catalog, region.regionCode);
+    this.isEnglish = catalog.language === DEFAULT_LANGUAGE;
     this.unitSymbol = UNIT_SYMBOLS[unit];
+  }
+
+  /** Keeps the unit and the region. */
+  toEnglish(): Formatter {
+    return this.isEnglish ? this : new Formatter(this.unit, this.region, this.todayStartMs);
   }
 
   formatMessage(descriptor: MessageDescriptor): string {
@@ -103,7 +121,8 @@ export class Formatter {
     });
     const date = new Date(epochMs);
     const utcDateMs = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
-    return this.dateFormats[style].format(utcDateMs);
+    const text = this.dateFormats[style].format(utcDateMs);
+    return CAPITALIZED_STYLES.includes(style) ? text.charAt(0).toUpperCase() + text.slice(1) : text;
   }
 
   /** For example "Today, Jan 7" or "Monday, Dec 28, 2026". */

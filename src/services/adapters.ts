@@ -22,6 +22,9 @@ export interface LifecycleAdapters {
 }
 
 export interface RegionSettings {
+  /** Names a file in src/locales. */
+  catalogLocale: string;
+  /** The device's region, whatever the language. It determines the unit and the paper size. */
   regionCode: string | null;
   decimalSeparator: string;
   uses24HourClock: boolean;

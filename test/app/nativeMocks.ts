@@ -22,7 +22,7 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-key-event', () => ({ useKeyEventListener: jest.fn() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ regionCode: 'US', decimalSeparator: '.' }],
+  getLocales: () => [{ languageCode: 'en', regionCode: 'US', decimalSeparator: '.' }],
   getCalendars: () => [{ uses24hourClock: false, timeZone: 'UTC' }],
 }));
 jest.mock('expo-constants', () => ({

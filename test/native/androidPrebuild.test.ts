@@ -55,6 +55,13 @@ test('disables right-to-left layout, whatever a library manifest declares', asyn
   });
 });
 
+test('offers the eight languages in the per-app setting', async () => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(await readAppManifest());
+  expect(application.$['android:localeConfig']).toBe('@xml/locales_config');
+  const localeConfig = readTextFile(mainDirectory, 'res/xml/locales_config.xml');
+  expect(localeConfig.match(/(?<=android:name=")[^"]+/g).join()).toBe('en,es,de,fr,pt,it,nl,pl');
+});
+
 test('allows system backups', async () => {
   expect(AndroidConfig.AllowBackup.getAllowBackupFromManifest(await readAppManifest())).toBe(true);
 });
@@ -79,8 +86,8 @@ describe('autolinking', () => {
     packageNames = runAutolinking('resolve', 'android').modules.map((entry) => entry.packageName);
   });
 
-  test('finds personal-cloud', () => {
-    expect(packageNames).toContain('personal-cloud');
+  test.each(['personal-cloud', 'system-locale'])('finds %s', (packageName) => {
+    expect(packageNames).toContain(packageName);
   });
 
   test.each(['watch-link', 'expo-updates', 'expo-insights'])('does not link %s', (packageName) => {

@@ -64,6 +64,11 @@ describe('default build', () => {
     expect(infoPlist).not.toHaveProperty('ExpoLocalization_forcesRTL');
   });
 
+  test('offers the eight languages in the per-app setting', () => {
+    const { CFBundleLocalizations } = readAppPlist(directory, 'Info.plist');
+    expect(CFBundleLocalizations.join()).toBe('en,es,de,fr,pt,it,nl,pl');
+  });
+
   test('is entitled to the CloudKit container that Info.plist names', () => {
     const containerId = readAppPlist(directory, 'Info.plist').TallydropCloudContainerIdentifier;
     expect(readAppPlist(directory, 'Tallydrop.entitlements')).toEqual({
@@ -107,6 +112,14 @@ describe('default build', () => {
 
   test('embeds the watch app', () => {
     expect(readXcodeProject()).toContain('TallydropWatch.app in Embed Watch Content');
+  });
+
+  // A synchronized folder adds each of its files to the target, apart from the listed exceptions.
+  test('builds the String Catalog into the watch app', () => {
+    const project = readXcodeProject();
+    expect(project).toMatch(/fileSystemSynchronizedGroups = \(\s*\w+ \/\* watch \*\//);
+    expect(project.match(/membershipExceptions = \(([^)]*)\)/)[1]).not.toContain('xcstrings');
+    expect(listFiles(`${directory}/targets/watch`, /Localizable\.xcstrings$/)).toHaveLength(1);
   });
 
   test('derives the watch bundle id from its companion app', () => {

@@ -1,10 +1,19 @@
 import { buildReading } from '../../support/buildReading';
+import { createTranslator } from '../../support/catalogs';
 
 /** Thursday, 07:42 in New York. */
 export const DEFAULT_NOW = '2027-01-07T07:42:00-05:00';
 
+/** Controls are named in English, and found through the catalogue of the app's `language`. */
 export class AppDriver {
-  constructor(readonly page) {}
+  readonly translate;
+
+  constructor(
+    readonly page,
+    language = 'en',
+  ) {
+    this.translate = createTranslator(language);
+  }
 
   /** Starts the clock at `now`, stores `readings`, and opens `path` as a cold start. */
   async launch({ path = '/', now = DEFAULT_NOW, readings = [] } = {}) {
@@ -37,11 +46,11 @@ export class AppDriver {
   }
 
   getButton(name) {
-    return this.page.getByRole('button', { name, exact: true });
+    return this.page.getByRole('button', { name: this.translate(name), exact: true });
   }
 
   getRadio(name) {
-    return this.page.getByRole('radio', { name, exact: true });
+    return this.page.getByRole('radio', { name: this.translate(name), exact: true });
   }
 
   /** Covered screens stay in the DOM, so text is matched among visible elements only. */
@@ -61,7 +70,7 @@ export class AppDriver {
   getControl(name) {
     const scope = this.page.locator('[aria-modal], body:not(:has([aria-modal]))');
     const [button, radio, toggle] = ['button', 'radio', 'switch'].map((role) =>
-      scope.getByRole(role, { name, exact: true }),
+      scope.getByRole(role, { name: this.translate(name), exact: true }),
     );
     return button.or(radio).or(toggle);
   }

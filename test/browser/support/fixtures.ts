@@ -24,5 +24,6 @@ export const test = baseTest.extend({
     },
     { auto: true },
   ],
-  app: ({ page }, provide) => provide(new AppDriver(page)),
+  app: ({ page, locale }, provide) =>
+    provide(new AppDriver(page, new Intl.Locale(locale).language)),
 });
