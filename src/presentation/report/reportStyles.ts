@@ -92,7 +92,6 @@ export function buildStyleSheet(pageSize: PageSize, bodyHeight: number): string 
 .page + .page { page-break-before: always; }
 .content { min-height: ${bodyHeight}pt; }
 .content > * + * { margin-top: ${TABLE_GAP}pt; }
-.summary { height: ${bodyHeight}pt; }
 footer { padding-top: ${BLOCK_GAP}pt; display: flex; gap: ${BLOCK_GAP}pt; color: ${secondaryText}; }
 .reference { flex: 1; text-align: right; }
 `;

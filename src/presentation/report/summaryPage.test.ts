@@ -72,6 +72,16 @@ test.each([
   expect(getSummaryText([{}], { missingMonths })).toContain(`may be missing from this ${ending}`);
 });
 
+test('the summary is scaled down only when its texts leave the charts no room', () => {
+  const verboseFormatter = buildFormatter();
+  verboseFormatter.formatMessage = (descriptor) =>
+    `${verboseFormatter.i18n._(descriptor)} `.repeat(3);
+  const getZoomPercent = (formatter) =>
+    Number(/zoom:(\d+)%/.exec(buildReport(READINGS, { formatter, targets: TARGETS }).html)[1]);
+  expect(getZoomPercent(buildFormatter())).toBe(100);
+  expect(getZoomPercent(verboseFormatter)).toBeLessThan(100);
+});
+
 describe('lows', () => {
   test('are listed newest first, with date, time, timing and note', () => {
     const readings = [

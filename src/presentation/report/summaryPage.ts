@@ -23,12 +23,16 @@ import {
   type ReportContent,
 } from './reportContent';
 import { createHeaderBlock } from './summaryHeader';
+import { getRowHeight } from './tableLayout';
 import { createParagraph, stackBlocks } from './textBlocks';
 import { createTimingBlock } from './timingTable';
 
 // Both heights include the chart's title.
 const MIN_CHART_HEIGHT = 104;
 const MAX_CHART_HEIGHT = 220;
+// The table head, one low and the number of omitted lows.
+const MIN_LOWS_HEIGHT = 3 * getRowHeight(1);
+const ZOOM_PERCENT = { initial: 100, step: 5, min: 75 };
 const MARK_STYLE = { palette: LIGHT_PALETTE, lineWidth: 1.4 };
 
 function createTargetsBlock(period: Period, targets: Targets, context: LayoutContext): Block {
@@ -71,19 +75,30 @@ function renderBlocks(blocks: Block[]): string {
   return blocks.map((block) => `<div>${block.renderHtml()}</div>`).join('');
 }
 
-/** The lows take the height that they need, until the charts are at their minimum height. */
+/**
+ * The lows take the height that they need, until the charts are at their minimum height. If even
+ * the minimum heights do not fit, as with long translations, the whole summary is scaled down.
+ */
 export function renderSummaryPage(
   content: ReportContent,
-  pageHeight: number,
-  context: LayoutContext,
+  bodyHeight: number,
+  pageContext: LayoutContext,
+  zoomPercent = ZOOM_PERCENT.initial,
 ): string {
   const { period, figures, targets } = content;
-  const { formatter, width } = context;
+  const { formatter } = pageContext;
+  const width = Math.floor((pageContext.width * 100) / zoomPercent);
+  const height = Math.floor((bodyHeight * 100) / zoomPercent);
+  const context = { formatter, width };
   const upperBlocks = listBlocksAboveCharts(content, context);
   const chartCount = new Set(period.readings.map(({ timing }) => getTimingGroup(timing))).size;
-  const freeHeight = pageHeight - measureBlocks(upperBlocks) - (chartCount - 1) * BLOCK_GAP;
+  const freeHeight = height - measureBlocks(upperBlocks) - (chartCount - 1) * BLOCK_GAP;
 
   const maxLowsHeight = freeHeight - chartCount * MIN_CHART_HEIGHT - BLOCK_GAP;
+  const minLowsHeight = figures.lows.length > 0 ? MIN_LOWS_HEIGHT : 0;
+  if (maxLowsHeight < minLowsHeight && zoomPercent > ZOOM_PERCENT.min) {
+    return renderSummaryPage(content, bodyHeight, pageContext, zoomPercent - ZOOM_PERCENT.step);
+  }
   const lowerBlocks =
     figures.lows.length > 0 ? [createLowsBlock(figures.lows, maxLowsHeight, context)] : [];
 
@@ -92,7 +107,7 @@ export function renderSummaryPage(
   const size = { width, height: chartHeight - LINE_HEIGHT, fontSize: SMALL_FONT_SIZE };
   const charts = buildCharts(period, { size, style: MARK_STYLE, formatter, targets });
 
-  return `<div class="summary">
+  return `<div class="summary" style="height:${height}pt;zoom:${zoomPercent}%">
     ${renderBlocks(upperBlocks)}${charts.map(renderChart).join('')}${renderBlocks(lowerBlocks)}
   </div>`;
 }

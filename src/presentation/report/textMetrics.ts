@@ -13,11 +13,12 @@ const CHARACTER_WIDTHS: [pattern: RegExp, widthInEm: number][] = [
   // Greek and Cyrillic lower case, without the wide letters.
   [/[α-χа-ез-лн-ух-чьэя]/, 0.65],
   // Combining accents, and the Indic viramas that occur most.
-  [/[\u0300-\u036f]|\u094d|\u0bcd|\u0d4d/, 0],
-  // Tamil and Malayalam vowel signs that join their letter, then their widest letters, then the rest.
+  [/[\u0300-\u036f]|\u094d|\u0bcd|\u0c4d|\u0ccd|\u0d4d/, 0],
+  // Tamil and Malayalam vowel signs that join their letter, then their widest letters.
   [/[\u0bbe-\u0bc2]|[\u0d3e-\u0d43]/, 0.5],
   [/[ஆஊஔஞணனஷஸஹആഈഊഐഓഔഘഝഞഡഢണസഹ]|[\u0bca-\u0bcc]|[\u0d48-\u0d4c]/, 1.7],
-  [/[\u0b80-\u0bff]|[\u0d00-\u0d7f]/, 1.05],
+  // The rest of the southern Indic scripts.
+  [/[\u0b80-\u0d7f]/, 1.05],
   // Hebrew, Arabic, the northern Indic scripts and Thai.
   [/[\u0590-\u06ff]|[\u0900-\u0b7f]|[\u0e00-\u0e7f]/, 0.85],
   // The rest of Latin, Greek and Cyrillic, punctuation, our marks, Chinese, Japanese and Korean.

@@ -15,6 +15,7 @@ import {
   fitColumns,
   getRowHeight,
   measureColumn,
+  shrinkColumns,
   toTableBlock,
   type Column,
 } from './tableLayout';
@@ -34,6 +35,7 @@ const INTERVAL_TITLES: Record<IntervalUnit, MessageDescriptor> = {
 
 // Timing, count, lowest, highest and average. The intervals follow them.
 const TOTAL_COLUMN_COUNT = 5;
+const MAX_LABEL_WIDTH_FRACTION = 0.25;
 
 interface TimingColumn {
   title: string;
@@ -107,13 +109,14 @@ export function createTimingBlock(
   { formatter, width }: LayoutContext,
 ): Block {
   const { intervalUnit, rows } = summary;
-  const columns = fitColumns(
-    listColumns(summary, formatter).map((column) => ({
-      ...column,
-      width: measureColumn(column.title, rows.map(column.getText)),
-    })),
-    width,
-  );
+  const measuredColumns = listColumns(summary, formatter).map((column) => ({
+    ...column,
+    width: measureColumn(column.title, rows.map(column.getText)),
+  }));
+  // A wrapped title costs one line, but wrapped labels cost a line in every row.
+  const labelColumns = shrinkColumns(measuredColumns.slice(0, 1), width * MAX_LABEL_WIDTH_FRACTION);
+  const figuresWidth = width - sum(labelColumns, (column) => column.width);
+  const columns = [...labelColumns, ...fitColumns(measuredColumns.slice(1), figuresWidth)];
   return toTableBlock({
     name: 'timings',
     head: createHead(columns, formatter.formatMessage(INTERVAL_TITLES[intervalUnit])),
