@@ -57,10 +57,13 @@ function createTimeColumn(formatter: Formatter): ColumnDefinition {
 }
 
 function createTimingColumn(formatter: Formatter): ColumnDefinition {
+  const cells = new Map(
+    TIMINGS.map((timing) => [timing, `<td>${escape(formatter.formatTiming(timing))}</td>`]),
+  );
   return {
     title: formatter.formatMessage(REPORT_LABELS.timing),
     widestTexts: TIMINGS.map((timing) => formatter.formatTiming(timing)),
-    renderCell: ({ timing }) => `<td>${escape(formatter.formatTiming(timing))}</td>`,
+    renderCell: ({ timing }) => cells.get(timing) ?? '',
   };
 }
 

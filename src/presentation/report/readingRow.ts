@@ -6,15 +6,10 @@ import { describeOriginTime } from '../readingDescriptions';
 import type { Block, LayoutContext } from './pageLayout';
 import type { ReadingColumns } from './readingColumns';
 import { countCellLines, getRowHeight } from './tableLayout';
+import { stackBlocks } from './textBlocks';
 
 // With more paragraphs than this, a row could be taller than a page.
 const MAX_PARAGRAPH_COUNT = 12;
-
-/** A full-width row below a reading. */
-interface DetailRow {
-  lineCount: number;
-  renderCell: (columnCount: number) => string;
-}
 
 /** Splits `note` at its line breaks. Too many paragraphs are joined into one. */
 function splitParagraphs(note: string): string[] {
@@ -31,50 +26,55 @@ function renderNoteCell(note: string, columnCount: number): string {
   return `<td class="note" dir="auto" colspan="${columnCount}">${html}</td>`;
 }
 
-function createOriginRow(reading: Reading, formatter: Formatter): DetailRow | undefined {
-  const text = describeOriginTime(reading, formatter);
-  if (!text) return undefined;
+function createDetailRow(lineCount: number, renderCell: () => string): Block {
   return {
-    lineCount: 1,
-    renderCell: (columnCount) => `<td class="origin" colspan="${columnCount}">${escape(text)}</td>`,
+    height: getRowHeight(lineCount),
+    renderHtml: () => `<tr class="detail">${renderCell()}</tr>`,
+  };
+}
+
+function createMainRow(reading: Reading, note: string | undefined, columns: ReadingColumns): Block {
+  const noteLineCount = note ? countNoteLines(note, columns.noteWidth) : 1;
+  return {
+    height: getRowHeight(Math.max(columns.lineCount, noteLineCount)),
+    renderHtml: () =>
+      `<tr>${columns.renderCells(reading)}${note ? renderNoteCell(note, 1) : '<td></td>'}</tr>`,
   };
 }
 
 /** Returns undefined for a short note, which takes no more height in its own column. */
 function createNoteRow(
   note: string,
-  columnWidth: number,
+  { columns, noteWidth }: ReadingColumns,
   pageWidth: number,
-): DetailRow | undefined {
+): Block | undefined {
   const lineCount = countNoteLines(note, pageWidth);
-  if (lineCount <= 1 && countNoteLines(note, columnWidth) <= 2) return undefined;
-  return { lineCount, renderCell: (columnCount) => renderNoteCell(note, columnCount) };
+  if (lineCount <= 1 && countNoteLines(note, noteWidth) <= 2) return undefined;
+  return createDetailRow(lineCount, () => renderNoteCell(note, columns.length));
+}
+
+function createOriginRow(
+  reading: Reading,
+  { columns }: ReadingColumns,
+  formatter: Formatter,
+): Block | undefined {
+  const text = describeOriginTime(reading, formatter);
+  if (!text) return undefined;
+  return createDetailRow(
+    1,
+    () => `<td class="origin" colspan="${columns.length}">${escape(text)}</td>`,
+  );
 }
 
 /** One block, so that no page break separates a reading from its note. */
 export function createReadingRow(
   reading: Reading,
-  { columns, noteWidth, lineCount: minLineCount, renderCells }: ReadingColumns,
+  columns: ReadingColumns,
   { formatter, width }: LayoutContext,
 ): Block {
-  const { note } = reading;
-  const noteRow = note ? createNoteRow(note, noteWidth, width) : undefined;
-  const shortNote = noteRow ? undefined : note;
-  const detailRows = [createOriginRow(reading, formatter), noteRow].filter(
-    (row) => row !== undefined,
-  );
-  const shortNoteLineCount = shortNote ? countNoteLines(shortNote, noteWidth) : 1;
-  const lineCount = Math.max(minLineCount, shortNoteLineCount);
-
-  const renderHtml = (): string => {
-    const noteCell = shortNote ? renderNoteCell(shortNote, 1) : '<td></td>';
-    const details = detailRows.map(
-      (row) => `<tr class="detail">${row.renderCell(columns.length)}</tr>`,
-    );
-    return `<tr>${renderCells(reading)}${noteCell}</tr>${details.join('')}`;
-  };
-  return {
-    height: getRowHeight(lineCount) + sum(detailRows, (row) => getRowHeight(row.lineCount)),
-    renderHtml,
-  };
+  const noteRow = reading.note ? createNoteRow(reading.note, columns, width) : undefined;
+  const originRow = createOriginRow(reading, columns, formatter);
+  const mainRow = createMainRow(reading, noteRow ? undefined : reading.note, columns);
+  if (!originRow && !noteRow) return mainRow;
+  return stackBlocks([mainRow, originRow, noteRow].filter((row) => row !== undefined));
 }

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BackButton } from '../../components/BackButton';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
@@ -16,9 +16,9 @@ import { isLogbookLoaded, isRangeIncomplete } from '../../services/logbook/logbo
 import { PatientDialog } from './PatientDialog';
 import { PreviewRow } from './PreviewRow';
 import { RangePicker } from './RangePicker';
-import { PreviewFooter, PreviewHeader } from './ReportPreview';
+import { PreviewEnd, PreviewMiddle, PreviewStart } from './ReportPreview';
 import { SharePdfButton } from './SharePdfButton';
-import { useReportLayout } from './useReportLayout';
+import { useReport } from './useReport';
 import { useReportRange } from './useReportRange';
 
 function renderRow({ item }: ListRenderItemInfo<Reading>): ReactElement {
@@ -34,7 +34,9 @@ export function ReportPage(): ReactElement {
   const { gap, gutter } = useAppearance();
   const selection = useReportRange();
   const period = usePeriod(selection.resolvedRange.dayCount);
-  const report = useReportLayout(period);
+  const report = useReport(period);
+  // Pagination and the parts below the first screen are slow, so they follow in a later frame.
+  const deferredLayout = useDeferredValue(report ?? null, null)?.getLayout();
   const isLoaded = useLogbookState(isLogbookLoaded);
   const isRangeEmpty = useLogbookState(
     (state) => period?.readings.length === 0 && !isRangeIncomplete(state, period.range),
@@ -52,7 +54,7 @@ export function ReportPage(): ReactElement {
     >
       <FlashList
         testID="report-preview"
-        data={period?.readings}
+        data={report && deferredLayout?.content.period.readings}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         keyboardShouldPersistTaps="handled"
@@ -64,7 +66,16 @@ export function ReportPage(): ReactElement {
             <RangePicker selection={selection} isRangeEmpty={isRangeEmpty} />
             {period && <StorageNotice range={period.range} />}
             {!isLoaded && <LoadingIndicator />}
-            {report && <PreviewHeader report={report} onEditPatient={openPatientDialog} />}
+            {report && (
+              <View>
+                <PreviewStart
+                  content={report.content}
+                  pageCount={deferredLayout?.pageCount}
+                  onEditPatient={openPatientDialog}
+                />
+                {deferredLayout && <PreviewMiddle report={deferredLayout} />}
+              </View>
+            )}
             {isRangeEmpty && (
               <PageMessage
                 icon={FileText}
@@ -74,7 +85,7 @@ export function ReportPage(): ReactElement {
             )}
           </View>
         }
-        ListFooterComponent={report && <PreviewFooter report={report} />}
+        ListFooterComponent={report && deferredLayout && <PreviewEnd report={deferredLayout} />}
       />
       {isPatientDialogOpen && <PatientDialog onClose={() => setIsPatientDialogOpen(false)} />}
     </ScreenFrame>

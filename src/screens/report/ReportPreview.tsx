@@ -9,7 +9,7 @@ import { REPORT_LABELS } from '../../presentation/report/reportContent';
 import { findTablePages, type ReportLayout } from '../../presentation/report/reportDocument';
 import { GridExcerpt } from './GridExcerpt';
 import { Sheet, SheetFooter, SheetHeader } from './Sheet';
-import { SummarySheet, type SummarySheetProps } from './SummarySheet';
+import { SummarySheetBottom, SummarySheetTop, type SummarySheetTopProps } from './SummarySheet';
 
 interface PreviewProps {
   report: ReportLayout;
@@ -32,37 +32,52 @@ function GridSheet({ report }: PreviewProps): ReactElement {
   );
 }
 
-/** The preview down to the first row of the list of all readings. */
-export const PreviewHeader = memo(function PreviewHeader({
-  report,
-  onEditPatient,
-}: SummarySheetProps): ReactElement {
+interface PreviewStartProps extends SummarySheetTopProps {
+  pageCount: number | undefined;
+}
+
+/** The part of the preview that is in view when the screen opens. */
+export const PreviewStart = memo(function PreviewStart({
+  pageCount,
+  ...sheetProps
+}: PreviewStartProps): ReactElement {
   const { t } = useLingui();
-  const { gap, gutter } = useAppearance();
-  const { pageCount } = report;
+  const { gap } = useAppearance();
   return (
     <View style={{ gap }}>
       <View style={layout.wrappingRow}>
         <Heading>{t`Preview`}</Heading>
-        <AppText variant="label" testID="page-count">
-          {t`${plural(pageCount, { one: '# page', other: '# pages' })}`}
-        </AppText>
+        {pageCount !== undefined && (
+          <AppText
+            variant="label"
+            testID="page-count"
+          >{t`${plural(pageCount, { one: '# page', other: '# pages' })}`}</AppText>
+        )}
       </View>
-      <View style={{ gap: gutter }}>
-        <SummarySheet report={report} onEditPatient={onEditPatient} />
-        <GridSheet report={report} />
-        <Sheet part="top">
-          <SheetHeader>
-            <Heading>{t(REPORT_LABELS.allReadings)}</Heading>
-          </SheetHeader>
-        </Sheet>
-      </View>
+      <SummarySheetTop {...sheetProps} />
+    </View>
+  );
+});
+
+/** The preview from there to the first row of the list of all readings. */
+export const PreviewMiddle = memo(function PreviewMiddle({ report }: PreviewProps): ReactElement {
+  const { t } = useLingui();
+  const { gutter } = useAppearance();
+  return (
+    <View style={{ gap: gutter }}>
+      <SummarySheetBottom report={report} />
+      <GridSheet report={report} />
+      <Sheet part="top">
+        <SheetHeader>
+          <Heading>{t(REPORT_LABELS.allReadings)}</Heading>
+        </SheetHeader>
+      </Sheet>
     </View>
   );
 });
 
 /** The preview below the last row. */
-export function PreviewFooter({ report }: PreviewProps): ReactElement {
+export function PreviewEnd({ report }: PreviewProps): ReactElement {
   const { gutter } = useAppearance();
   return (
     <View style={{ paddingBottom: gutter }}>

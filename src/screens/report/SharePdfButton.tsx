@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Share from 'lucide-react-native/icons/share';
 import { TimeoutError } from 'p-timeout';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { FooterButton } from '../../components/FooterButton';
 import { Notice } from '../../components/Notice';
@@ -11,13 +11,23 @@ import { useServices, useSettings } from '../../context/services';
 import { useAsyncAction } from '../../context/useAsyncAction';
 import { toIsoDate } from '../../domain/isoDate';
 import { addReportDate, type ReportRange } from '../../domain/reportRange';
-import { renderReportDocument, type ReportLayout } from '../../presentation/report/reportDocument';
+import type { Report } from '../../presentation/report/report';
 import { renderPdfWithTimeout, type RenderedPdf } from '../../services/reportExporter';
 import { useRememberPreferences } from './useReportPreferences';
 
+const PREPARATION_DELAY_MS = 150;
+
+/** Builds the HTML once `report` has stopped changing, so that a press does not wait for it. */
+function usePreparedDocument(report: Report | undefined): void {
+  useEffect(() => {
+    const timer = setTimeout(() => report?.getDocument(), PREPARATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [report]);
+}
+
 interface SharePdfButtonProps {
   /** Undefined disables the button. */
-  report: ReportLayout | undefined;
+  report: Report | undefined;
   /** A failure is shown until this changes. */
   range: ReportRange;
 }
@@ -30,6 +40,7 @@ export function SharePdfButton({ report, range }: SharePdfButtonProps): ReactEle
   const reportDates = useSettings((settings) => settings.reportPreferences.reportDates);
   const rememberPreferences = useRememberPreferences();
   const [attemptedRange, setAttemptedRange] = useState<ReportRange>();
+  usePreparedDocument(report);
   const busyLabel = t`Making PDF…`;
 
   // A separate action, so that a share sheet that never reports back cannot disable the button.
@@ -39,11 +50,11 @@ export function SharePdfButton({ report, range }: SharePdfButtonProps): ReactEle
   });
   const [renderPdf, renderStatus, error] = useAsyncAction(
     'report.renderPdf',
-    async (layout: ReportLayout) => {
+    async (currentReport: Report) => {
       setAttemptedRange(range);
       Keyboard.dismiss();
       AccessibilityInfo.announceForAccessibility(busyLabel);
-      sharePdf(await renderPdfWithTimeout(reportExporter, renderReportDocument(layout)));
+      sharePdf(await renderPdfWithTimeout(reportExporter, currentReport.getDocument()));
     },
   );
 

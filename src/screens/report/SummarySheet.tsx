@@ -9,6 +9,7 @@ import {
   describeBirthDate,
   describeMissingMonths,
   REPORT_LABELS,
+  type ReportContent,
 } from '../../presentation/report/reportContent';
 import type { ReportLayout } from '../../presentation/report/reportDocument';
 import { Sheet, SheetFooter, SheetHeader } from './Sheet';
@@ -20,21 +21,19 @@ import {
   TimingsSection,
 } from './SummarySections';
 
-export interface SummarySheetProps {
-  report: ReportLayout;
+export interface SummarySheetTopProps {
+  content: ReportContent;
   onEditPatient: () => void;
 }
 
-/** Page 1 of the report, at the app's text sizes. */
-export function SummarySheet({ report, onEditPatient }: SummarySheetProps): ReactElement {
-  const { content, pageCount } = report;
+/** The upper part of page 1 of the report, at the app's text sizes. */
+export function SummarySheetTop({ content, onEditPatient }: SummarySheetTopProps): ReactElement {
   const { period, figures, patientName, birthDate, missingMonths } = content;
   const { t } = useLingui();
   const { palette } = useAppearance();
   const formatter = useFormatter();
-  const disclaimer = formatter.formatMessage(REPORT_LABELS.disclaimer);
   return (
-    <Sheet>
+    <Sheet part="top">
       <SheetHeader>
         <Heading variant="title">{formatter.formatMessage(REPORT_LABELS.title)}</Heading>
         <AppText testID="report-dates">{describeDates(period, formatter)}</AppText>
@@ -57,6 +56,16 @@ export function SummarySheet({ report, onEditPatient }: SummarySheetProps): Reac
       </SheetHeader>
       <KeyFiguresSection content={content} />
       <TimingsSection rows={figures.timingSummary.rows} />
+    </Sheet>
+  );
+}
+
+export function SummarySheetBottom({ report }: { report: ReportLayout }): ReactElement {
+  const { content, pageCount } = report;
+  const { period, figures } = content;
+  const disclaimer = useFormatter().formatMessage(REPORT_LABELS.disclaimer);
+  return (
+    <Sheet part="bottom">
       <CategoriesSection content={content} />
       <ChartSections period={period} />
       {figures.lows.length > 0 && <LowsSection lows={figures.lows} />}

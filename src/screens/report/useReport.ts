@@ -4,11 +4,11 @@ import { useFormatter } from '../../context/formatter';
 import { useLogbookState, useSettings } from '../../context/services';
 import type { Period } from '../../domain/period';
 import { computeReportFigures } from '../../domain/reportFigures';
-import { layOutReport, type ReportLayout } from '../../presentation/report/reportDocument';
+import { Report } from '../../presentation/report/report';
 import { isRangeIncomplete, selectMissingMonths } from '../../services/logbook/logbookState';
 
 /** Returns undefined while `period` is undefined or has no readings. */
-export function useReportLayout(period: Period | undefined): ReportLayout | undefined {
+export function useReport(period: Period | undefined): Report | undefined {
   const formatter = useFormatter();
   const targets = useSettings((settings) => settings.targets);
   const patientName = useSettings((settings) => settings.reportPreferences.patientName);
@@ -24,6 +24,6 @@ export function useReportLayout(period: Period | undefined): ReportLayout | unde
     if (!period || period.readings.length === 0) return undefined;
     const figures = computeReportFigures(period);
     const content = { period, figures, targets, patientName, birthDate, missingMonths };
-    return layOutReport(content, formatter);
+    return new Report(content, formatter);
   }, [period, targets, patientName, birthDate, missingMonths, formatter]);
 }
