@@ -103,10 +103,10 @@ test.describe('after eight long flings', () => {
   test.beforeEach(async ({ app }) => {
     await launchHistory(app);
     await app.tap('Find', 'Cancel');
-    for (const deltaY of [2000, 4000, 6000, -3000, 6000, 8000, -5000, 2000]) {
+    for (const deltaY of [2000, 8000, 90_000, -3000, 60_000, 20_000, -5000, 2000]) {
       await app.getByTestId('history-list').evaluate(flingList, deltaY);
     }
-    await expect(app.getByTestId('sticky-day')).toContainText('2026');
+    await expect(app.getByTestId('sticky-day')).toContainText('2021');
   });
 
   test('the page has under 1,500 elements', async ({ page }) => {
