@@ -60,6 +60,18 @@ export class SettingsRepository {
     });
   }
 
+  /** Removes the targets and report details from both copies, unknown nested fields included. */
+  async erasePersonalDetails(): Promise<void> {
+    await this.loadSettings();
+    await this.mutex.runExclusive(async () => {
+      const document = { ...this.document, targets: null, reportPreferences: {} };
+      const json = serializeSettingsDocument(document);
+      await this.replicaWriter.writeDeletion(STORAGE_KEYS.settings, json);
+      await this.adapters.storage.setItem(STORAGE_KEYS.settings, json);
+      this.publishDocument(document);
+    });
+  }
+
   /** Resolves once every queued write to the replica has been attempted. */
   flushReplica(): Promise<void> {
     return this.replicaWriter.flushWrites();

@@ -52,7 +52,7 @@ export async function eraseData(
   await logbook.discardUnreadableData();
   const eraseRecords = intent.scope === 'everywhere' ? purgeEverywhere : removeFromDevice;
   await eraseRecords(dependencies, intent, recordIds);
-  await settings.updateSettings({ targets: null, reportPreferences: {} });
+  await settings.erasePersonalDetails();
   await watchInbox.discardMessages(intent.watchMessageKeys);
   await clearProgress(adapters);
   await saveUndoTimestamps(adapters, []);
