@@ -7,7 +7,7 @@ import {
 } from '../domain/reading';
 import { parseVersionedJson, type VersionedDocument } from './storage';
 
-export interface ClassifiedEntries {
+interface ClassifiedEntries {
   records: LogRecord[];
   /** Readings that only a later release can show. */
   newerEntries: NewerEntry[];

@@ -6,7 +6,7 @@ import { appendChecksumsOnWrite, splitChecksum } from './replicaChecksum';
 
 const { partitionPrefix, legacyMarkerPrefix } = STORAGE_KEYS;
 
-export interface WriteOptions {
+interface WriteOptions {
   /** The value deletes or purges a stored reading. */
   isDeletion: boolean;
   /** The value omits records that now belong to another partition. */

@@ -18,7 +18,7 @@ interface Copy extends Omit<ParsedPartition, 'status'> {
   checksum?: string;
 }
 
-export interface ReconciledPartition extends PartitionContent {
+interface ReconciledPartition extends PartitionContent {
   /** True when the primary copy is corrupt or lacks something that the replica holds. */
   needsRepair: boolean;
   /** The text of the corrupt copies, if readings were lost with it. */
