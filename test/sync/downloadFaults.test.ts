@@ -96,6 +96,13 @@ describe('a removed cloud file', () => {
     expect(joinValues(directory.files).match(/valueMgdl/g)).toHaveLength(5);
   });
 
+  test('has its readings sent again when it vanished during a push', async () => {
+    runBeforeNextCall(directory, 'createFile', () => directory.files.delete(firstFileId));
+    await phone.commitAndSync([buildReading()]);
+    await syncInOrder(phone);
+    expect(await downloadReadings(directory)).toHaveLength(6);
+  });
+
   test('has its edit sent again although the cloud holds an older version', async () => {
     await phone.commands.editReading(phone.getTimeline()[0], { note: 'corrected' });
     await syncInOrder(phone);
@@ -166,4 +173,13 @@ test('a full month blocks neither uploads nor downloads into other months', asyn
   await phone.commitAndSync([buildReading({ note: 'uploaded' })]);
   expect(phone.getSyncState()).toMatchObject({ status: 'storageFailed', pendingCount: 0 });
   expect(phone.logbook.getLiveReading('downloaded')).toBeDefined();
+});
+
+test('storage that is too full for the cursor does not block uploads', async () => {
+  jest.spyOn(tablet.storage, 'setItem').mockImplementation(async (key, value) => {
+    if (key.startsWith('tallydrop:sync:file:')) throw new Error('ENOSPC');
+    tablet.storage.values.set(key, value);
+  });
+  await tablet.commitAndSync([buildReading({ note: 'uploaded' })]);
+  expect(joinValues(directory.files)).toContain('uploaded');
 });

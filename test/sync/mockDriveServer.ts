@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 import { DriveDirectory } from '../../modules/personal-cloud/src/driveDirectory';
 import { createFileSyncStore } from '../../src/services/sync/files/fileSyncStore';
 import { GoogleAccount } from '../../modules/personal-cloud/src/googleAccount';
-import { createMemoryStorage } from '../support/memoryStorage';
+import { createStorageAdapters } from '../support/memoryStorage';
 
 // Drive may return fewer files than pageSize, so every test exercises paging.
 const FILES_PER_PAGE = 3;
@@ -52,7 +52,7 @@ export class MockDriveServer {
 
   async start() {
     await once(this.server.listen(0, '127.0.0.1'), 'listening');
-    const account = new GoogleAccount(this.accountManager, createMemoryStorage());
+    const account = new GoogleAccount(this.accountManager, createStorageAdapters());
     await account.chooseAccount();
     const origin = `http://127.0.0.1:${this.server.address().port}`;
     this.directory = new DriveDirectory(origin, account, randomUUID);

@@ -9,6 +9,9 @@ import type { SyncDependencies } from './syncDependencies';
 import { SyncMetadata } from './syncMetadata';
 import type { FileProblem } from './syncStore';
 
+/** The side that held a live version of a reading first. */
+type ReadingOrigin = 'cloud' | 'device';
+
 /** What this device knows about the cloud between runs. The caller serializes all async calls. */
 export class LocalSyncState {
   readonly metadata: SyncMetadata;
@@ -18,6 +21,7 @@ export class LocalSyncState {
   readonly unstoredRecords = new Map<string, LogRecord>();
   readonly problemsByFileId = new Map<string, FileProblem>();
   readonly readFailures = new ReadFailureHistory();
+  private readonly originsById = new Map<string, ReadingOrigin>();
   private maintenanceDayMs: number | undefined;
 
   constructor(
@@ -26,7 +30,7 @@ export class LocalSyncState {
   ) {
     const { logbook, adapters } = dependencies;
     this.metadata = new SyncMetadata(adapters);
-    this.cursorStorage = new CursorStorage(adapters.storage);
+    this.cursorStorage = new CursorStorage(adapters);
     this.pendingChanges = new PendingChanges(logbook, onPendingChange);
     logbook.subscribeToCommits((records) => {
       // A device that was offline for 30 days uploads tombstones that have already expired.
@@ -45,6 +49,18 @@ export class LocalSyncState {
     await this.cursorStorage.loadCursor();
     await logbook.consumeDataLoss(() => this.cursorStorage.invalidateEntries());
     await this.runDailyMaintenance();
+  }
+
+  /** Call it before `records` are stored or uploaded. The first origin of each id is kept. */
+  recordOrigins(records: readonly LogRecord[], origin: ReadingOrigin): void {
+    for (const { id } of records.filter(isLive)) {
+      if (!this.originsById.has(id)) this.originsById.set(id, origin);
+    }
+  }
+
+  /** Returns undefined for a reading that was neither pulled nor pushed since launch. */
+  getOrigin(id: string): ReadingOrigin | undefined {
+    return this.originsById.get(id);
   }
 
   getHeldPurgeCount(): number {

@@ -3,7 +3,7 @@ import type { ErrorReporter } from '../errorReporter';
 import type { Logbook } from '../logbook/logbook';
 import { commitInBatches } from './commitInBatches';
 import type { LocalSyncState } from './localSyncState';
-import { mergePulledVersion, selectWinningVersions } from './merge';
+import { mergePulledVersion, overridePurge, selectWinningVersions } from './merge';
 import { pullPages, type TransferOptions } from './pullPages';
 import type { PulledFile, PullPage, SyncStore } from './syncStore';
 
@@ -35,6 +35,7 @@ export class RecordPuller {
     const { metadata, cursorStorage, problemsByFileId } = localState;
     page.failures.forEach(({ error }) => reportError('sync.readFile', error));
     const records = page.files.flatMap((file) => file.records);
+    localState.recordOrigins(records, 'cloud');
     await this.storeRecords(records);
     if (records.some((record) => this.isContentOfPurgedRecord(record))) {
       await metadata.updateTasks({ isErasureDue: true });
@@ -51,9 +52,14 @@ export class RecordPuller {
     const { unstoredRecords } = localState;
     const unstoredVersions = records.flatMap(({ id }) => unstoredRecords.get(id) ?? []);
     const winners = Array.from(selectWinningVersions([...unstoredVersions, ...records]).values());
-    const failures = await commitInBatches(logbook, winners, mergePulledVersion, {
-      isRecoverySource: true,
-    });
+    const { copyImportedAtMs } = localState.metadata.getTasks();
+    const failures = await commitInBatches(
+      logbook,
+      winners,
+      (pulled, local) =>
+        overridePurge(pulled, local, copyImportedAtMs) ?? mergePulledVersion(pulled, local),
+      { isRecoverySource: true },
+    );
     winners.forEach(({ id }) => unstoredRecords.delete(id));
     for (const failure of failures) {
       reportError('sync.storeRecords', failure.error);

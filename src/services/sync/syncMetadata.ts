@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { StorageAdapters } from '../adapters';
+import { ReplicatedValue } from '../replicatedValue';
 import { serializeVersionedJson } from '../storage';
 
 const ACCOUNT_KEY = 'tallydrop:sync:account';
@@ -17,6 +18,8 @@ const tasksSchema = v.object({
   isErasureDue: v.boolean(),
   /** The files whose unreadable data the user agreed to erase. */
   unreadableFileIds: v.array(v.string()),
+  /** Set from the import of a saved copy until the next complete pull. */
+  copyImportedAtMs: v.optional(v.number()),
 });
 const tasksJsonSchema = v.pipe(
   v.string(),
@@ -39,8 +42,12 @@ export class SyncMetadata {
   private accountId: string | null = null;
   private tasks = INITIAL_TASKS;
   private isLoaded = false;
+  /** Replicated, because a logbook restored from the replica must not join another account. */
+  private readonly storedAccountId: ReplicatedValue;
 
-  constructor(private readonly adapters: StorageAdapters) {}
+  constructor(private readonly adapters: StorageAdapters) {
+    this.storedAccountId = new ReplicatedValue(adapters, ACCOUNT_KEY);
+  }
 
   /** Must resolve before any other call. It reads storage once. */
   async loadMetadata(): Promise<void> {
@@ -50,10 +57,7 @@ export class SyncMetadata {
     if (result.success) this.tasks = result.output;
     else await storage.removeItem(VERSION_1_COMPACTION_KEY);
 
-    const primaryId = await storage.getItem(ACCOUNT_KEY);
-    const replicaId = await this.readReplicaAccountId();
-    this.accountId = primaryId ?? replicaId;
-    if (this.accountId !== null && primaryId !== replicaId) await this.bindAccount(this.accountId);
+    this.accountId = await this.storedAccountId.readValue();
     this.isLoaded = true;
   }
 
@@ -61,14 +65,9 @@ export class SyncMetadata {
     return this.accountId;
   }
 
-  /** Also writes the replica, because a logbook restored from it must not join another account. */
   async bindAccount(accountId: string): Promise<void> {
-    const { storage, replicaStorage, reportError } = this.adapters;
-    await storage.setItem(ACCOUNT_KEY, accountId);
+    await this.storedAccountId.writeValue(accountId);
     this.accountId = accountId;
-    await replicaStorage
-      .setItem(ACCOUNT_KEY, accountId)
-      .catch((error: unknown) => reportError('sync.writeReplicaAccount', error));
   }
 
   getTasks(): SyncTasks {
@@ -80,14 +79,5 @@ export class SyncMetadata {
     if (shallow(tasks, this.tasks)) return;
     await this.adapters.storage.setItem(TASKS_KEY, serializeVersionedJson(tasks, TASKS_VERSION));
     this.tasks = tasks;
-  }
-
-  private async readReplicaAccountId(): Promise<string | null> {
-    try {
-      return await this.adapters.replicaStorage.getItem(ACCOUNT_KEY);
-    } catch (error) {
-      this.adapters.reportError('sync.readReplicaAccount', error);
-      return null;
-    }
   }
 }

@@ -1,3 +1,4 @@
+import { subset } from 'd3-array';
 import { isPurged, type LogRecord } from '../../domain/reading';
 import { commitAllInBatches, RECORDS_PER_BATCH } from './commitInBatches';
 import { markSentVersion } from './merge';
@@ -53,7 +54,11 @@ export class SyncRun {
   }
 
   private async pullNewFiles(): Promise<void> {
+    const { metadata } = this.context.localState;
     this.failedFileIds = await this.puller.pullRecords();
+    if (this.failedFileIds.length === 0 && metadata.getTasks().copyImportedAtMs !== undefined) {
+      await metadata.updateTasks({ copyImportedAtMs: undefined });
+    }
   }
 
   private async queueVersionsMissingFromCloud(): Promise<void> {
@@ -81,7 +86,8 @@ export class SyncRun {
     const newEntries = Array.from(cursorStorage.getCursor()).filter(
       ([id]) => !knownFileIds.has(id),
     );
-    if (sentRecords.every(syncStore.createVersionLookup(new Map(newEntries)))) {
+    const isPushReadBack = sentRecords.every(syncStore.createVersionLookup(new Map(newEntries)));
+    if (isPushReadBack && subset(knownFileIds, cursorStorage.getCursor().keys())) {
       await metadata.updateTasks({ isReconciliationDue });
     }
   }
@@ -94,6 +100,7 @@ export class SyncRun {
       const records = batchIds.flatMap((id) => logbook.getRecord(id) ?? []);
       // Stored first, because a push can succeed although its response is lost.
       if (records.some(isPurged)) await localState.metadata.updateTasks({ isErasureDue: true });
+      localState.recordOrigins(records, 'device');
       await syncStore.push(records, options);
       await commitAllInBatches(logbook, records, markSentVersion);
       sentRecords.push(...records);
