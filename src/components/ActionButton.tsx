@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppearance } from '../context/appearance';
+import { estimateMinLineWidth } from '../presentation/textFit';
 import {
   BORDER_WIDTH,
   RADIUS,
@@ -11,12 +12,14 @@ import {
   type TextVariant,
 } from '../presentation/tokens';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { useAvailableWidth } from './AvailableWidth';
+import { DEFAULT_ICON_SIZE, Icon } from './Icon';
 import { GradientFill } from './GradientFill';
 import { PressTarget, type PressTargetProps } from './PressTarget';
 
 const ICON_GAP = 6;
 const HORIZONTAL_PADDING = 3;
+const PRIMARY_ICON_SIZE = 26;
 
 type ButtonKind = 'primary' | 'outlined' | 'selected' | 'tinted' | 'destructive' | 'link';
 
@@ -27,6 +30,7 @@ export interface ActionButtonProps extends Omit<
   label: string;
   accessibilityLabel?: string;
   kind?: ButtonKind;
+  /** Left out where it would break a word of the label. */
   icon?: LucideIcon;
   textVariant?: TextVariant;
   isLeftAligned?: boolean;
@@ -53,6 +57,18 @@ function getButtonColors(
   }[kind];
 }
 
+/** Returns the narrowest button that shows an icon beside any of `labels`. */
+export function estimateMinButtonWidth(
+  labels: readonly string[],
+  iconScale: number,
+  fontSize?: number,
+): number {
+  const iconWidth = DEFAULT_ICON_SIZE * iconScale + ICON_GAP;
+  return (
+    estimateMinLineWidth(labels, fontSize) + iconWidth + 2 * (BORDER_WIDTH + HORIZONTAL_PADDING)
+  );
+}
+
 export function ActionButton(props: ActionButtonProps): ReactElement {
   const {
     label,
@@ -69,9 +85,13 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
   const { palette, isSpacious, iconScale } = useAppearance();
   const { foreground, fill, border } = getButtonColors(kind, palette);
   const isPrimary = kind === 'primary';
-  const iconSize = isPrimary ? 26 : 22;
-  const reservedWidth =
-    2 * (BORDER_WIDTH + HORIZONTAL_PADDING) + (icon ? iconSize * iconScale + ICON_GAP : 0);
+  const iconSize = isPrimary ? PRIMARY_ICON_SIZE : DEFAULT_ICON_SIZE;
+  const availableWidth = useAvailableWidth();
+  const inset = 2 * (BORDER_WIDTH + (isLeftAligned ? SPACE.md : HORIZONTAL_PADDING));
+  const insetWithIcon = inset + iconSize * iconScale + (isLeftAligned ? SPACE.sm : ICON_GAP);
+  const showsIcon =
+    icon && insetWithIcon + estimateMinLineWidth([label]) <= (fitWidth ?? availableWidth);
+  const reservedWidth = showsIcon ? insetWithIcon : inset;
   return (
     <PressTarget
       {...targetProps}
@@ -86,12 +106,13 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       ]}
     >
       {isPrimary && <GradientFill colors={palette.action} style={styles.gradient} />}
-      {icon && <Icon icon={icon} color={foreground} size={iconSize} />}
+      {showsIcon && <Icon icon={icon} color={foreground} size={iconSize} />}
       {label !== '' && (
         <AppText
           variant={textVariant ?? (isPrimary ? 'action' : 'label')}
           color={foreground}
           isCentered={!isLeftAligned}
+          reservedWidth={reservedWidth}
           fitBox={fitWidth === undefined ? undefined : { width: fitWidth - reservedWidth }}
         >
           {label}

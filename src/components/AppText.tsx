@@ -4,8 +4,9 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { expandUnitSymbols } from '../presentation/accessibilityText';
 import { scaleTextSize } from '../presentation/metrics';
-import { fitTextSize, getLineHeight, type TextBox } from '../presentation/textFit';
+import { fitLongestWord, fitTextSize, getLineHeight, type TextBox } from '../presentation/textFit';
 import { FONT_FAMILY, TEXT_VARIANTS, type TextVariant } from '../presentation/tokens';
+import { useAvailableWidth } from './AvailableWidth';
 
 export interface TextSegment {
   text: string;
@@ -20,6 +21,8 @@ interface AppTextProps extends Pick<TextProps, 'role' | 'testID'> {
   isCentered?: boolean;
   /** Shrinks enlarged text to fit, where wrapping would move a control. */
   fitBox?: TextBox;
+  /** The part of the available width that the text's own padding and siblings take. */
+  reservedWidth?: number;
 }
 
 function Segment({ text, isMarked }: TextSegment): ReactElement | string {
@@ -29,21 +32,26 @@ function Segment({ text, isMarked }: TextSegment): ReactElement | string {
   return <Text style={[styles.marked, colors]}>{text}</Text>;
 }
 
+/** Enlarged text shrinks, never below the minimum size, until its longest word fits a line. */
 export function AppText({
   children,
   variant = 'body',
   color,
   isCentered,
   fitBox,
+  reservedWidth = 0,
   ...textProps
 }: AppTextProps): ReactElement {
   const { palette, textScale } = useAppearance();
   const { i18n } = useLingui();
+  const lineWidth = useAvailableWidth() - reservedWidth;
   const isPlain = typeof children === 'string';
   const text = isPlain ? children : children.map((segment) => segment.text).join('');
   const { size, fontFamily } = TEXT_VARIANTS[variant];
   const scaledSize = scaleTextSize(size, textScale);
-  const fontSize = fitBox ? fitTextSize(text, scaledSize, fitBox) : scaledSize;
+  const fontSize = fitBox
+    ? fitTextSize(text, scaledSize, fitBox)
+    : fitLongestWord(text, scaledSize, lineWidth);
   const accessibilityText = expandUnitSymbols(text, i18n);
   return (
     <Text

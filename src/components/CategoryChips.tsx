@@ -1,30 +1,40 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { useFormatter } from '../context/formatter';
 import { getCategory, isLow, LEVELS, type Level } from '../domain/category';
+import type { Size } from '../presentation/displayLayout';
 import type { Measurement } from '../presentation/readingDescriptions';
-import { estimateTextWidth } from '../presentation/textFit';
+import { estimateMinLineWidth, estimateTextWidth } from '../presentation/textFit';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../presentation/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 const VERTICAL_PADDING = 2;
+const VERTICAL_INSET = 2 * (VERTICAL_PADDING + BORDER_WIDTH);
+const HORIZONTAL_INSET = 2 * (SPACE.sm + BORDER_WIDTH);
 
-export function useWidestChipSize(): { width: number; height: number } {
+/** Returns the size of the widest chip on one line, and on two. */
+export function useWidestChipSizes(): { oneLine: Size; twoLines: Size } {
   const { bodyTextSize, lineHeight } = useAppearance();
   const formatter = useFormatter();
-  const labelWidths = LEVELS.map((level) =>
-    estimateTextWidth(formatter.formatLevel(level), bodyTextSize),
-  );
-  return {
-    width: Math.max(...labelWidths) + 2 * (SPACE.sm + BORDER_WIDTH),
-    height: lineHeight + 2 * (VERTICAL_PADDING + BORDER_WIDTH),
-  };
+  return useMemo(() => {
+    const labels = LEVELS.map((level) => formatter.formatLevel(level));
+    const getChipSize = (textWidth: number, lineCount: number): Size => ({
+      width: Math.ceil(textWidth) + HORIZONTAL_INSET,
+      height: lineCount * lineHeight + VERTICAL_INSET,
+    });
+    const labelWidths = labels.map((label) => estimateTextWidth(label, bodyTextSize));
+    return {
+      oneLine: getChipSize(Math.max(...labelWidths), 1),
+      twoLines: getChipSize(estimateMinLineWidth(labels, bodyTextSize), 2),
+    };
+  }, [formatter, bodyTextSize, lineHeight]);
 }
 
-export function LevelChip({ level }: { level: Level }): ReactElement {
+/** With `maxSize`, the label wraps or shrinks to keep the chip within it. */
+export function LevelChip({ level, maxSize }: { level: Level; maxSize?: Size }): ReactElement {
   const { palette } = useAppearance();
   const formatter = useFormatter();
   const { foreground, fill, border } =
@@ -32,9 +42,25 @@ export function LevelChip({ level }: { level: Level }): ReactElement {
       ? { foreground: palette.onLow, fill: palette.low, border: palette.low }
       : palette.categories[level];
   return (
-    <View style={[styles.chip, { backgroundColor: fill, borderColor: border }]}>
+    <View
+      style={[
+        styles.chip,
+        { backgroundColor: fill, borderColor: border },
+        maxSize && { maxWidth: maxSize.width },
+      ]}
+    >
       {level === 'Low' && <Icon icon={ArrowDown} color={foreground} size={18} />}
-      <AppText variant="label" color={foreground}>
+      <AppText
+        variant="label"
+        color={foreground}
+        reservedWidth={HORIZONTAL_INSET}
+        fitBox={
+          maxSize && {
+            width: maxSize.width - HORIZONTAL_INSET,
+            height: maxSize.height - VERTICAL_INSET,
+          }
+        }
+      >
         {formatter.formatLevel(level)}
       </AppText>
     </View>
@@ -60,6 +86,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     paddingVertical: VERTICAL_PADDING,
     borderWidth: BORDER_WIDTH,
-    borderRadius: RADIUS.hero,
+    borderRadius: RADIUS.control,
   },
 });

@@ -3,8 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppearance } from '../context/appearance';
-import { ActionButton } from './ActionButton';
-import { ControlGrid } from './ControlGrid';
+import { ActionButton, estimateMinButtonWidth } from './ActionButton';
+import { ControlGrid, useFittingColumns } from './ControlGrid';
 import { layout } from './layoutStyles';
 
 interface ChoiceGroupProps<T> {
@@ -14,6 +14,7 @@ interface ChoiceGroupProps<T> {
   onSelect: (option: T) => void;
   getLabel: (option: T) => string;
   getIcon?: (option: T) => LucideIcon;
+  /** Fewer are used where a label would not fit beside the tick. */
   columnCount?: number;
   minCellWidth?: number;
   /** The width of one choice. Each label then stays on one line. */
@@ -21,10 +22,15 @@ interface ChoiceGroupProps<T> {
 }
 
 export function ChoiceGroup<T extends string | number>(props: ChoiceGroupProps<T>): ReactElement {
-  const { isNarrow } = useAppearance();
+  const { isNarrow, iconScale } = useAppearance();
+  const labels = props.options.map((option) => props.getLabel(option));
+  const { columnCount, cellWidth } = useFittingColumns(
+    props.columnCount ?? 2,
+    estimateMinButtonWidth(labels, iconScale),
+  );
   return (
     <View role="radiogroup" aria-label={props.accessibilityLabel}>
-      <ControlGrid columnCount={props.columnCount} minCellWidth={props.minCellWidth}>
+      <ControlGrid columnCount={columnCount} minCellWidth={props.minCellWidth}>
         {props.options.map((option) => {
           const isSelected = option === props.selectedOption;
           const decorativeIcon = isNarrow ? undefined : props.getIcon?.(option);
@@ -36,7 +42,7 @@ export function ChoiceGroup<T extends string | number>(props: ChoiceGroupProps<T
               kind={isSelected ? 'selected' : 'outlined'}
               icon={isSelected ? Check : decorativeIcon}
               label={props.getLabel(option)}
-              fitWidth={props.fitWidth}
+              fitWidth={props.fitWidth && Math.max(props.fitWidth, cellWidth)}
               onPress={() => props.onSelect(option)}
               style={layout.grow}
             />

@@ -2,6 +2,8 @@ import { range } from 'd3-array';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance';
+import { getCellWidth } from '../presentation/metrics';
+import { AvailableWidthContext, useAvailableWidth } from './AvailableWidth';
 
 interface ControlGridProps {
   children: ReactNode;
@@ -9,6 +11,20 @@ interface ControlGridProps {
   columnCount?: number;
   /** Keeps short labels side by side in a stacked layout. In points, at text scale 1. */
   minCellWidth?: number;
+}
+
+/** Reduces `maxColumnCount` to 2, then to 1, until a cell is at least `requiredWidth` wide. */
+export function useFittingColumns(
+  maxColumnCount: number,
+  requiredWidth: number,
+): { columnCount: number; cellWidth: number } {
+  const { gap } = useAppearance();
+  const rowWidth = useAvailableWidth();
+  const columnCount =
+    [maxColumnCount, Math.min(maxColumnCount, 2)].find(
+      (count) => getCellWidth(rowWidth, count, gap) >= requiredWidth,
+    ) ?? 1;
+  return { columnCount, cellWidth: getCellWidth(rowWidth, columnCount, gap) };
 }
 
 /** Lays out children in rows of equal cells. A child with `flexGrow` fills its row's height. */
@@ -21,18 +37,21 @@ export function ControlGrid({
   const cells = Children.toArray(children);
   const fittingCount = Math.max(1, Math.floor(columnWidth / (minCellWidth * textScale)));
   const cellsPerRow = isStacked ? Math.min(fittingCount, columnCount) : columnCount;
+  const cellWidth = getCellWidth(useAvailableWidth(), cellsPerRow, gap);
   return (
-    <View style={{ gap }}>
-      {range(0, cells.length, cellsPerRow).map((startIndex) => (
-        <View key={startIndex} style={[styles.row, { gap }]}>
-          {cells.slice(startIndex, startIndex + cellsPerRow).map((cell, columnIndex) => (
-            <View key={columnIndex} style={styles.cell}>
-              {cell}
-            </View>
-          ))}
-        </View>
-      ))}
-    </View>
+    <AvailableWidthContext value={cellWidth}>
+      <View style={{ gap }}>
+        {range(0, cells.length, cellsPerRow).map((startIndex) => (
+          <View key={startIndex} style={[styles.row, { gap }]}>
+            {cells.slice(startIndex, startIndex + cellsPerRow).map((cell, columnIndex) => (
+              <View key={columnIndex} style={styles.cell}>
+                {cell}
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+    </AvailableWidthContext>
   );
 }
 

@@ -5,6 +5,7 @@ import { useAppearance } from '../context/appearance';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../presentation/tokens';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText, Heading } from './AppText';
+import { AvailableWidthContext } from './AvailableWidth';
 import { ModalLayer } from './ModalLayer';
 import { Panel } from './Panel';
 import { useAnnouncement } from './useAnnouncement';
@@ -42,27 +43,29 @@ export function DialogFrame(props: DialogFrameProps): ReactElement {
   return (
     <ModalLayer title={title} onClose={props.onClose}>
       <View style={[styles.scrim, scrimStyle]}>
-        <Panel style={[styles.dialog, { width }]}>
-          <ScrollView
-            key={title}
-            tabIndex={0}
-            persistentScrollbar
-            contentContainerStyle={styles.text}
-          >
-            <Heading variant="title">{title}</Heading>
-            <AppText>{message}</AppText>
-            {props.children}
-          </ScrollView>
-          {props.buttons.map((button, index) => (
-            <ActionButton
-              // Counted from the end, so that focus stays on Cancel when a button is added above it.
-              key={props.buttons.length - index}
-              {...button}
-              fitWidth={width - 2 * (gutter + BORDER_WIDTH)}
-              style={{ height: controlHeight + SPACE.xs }}
-            />
-          ))}
-        </Panel>
+        <AvailableWidthContext value={width}>
+          <Panel style={[styles.dialog, { width }]}>
+            <ScrollView
+              key={title}
+              tabIndex={0}
+              persistentScrollbar
+              contentContainerStyle={styles.text}
+            >
+              <Heading variant="title">{title}</Heading>
+              <AppText>{message}</AppText>
+              {props.children}
+            </ScrollView>
+            {props.buttons.map((button, index) => (
+              <ActionButton
+                // Counted from the end, so that focus stays on Cancel when a button is added above it.
+                key={props.buttons.length - index}
+                {...button}
+                fitWidth={width - 2 * (gutter + BORDER_WIDTH)}
+                style={{ height: controlHeight + SPACE.xs }}
+              />
+            ))}
+          </Panel>
+        </AvailableWidthContext>
       </View>
     </ModalLayer>
   );

@@ -8,9 +8,9 @@ import type { ReadingFields } from '../domain/reading';
 import type { Measurement } from '../presentation/readingDescriptions';
 import { RADIUS, SPACE } from '../presentation/tokens';
 import { AppText } from './AppText';
+import { WidthInset } from './AvailableWidth';
 import { GradientFill } from './GradientFill';
-import { Icon } from './Icon';
-import { layout } from './layoutStyles';
+import { IconRow } from './IconRow';
 import { useCareAdvice } from './useCareAdvice';
 
 const FRAME_WIDTH = 4;
@@ -43,28 +43,29 @@ export function HeroSurface({
   const borderWidth = borderColor ? FRAME_WIDTH : 0;
   const padding = gutter - borderWidth;
   return (
-    <View
-      role={role}
-      style={[
-        styles.surface,
-        { boxShadow: palette.shadow, borderColor, borderWidth, backgroundColor: borderColor },
-      ]}
-    >
-      {hasWarning && (
-        <View style={[styles.band, { backgroundColor: palette.low, paddingHorizontal: padding }]}>
-          {isLowReading && (
-            <View style={layout.row}>
-              <Icon icon={ArrowDown} color={palette.onLow} size={26} />
-              <AppText variant="title" color={palette.onLow}>{t`Low blood sugar`}</AppText>
-            </View>
-          )}
-          {advice !== undefined && <AppText color={palette.onLow}>{advice}</AppText>}
-        </View>
-      )}
-      <GradientFill colors={hero} style={[styles.content, { padding }, contentStyle]}>
-        {children}
-      </GradientFill>
-    </View>
+    <WidthInset inset={2 * gutter}>
+      <View
+        role={role}
+        style={[
+          styles.surface,
+          { boxShadow: palette.shadow, borderColor, borderWidth, backgroundColor: borderColor },
+        ]}
+      >
+        {hasWarning && (
+          <View style={[styles.band, { backgroundColor: palette.low, paddingHorizontal: padding }]}>
+            {isLowReading && (
+              <IconRow icon={ArrowDown} color={palette.onLow} size={26}>
+                <AppText variant="title" color={palette.onLow}>{t`Low blood sugar`}</AppText>
+              </IconRow>
+            )}
+            {advice !== undefined && <AppText color={palette.onLow}>{advice}</AppText>}
+          </View>
+        )}
+        <GradientFill colors={hero} style={[styles.content, { padding }, contentStyle]}>
+          {children}
+        </GradientFill>
+      </View>
+    </WidthInset>
   );
 }
 

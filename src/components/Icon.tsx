@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { RADIUS, SPACE } from '../presentation/tokens';
 
-interface IconProps {
+export const DEFAULT_ICON_SIZE = 22;
+
+export interface IconProps {
   icon: LucideIcon;
   color: string;
   size?: number;
@@ -15,7 +17,7 @@ interface IconProps {
 export const Icon = memo(function Icon({
   icon: IconShape,
   color,
-  size = 22,
+  size = DEFAULT_ICON_SIZE,
   testID,
 }: IconProps): ReactElement {
   const { iconScale } = useAppearance();

@@ -4,13 +4,18 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../presentation/tokens';
 import { Heading } from './AppText';
-import { Icon } from './Icon';
+import { WidthInset } from './AvailableWidth';
 import { GradientFill } from './GradientFill';
+import { IconRow } from './IconRow';
 
 export function Panel({ style, ...viewProps }: ViewProps): ReactElement {
   const { palette, gutter } = useAppearance();
   const colors = { backgroundColor: palette.card, borderColor: palette.hairline };
-  return <View {...viewProps} style={[styles.panel, colors, { padding: gutter }, style]} />;
+  return (
+    <WidthInset inset={2 * (gutter + BORDER_WIDTH)}>
+      <View {...viewProps} style={[styles.panel, colors, { padding: gutter }, style]} />
+    </WidthInset>
+  );
 }
 
 interface TitledPanelProps {
@@ -25,8 +30,9 @@ export function TitledPanel({ title, icon, children }: TitledPanelProps): ReactE
   return (
     <Panel style={styles.clipped}>
       <GradientFill colors={palette.action} style={[styles.titleBar, edgeToEdge]}>
-        <Icon icon={icon} color={palette.onAction} />
-        <Heading color={palette.onAction}>{title}</Heading>
+        <IconRow icon={icon} color={palette.onAction}>
+          <Heading color={palette.onAction}>{title}</Heading>
+        </IconRow>
       </GradientFill>
       {children}
     </Panel>
@@ -37,9 +43,6 @@ const styles = StyleSheet.create({
   panel: { borderRadius: RADIUS.card, borderWidth: BORDER_WIDTH, gap: SPACE.sm },
   clipped: { overflow: 'hidden' },
   titleBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
     paddingVertical: SPACE.sm,
     marginBottom: SPACE.xs,
   },

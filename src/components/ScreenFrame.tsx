@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../context/appearance';
 import { SPACE } from '../presentation/tokens';
 import { Heading } from './AppText';
+import { AvailableWidthContext } from './AvailableWidth';
 import { layout } from './layoutStyles';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -71,46 +72,48 @@ export function ScreenFrame({ scrollRef, ...props }: ScreenFrameProps): ReactEle
     props.isDialog && ({ role: 'dialog', 'aria-modal': true, 'aria-label': title } as const);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[layout.fill, { backgroundColor: palette.page }]}
-    >
-      <View
-        role={props.isModal ? undefined : 'main'}
-        {...dialogProps}
-        style={[layout.fill, safeArea]}
+    <AvailableWidthContext value={contentWidth}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[layout.fill, { backgroundColor: palette.page }]}
       >
-        {title !== undefined && (
-          <View style={column}>
-            <ScreenHeader
-              title={title}
-              leadingAction={props.leadingAction}
-              trailingAction={props.trailingAction}
-              isTitleOptional={props.isTitleOptional}
-            />
-          </View>
-        )}
-        <View style={styles.body}>
-          {pinnedContent && <View style={[column, { gap }]}>{pinnedContent}</View>}
-          {contentType === 'list' ? (
-            <View style={[column, layout.fill]}>{children}</View>
-          ) : (
-            <ScrollView
-              ref={scrollRef}
-              tabIndex={contentType === 'text' ? 0 : undefined}
-              keyboardShouldPersistTaps="handled"
-              persistentScrollbar
-              style={isCentered && styles.contentSized}
-              contentContainerStyle={[column, layout.grow, contentSpacing]}
-            >
-              {title !== undefined && !props.isTitleOptional && <ScrollingTitle title={title} />}
-              {children}
-            </ScrollView>
+        <View
+          role={props.isModal ? undefined : 'main'}
+          {...dialogProps}
+          style={[layout.fill, safeArea]}
+        >
+          {title !== undefined && (
+            <View style={column}>
+              <ScreenHeader
+                title={title}
+                leadingAction={props.leadingAction}
+                trailingAction={props.trailingAction}
+                isTitleOptional={props.isTitleOptional}
+              />
+            </View>
           )}
-          {footer && <View style={[column, { gap }]}>{footer}</View>}
+          <View style={styles.body}>
+            {pinnedContent && <View style={[column, { gap }]}>{pinnedContent}</View>}
+            {contentType === 'list' ? (
+              <View style={[column, layout.fill]}>{children}</View>
+            ) : (
+              <ScrollView
+                ref={scrollRef}
+                tabIndex={contentType === 'text' ? 0 : undefined}
+                keyboardShouldPersistTaps="handled"
+                persistentScrollbar
+                style={isCentered && styles.contentSized}
+                contentContainerStyle={[column, layout.grow, contentSpacing]}
+              >
+                {title !== undefined && !props.isTitleOptional && <ScrollingTitle title={title} />}
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View style={[column, { gap }]}>{footer}</View>}
+          </View>
         </View>
-      </View>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </AvailableWidthContext>
   );
 }
 

@@ -2,11 +2,18 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance';
-import { estimateTextWidth } from '../presentation/textFit';
+import {
+  estimateMinLineWidth,
+  estimateTextHeight,
+  estimateTextWidth,
+} from '../presentation/textFit';
+import { MIN_TEXT_SIZE } from '../presentation/tokens';
 import { Heading } from './AppText';
+import { AvailableWidthContext } from './AvailableWidth';
 import { layout } from './layoutStyles';
 
-const BACK_ICON_WIDTH = 32;
+const ACTION_ICON_WIDTH = 32;
+const TRAILING_WIDTH_FRACTION = 0.48;
 
 interface ScreenHeaderProps {
   title: string;
@@ -25,36 +32,48 @@ export function ScreenHeader({
   const { t } = useLingui();
   const { isStacked, bodyTextSize, iconScale, readableWidth, controlHeight } = useAppearance();
   if (isStacked) {
+    const maxTrailingWidth = trailingAction ? readableWidth * TRAILING_WIDTH_FRACTION : 0;
     return (
-      <View style={styles.header}>
-        {leadingAction}
+      <View style={[styles.header, { minHeight: controlHeight }]}>
+        <AvailableWidthContext value={readableWidth - maxTrailingWidth}>
+          {leadingAction}
+        </AvailableWidthContext>
         <View
           {...(isTitleOptional && { accessible: true, role: 'heading', 'aria-label': title })}
           style={styles.spacer}
         />
-        {trailingAction}
+        <AvailableWidthContext value={maxTrailingWidth}>{trailingAction}</AvailableWidthContext>
       </View>
     );
   }
 
-  // Equal slots on both sides centre the title.
-  const minWidth = Math.max(
+  const iconWidth = ACTION_ICON_WIDTH * iconScale;
+  const leadingWidth = Math.max(
     estimateTextWidth(t`Cancel`, bodyTextSize),
-    estimateTextWidth(t`Back`, bodyTextSize) + BACK_ICON_WIDTH * iconScale,
+    estimateTextWidth(t`Back`, bodyTextSize) + iconWidth,
   );
+  // Equal slots on both sides centre the title. A title that needs more takes the trailing one's.
+  const centeredWidth = readableWidth - 2 * leadingWidth;
+  const fitsCentered =
+    estimateMinLineWidth([title]) <= centeredWidth &&
+    estimateTextHeight(title, MIN_TEXT_SIZE, centeredWidth) <= controlHeight;
+  const minTrailingWidth = trailingAction
+    ? estimateTextWidth(t`More`, bodyTextSize) + iconWidth
+    : 0;
+  const trailingWidth = fitsCentered ? Math.max(leadingWidth, minTrailingWidth) : minTrailingWidth;
   return (
     <View style={styles.header}>
-      <View style={[styles.leading, { minWidth }]}>{leadingAction}</View>
+      <View style={[styles.leading, { minWidth: leadingWidth }]}>{leadingAction}</View>
       <View style={layout.fill}>
         <Heading
           variant="title"
           isCentered
-          fitBox={{ width: readableWidth - 2 * minWidth, height: controlHeight }}
+          fitBox={{ width: readableWidth - leadingWidth - trailingWidth, height: controlHeight }}
         >
           {title}
         </Heading>
       </View>
-      <View style={[styles.trailing, { minWidth }]}>{trailingAction}</View>
+      <View style={[styles.trailing, { minWidth: trailingWidth }]}>{trailingAction}</View>
     </View>
   );
 }

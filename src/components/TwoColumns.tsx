@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance';
+import { AvailableWidthContext } from './AvailableWidth';
 import { layout } from './layoutStyles';
 
 interface TwoColumnsProps {
@@ -10,12 +11,14 @@ interface TwoColumnsProps {
 
 /** Side by side on a wide window; otherwise `second` fills the height left below `first`. */
 export function TwoColumns({ first, second }: TwoColumnsProps): ReactElement {
-  const { isWide, gap, gutter } = useAppearance();
+  const { isWide, gap, gutter, columnWidth } = useAppearance();
   return (
-    <View style={[isWide ? [styles.row, { gap: gutter }] : { gap }, layout.grow]}>
-      <View style={[{ gap }, isWide && layout.fill]}>{first}</View>
-      <View style={[{ gap }, isWide ? layout.fill : layout.grow]}>{second}</View>
-    </View>
+    <AvailableWidthContext value={columnWidth}>
+      <View style={[isWide ? [styles.row, { gap: gutter }] : { gap }, layout.grow]}>
+        <View style={[{ gap }, isWide && layout.fill]}>{first}</View>
+        <View style={[{ gap }, isWide ? layout.fill : layout.grow]}>{second}</View>
+      </View>
+    </AvailableWidthContext>
   );
 }
 

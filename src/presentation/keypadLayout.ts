@@ -40,6 +40,7 @@ export function computeKeypadLayout(
   metrics: Metrics,
   frameHeight: number,
   getDisplayHeights: (displayWidth: number) => DisplayHeights,
+  minChoiceWidth: number,
 ): KeypadLayout {
   const { gap, textScale, fullWidth, controlHeight, footerHeight } = metrics;
   const arrangement = getArrangement(metrics, frameHeight);
@@ -60,7 +61,8 @@ export function computeKeypadLayout(
     twoColumns: (bodyHeight - preferredHeight) / fieldPitch,
     landscape: Math.min(PAIRED_FIELD_ROW_COUNT, (heightAboveKeypad + gap) / fieldPitch),
   }[arrangement];
-  const fitsTwoLabels = fieldWidth / textScale >= WIDTH_FOR_ROWS;
+  const fitsTwoLabels =
+    fieldWidth / textScale >= WIDTH_FOR_ROWS && getCellWidth(fieldWidth, 2, gap) >= minChoiceWidth;
   const fieldRowCount = fitsTwoLabels ? Math.max(1, Math.floor(fittingRowCount)) : 1;
 
   const fieldsHeight = arrangement === 'column' ? fieldRowCount * fieldPitch : 0;

@@ -1,4 +1,4 @@
-import { estimateTextHeight, fitTextSize } from './textFit';
+import { estimateTextHeight, fitLongestWord, fitTextSize } from './textFit';
 
 // "W" is 1 em wide.
 test.each([
@@ -13,4 +13,14 @@ test.each([
 
 test('a line break starts a new line', () => {
   expect(estimateTextHeight('W\nW', 20, 300)).toBe(50);
+});
+
+test.each([
+  ['keeps a size at which the text can wrap', 'WWW WWW WWW', 40],
+  ['shrinks until the longest word fits', 'W WWWW', 30],
+  ['lets a line break after a hyphen', 'WW-WWW', 40],
+  ['stops at the minimum size', 'WWWWWWW', 20],
+  ['ignores a word that must break anyway', 'WWWWW WWWWWWWWWWWW', 24],
+])('fitLongestWord %s', (_name, text, expectedSize) => {
+  expect(fitLongestWord(text, 40, 120)).toBe(expectedSize);
 });

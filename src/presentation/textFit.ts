@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { max, min, sum } from 'd3-array';
 import { countWrappedLines } from './lineWrapping';
 import { MIN_TEXT_SIZE } from './tokens';
 
@@ -6,11 +6,11 @@ const LINE_HEIGHT_RATIO = 1.25;
 // Advance widths in em, rounded up from Figtree's heaviest bundled weight.
 const CHARACTER_WIDTHS: [characters: string, widthInEm: number][] = [
   [' \u00a0’', 0.24],
-  ['.,:!Iijlíł', 0.3],
-  ['()-frt', 0.41],
-  ['/sz', 0.48],
-  ['?aceknuvx', 0.57],
-  ['ACDGHKNOQUVXY', 0.79],
+  ['.,:!Iijlíìîï', 0.3],
+  ['()-frtł', 0.41],
+  ['/szśźż', 0.48],
+  ['?aceknuvxáàâãäąçćéèêëęñńúùûü', 0.57],
+  ['ACDGHKNOQUVXYÁÀÄÓÖÚÜ', 0.79],
   ['%Mmw', 0.88],
   ['W', 1],
 ];
@@ -20,6 +20,9 @@ const WIDTH_BY_CHARACTER = new Map(
   ),
 );
 const DEFAULT_WIDTH_IN_EM = 0.63;
+const MAX_OVERESTIMATE = 1.2;
+// A line may break at a space, after a hyphen, and between ideographs.
+const WORD_PATTERN = /[^ \n\u3000-\uffff-]+-?/g;
 
 export interface TextBox {
   width: number;
@@ -36,6 +39,26 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   return (
     fontSize * sum(text, (character) => WIDTH_BY_CHARACTER.get(character) ?? DEFAULT_WIDTH_IN_EM)
   );
+}
+
+function listWordWidthsInEm(text: string): number[] {
+  return (text.match(WORD_PATTERN) ?? []).map((word) => estimateTextWidth(word, 1));
+}
+
+/** Returns the narrowest line that breaks no word of `texts`. */
+export function estimateMinLineWidth(texts: readonly string[], fontSize = MIN_TEXT_SIZE): number {
+  return fontSize * (max(texts.flatMap(listWordWidthsInEm)) ?? 0);
+}
+
+/** Shrinks `preferredSize` until each word fits a line, ignoring words that fit at no allowed size. */
+export function fitLongestWord(text: string, preferredSize: number, lineWidth: number): number {
+  // No character is wider than 1 em, so most text needs no measuring.
+  if (preferredSize === MIN_TEXT_SIZE || text.length * preferredSize <= lineWidth) {
+    return preferredSize;
+  }
+  const fittingSizes = listWordWidthsInEm(text).map((width) => Math.floor(lineWidth / width));
+  const reachableSizes = fittingSizes.filter((size) => size >= MIN_TEXT_SIZE / MAX_OVERESTIMATE);
+  return Math.max(MIN_TEXT_SIZE, Math.min(preferredSize, min(reachableSizes) ?? preferredSize));
 }
 
 export function estimateTextHeight(text: string, fontSize: number, lineWidth: number): number {

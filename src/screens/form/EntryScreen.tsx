@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ActionButton } from '../../components/ActionButton';
-import { LevelChip, useWidestChipSize } from '../../components/CategoryChips';
+import { LevelChip, useWidestChipSizes } from '../../components/CategoryChips';
 import { FooterButton } from '../../components/FooterButton';
 import { useFormatter } from '../../context/formatter';
 import { getLevel } from '../../domain/category';
@@ -12,6 +12,7 @@ import {
   getPreviewValueMgdl,
   hasNoteOrChosenTime,
 } from '../../domain/draft';
+import { TIMINGS } from '../../domain/reading';
 import { MAX_MGDL } from '../../domain/units';
 import type { KeypadKey } from '../../domain/valueInput';
 import { DisplayPanel } from './DisplayPanel';
@@ -39,12 +40,17 @@ export function EntryScreen({ form, ...frameProps }: EntryScreenProps): ReactEle
         'HI and LO are what meters display. Keep it short: it shares the screen with the keypad.',
     }),
   ].join('\n');
-  const { arrangement, fieldWidth, fieldRowCount, displayLayout } = useKeypadLayout({
-    widestNumber: formatter.formatValue(MAX_MGDL),
-    suffix: unit,
-    accessorySize: useWidestChipSize(),
-    errorMessages: [emptyValueMessage],
-  });
+  const chipSizes = useWidestChipSizes();
+  const { arrangement, fieldWidth, fieldRowCount, displayLayout } = useKeypadLayout(
+    {
+      widestNumber: formatter.formatValue(MAX_MGDL),
+      suffix: unit,
+      accessorySize: chipSizes.oneLine,
+      wrappedAccessorySize: chipSizes.twoLines,
+      errorMessages: [emptyValueMessage],
+    },
+    TIMINGS.map((timing) => formatter.formatTiming(timing)),
+  );
   const pressKey = useCallback((key: KeypadKey) => actions.pressKey(key), [actions]);
   const previewMgdl = getPreviewValueMgdl(draft, context.unit);
   const isValueMissing = status.phase === 'refused' && status.error === 'invalidValue';
@@ -77,7 +83,10 @@ export function EntryScreen({ form, ...frameProps }: EntryScreenProps): ReactEle
           }
           accessory={
             previewMgdl !== undefined && (
-              <LevelChip level={getLevel(previewMgdl, getDraftTiming(draft, context))} />
+              <LevelChip
+                level={getLevel(previewMgdl, getDraftTiming(draft, context))}
+                maxSize={displayLayout.accessoryBox}
+              />
             )
           }
         />

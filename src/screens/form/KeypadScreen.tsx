@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { estimateMinButtonWidth } from '../../components/ActionButton';
+import { AvailableWidthContext } from '../../components/AvailableWidth';
 import { Keypad } from '../../components/Keypad';
 import { layout } from '../../components/layoutStyles';
 import { ScreenFrame, useFrameHeight, type ScreenFrameProps } from '../../components/ScreenFrame';
@@ -17,16 +19,22 @@ import {
   type KeypadArrangement,
   type KeypadLayout,
 } from '../../presentation/keypadLayout';
+import { getCellWidth } from '../../presentation/metrics';
 
 // A tablet centres the content. One height for every keypad screen keeps their footers in line.
 const TWO_COLUMN_CONTENT_HEIGHT = 640;
 
+/** `choiceLabels` are those of the fields that stand two in a row. */
 export function useKeypadLayout(
   content: DisplayContent,
+  choiceLabels: readonly string[] = [],
 ): KeypadLayout & { displayLayout: DisplayLayout } {
   const metrics = useAppearance();
-  const keypadLayout = computeKeypadLayout(metrics, useFrameHeight(), (displayWidth) =>
-    computeDisplayHeights(content, metrics, displayWidth),
+  const keypadLayout = computeKeypadLayout(
+    metrics,
+    useFrameHeight(),
+    (displayWidth) => computeDisplayHeights(content, metrics, displayWidth),
+    estimateMinButtonWidth(choiceLabels, metrics.iconScale),
   );
   return {
     ...keypadLayout,
@@ -50,7 +58,7 @@ interface KeypadScreenProps extends Pick<
 /** Arranges a display, fields and the keypad as `useKeypadLayout` sized them. */
 export function KeypadScreen(props: KeypadScreenProps): ReactElement {
   const { arrangement, display, fields, hasDecimalKey, onKey, ...frameProps } = props;
-  const { gap, controlHeight, footerHeight } = useAppearance();
+  const { gap, controlHeight, footerHeight, fullWidth } = useAppearance();
   const contentHeight = useFrameHeight() - controlHeight - footerHeight - 2 * gap;
   const isLandscape = arrangement === 'landscape';
   const keypad = <Keypad hasDecimalKey={hasDecimalKey} hasTwoRows={isLandscape} onKey={onKey} />;
@@ -73,7 +81,9 @@ export function KeypadScreen(props: KeypadScreenProps): ReactElement {
         <>
           <View style={[styles.row, { gap }]}>
             <View style={layout.fill}>{display}</View>
-            <View style={[layout.fill, { gap }]}>{fields}</View>
+            <AvailableWidthContext value={getCellWidth(fullWidth, 2, gap)}>
+              <View style={[layout.fill, { gap }]}>{fields}</View>
+            </AvailableWidthContext>
           </View>
           {keypad}
         </>

@@ -12,6 +12,7 @@ import { UNIT_SYMBOLS } from '../../presentation/messages';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../../presentation/tokens';
 
 const NUMBER_SIZE = 72;
+const HORIZONTAL_INSET = 2 * (SPACE.sm + BORDER_WIDTH);
 
 interface ValueOptionProps {
   kind: ValueQuestion['kind'];
@@ -33,7 +34,7 @@ export function ValueOption({ kind, option, onPress }: ValueOptionProps): ReactE
 
   if (option.unit !== formatter.unit) {
     const title = t`My meter shows ${unit}`;
-    const fitBox = { width: readableWidth - 2 * (SPACE.sm + BORDER_WIDTH), height: 2 * lineHeight };
+    const fitBox = { width: readableWidth - HORIZONTAL_INSET, height: 2 * lineHeight };
     const effect = t`Saves ${number} and changes the unit to ${unit}.`;
     return (
       <PressTarget accessibilityLabel={`${title}. ${effect}`} onPress={onPress} style={style}>
@@ -53,7 +54,11 @@ export function ValueOption({ kind, option, onPress }: ValueOptionProps): ReactE
       onPress={onPress}
       style={style}
     >
-      {caption !== '' && <AppText variant="heading">{caption}</AppText>}
+      {caption !== '' && (
+        <AppText variant="heading" isCentered reservedWidth={HORIZONTAL_INSET}>
+          {caption}
+        </AppText>
+      )}
       <ReadingValue text={number} preferredSize={NUMBER_SIZE} maxWidth={readableWidth} />
     </PressTarget>
   );

@@ -8,11 +8,15 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ControlGrid } from '../../components/ControlGrid';
+import { ControlGrid, useFittingColumns } from '../../components/ControlGrid';
 import { IconTile } from '../../components/Icon';
 import { PressTarget } from '../../components/PressTarget';
 import { useAppearance } from '../../context/appearance';
+import { estimateMinLineWidth } from '../../presentation/textFit';
 import { BORDER_WIDTH, RADIUS, SPACE } from '../../presentation/tokens';
+
+const ICON_SIZE = 24;
+const TILE_INSET = 2 * (SPACE.sm + BORDER_WIDTH);
 
 const DESTINATIONS = [
   { href: '/history', label: msg`History`, icon: ClipboardList },
@@ -23,23 +27,35 @@ const DESTINATIONS = [
 
 export function HomeMenu(): ReactElement {
   const { t } = useLingui();
-  const { palette, isNarrow, isShort, isStacked, isSpacious } = useAppearance();
+  const { palette, isShort, isStacked, isSpacious, iconScale, bodyTextSize } = useAppearance();
+  const labels = DESTINATIONS.map(({ label }) => t(label));
+  const { columnCount, cellWidth } = useFittingColumns(
+    isStacked ? 1 : 2,
+    estimateMinLineWidth(labels) + TILE_INSET,
+  );
+  const insetWithIcon = TILE_INSET + ICON_SIZE * iconScale + 3 * SPACE.sm;
+  const fitsIconBeside = insetWithIcon + estimateMinLineWidth(labels, bodyTextSize) <= cellWidth;
+  const isIconAbove = columnCount > 1 && (isSpacious || (!fitsIconBeside && !isShort));
+  const isIconBeside = fitsIconBeside && !isIconAbove;
   const tileStyle = {
     backgroundColor: palette.card,
     borderColor: palette.controlBorder,
     minHeight: isShort ? 64 : 80,
+    paddingVertical: isSpacious ? SPACE.md : SPACE.sm,
   };
   return (
-    <ControlGrid>
+    <ControlGrid columnCount={columnCount}>
       {DESTINATIONS.map(({ href, label, icon }) => (
         <PressTarget
           key={href}
           accessibilityLabel={t(label)}
           onPress={() => router.navigate(href)}
-          style={[styles.tile, isSpacious && !isStacked && styles.spaciousTile, tileStyle]}
+          style={[styles.tile, isIconAbove && styles.columnTile, tileStyle]}
         >
-          {(!isNarrow || isStacked) && <IconTile icon={icon} size={24} />}
-          <AppText variant="heading">{t(label)}</AppText>
+          {(isIconAbove || isIconBeside) && <IconTile icon={icon} size={ICON_SIZE} />}
+          <AppText variant="heading" reservedWidth={isIconBeside ? insetWithIcon : TILE_INSET}>
+            {t(label)}
+          </AppText>
         </PressTarget>
       ))}
     </ControlGrid>
@@ -51,9 +67,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    padding: SPACE.sm,
+    paddingHorizontal: SPACE.sm,
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.card,
   },
-  spaciousTile: { flexDirection: 'column', gap: SPACE.xs, padding: SPACE.md },
+  columnTile: { flexDirection: 'column', gap: SPACE.xs },
 });

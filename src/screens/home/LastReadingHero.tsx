@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { LevelChip } from '../../components/CategoryChips';
-import { Icon } from '../../components/Icon';
+import { IconRow } from '../../components/IconRow';
 import { HeroSurface, useHeroForeground } from '../../components/HeroSurface';
 import { layout } from '../../components/layoutStyles';
 import { PressTarget } from '../../components/PressTarget';
@@ -91,12 +91,11 @@ export function LastReadingHero({ reading }: { reading: Reading }): ReactElement
             color={foreground}
           />
           <View style={layout.wrappingRow}>
-            <View style={layout.row}>
-              <Icon icon={TIMING_ICONS[reading.timing]} color={foreground} size={26} />
+            <IconRow icon={TIMING_ICONS[reading.timing]} color={foreground} size={26}>
               <AppText variant="heading" color={foreground}>
                 {formatter.formatTiming(reading.timing)}
               </AppText>
-            </View>
+            </IconRow>
             {level !== 'Low' && <LevelChip level={level} />}
           </View>
           {targetStatus && (
@@ -108,10 +107,10 @@ export function LastReadingHero({ reading }: { reading: Reading }): ReactElement
         <View style={[layout.wrappingRow, styles.figures, { backgroundColor: palette.heroInset }]}>
           {figures.map(({ label, value }) => (
             <View key={label} style={styles.figure}>
-              <AppText color={foreground} isCentered>
+              <AppText color={foreground} isCentered reservedWidth={2 * SPACE.sm}>
                 {label}
               </AppText>
-              <AppText variant="heading" color={foreground} isCentered>
+              <AppText variant="heading" color={foreground} isCentered reservedWidth={2 * SPACE.sm}>
                 {value}
               </AppText>
             </View>

@@ -8,8 +8,9 @@ import { Icon, IconTile } from '../../components/Icon';
 import { layout } from '../../components/layoutStyles';
 import { PressTarget } from '../../components/PressTarget';
 import { useAppearance } from '../../context/appearance';
-import { RADIUS } from '../../presentation/tokens';
+import { RADIUS, SPACE } from '../../presentation/tokens';
 
+const ICON_SIZE = 24;
 const THUMB_SIZE = 26;
 
 interface RowLabelProps {
@@ -18,11 +19,14 @@ interface RowLabelProps {
 }
 
 function RowLabel({ icon, label }: RowLabelProps): ReactElement {
-  const { isStacked } = useAppearance();
+  const { isStacked, iconScale } = useAppearance();
+  const iconWidth = isStacked ? 0 : ICON_SIZE * iconScale + 3 * SPACE.sm;
   return (
     <View style={layout.row}>
-      {!isStacked && <IconTile icon={icon} size={24} />}
-      <AppText variant="label">{label}</AppText>
+      {!isStacked && <IconTile icon={icon} size={ICON_SIZE} />}
+      <AppText variant="label" reservedWidth={iconWidth}>
+        {label}
+      </AppText>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
+import { useAvailableWidth } from '../../components/AvailableWidth';
 import { FooterButton } from '../../components/FooterButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppearance } from '../../context/appearance';
@@ -39,6 +40,22 @@ function useLimitLayout(): LimitLayout {
   return { isLandscape, labelBox: box, displayLayout: computeDisplayLayout(content, metrics, box) };
 }
 
+/** It stays on one line, because a taller header would push the keypad out of view. */
+function StepCounter({
+  stepNumber,
+  stepCount,
+}: Pick<TargetForm, 'stepNumber' | 'stepCount'>): ReactElement {
+  const { t } = useLingui();
+  const { palette } = useAppearance();
+  const width = useAvailableWidth();
+  return (
+    <AppText
+      color={palette.secondaryText}
+      fitBox={{ width }}
+    >{t`${stepNumber} of ${stepCount}`}</AppText>
+  );
+}
+
 interface LimitKeypadScreenProps {
   form: TargetForm;
   leadingAction: ReactNode;
@@ -46,7 +63,6 @@ interface LimitKeypadScreenProps {
 
 export function LimitKeypadScreen({ form, leadingAction }: LimitKeypadScreenProps): ReactElement {
   const { t } = useLingui();
-  const { palette } = useAppearance();
   const formatter = useFormatter();
   const { isLandscape, labelBox, displayLayout } = useLimitLayout();
   const { stepNumber, stepCount } = form;
@@ -64,9 +80,7 @@ export function LimitKeypadScreen({ form, leadingAction }: LimitKeypadScreenProp
       title={t`Targets`}
       leadingAction={leadingAction}
       trailingAction={
-        stepCount > 1 && (
-          <AppText color={palette.secondaryText}>{t`${stepNumber} of ${stepCount}`}</AppText>
-        )
+        stepCount > 1 && <StepCounter stepNumber={stepNumber} stepCount={stepCount} />
       }
       arrangement={isLandscape ? 'landscape' : 'column'}
       display={

@@ -3,7 +3,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, type ActionButtonProps } from '../../../components/ActionButton';
+import {
+  ActionButton,
+  estimateMinButtonWidth,
+  type ActionButtonProps,
+} from '../../../components/ActionButton';
 import { ChoiceGroup } from '../../../components/ChoiceGroup';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useAppearance } from '../../../context/appearance';
@@ -32,11 +36,13 @@ export function DayField({
   onPickDate,
 }: DayFieldProps): ReactElement {
   const { t } = useLingui();
-  const { gap, controlHeight } = useAppearance();
+  const { gap, controlHeight, iconScale } = useAppearance();
   const formatter = useFormatter();
   const { todayStartMs } = formatter;
   const day = formatter.formatShortDay(dayStartMs);
   const stepWidth = isFolded ? controlHeight : getCellWidth(width, 3, gap);
+  const showsStepLabels =
+    !isFolded && estimateMinButtonWidth([t`Earlier`, t`Later`], iconScale) <= stepWidth;
   useAnnouncement(formatter.formatDay(dayStartMs));
   return (
     <>
@@ -53,7 +59,7 @@ export function DayField({
       <View style={[styles.row, { gap }]}>
         <DayButton
           icon={ChevronLeft}
-          label={isFolded ? '' : t`Earlier`}
+          label={showsStepLabels ? t`Earlier` : ''}
           accessibilityLabel={t`Day earlier`}
           width={stepWidth}
           isRepeatable
@@ -68,7 +74,7 @@ export function DayField({
         <DayButton
           icon={ChevronRight}
           isIconLast
-          label={isFolded ? '' : t`Later`}
+          label={showsStepLabels ? t`Later` : ''}
           accessibilityLabel={t`Day later`}
           width={stepWidth}
           isRepeatable

@@ -46,12 +46,15 @@ export function TimeKeypadScreen(props: TimeKeypadScreenProps): ReactElement {
     skippedTime: t`The clocks went forward that day and skipped this time. Choose another time.`,
     futureTime: t`That time is in the future. Choose an earlier time or day.`,
   };
-  const { arrangement, fieldWidth, fieldRowCount, displayLayout } = useKeypadLayout({
-    widestNumber: WIDEST_TIME,
-    suffix: draft.uses24HourClock ? '' : t(MERIDIEM_LABELS.AM),
-    accessorySize: { width: DAY_LABEL_WIDTH, height: 0 },
-    errorMessages: Object.values(errorMessages),
-  });
+  const { arrangement, fieldWidth, fieldRowCount, displayLayout } = useKeypadLayout(
+    {
+      widestNumber: WIDEST_TIME,
+      suffix: draft.uses24HourClock ? '' : t(MERIDIEM_LABELS.AM),
+      accessorySize: { width: DAY_LABEL_WIDTH, height: 0 },
+      errorMessages: Object.values(errorMessages),
+    },
+    [t`Yesterday`, t`Today`],
+  );
   const isDayFolded = fieldRowCount === 1 || displayLayout.accessoryPosition !== 'beside';
   const dayLabelBox = {
     ...displayLayout.contentBox,
