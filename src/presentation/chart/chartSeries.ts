@@ -14,9 +14,10 @@ import {
 import type { DrawingLabel, DrawingLayer, DrawingPath } from './drawing';
 
 const MAX_JOINED_GAP_DAY_COUNT = 7;
+// A count, not a spacing, so that the screen and the PDF draw the same line.
+const MAX_JOINED_READING_COUNT = 65;
 const MAX_DAY_COUNT_FOR_DAILY_AVERAGES = 31;
 // Plot width for each reading, in line widths.
-const MIN_SPACING_FOR_READING_LINE = 1.3;
 const SPACING_FOR_FULL_SIZE_MARKERS = 2.8;
 const MIN_MARKER_SCALE = 0.5;
 const OUTLIER_LABEL_OFFSET_IN_EM = 0.6;
@@ -29,7 +30,7 @@ function getReadingSpacing({ plot, period, style }: ChartLayout): number {
 
 /** Returns undefined while the readings are few enough for the line to join each of them. */
 export function getAverageInterval(layout: ChartLayout): AverageInterval | undefined {
-  if (getReadingSpacing(layout) >= MIN_SPACING_FOR_READING_LINE) return undefined;
+  if (layout.period.readings.length <= MAX_JOINED_READING_COUNT) return undefined;
   return layout.period.dayCount <= MAX_DAY_COUNT_FOR_DAILY_AVERAGES ? 'day' : 'week';
 }
 

@@ -82,6 +82,14 @@ test('the summary is scaled down only when its texts leave the charts no room', 
   expect(getZoomPercent(verboseFormatter)).toBeLessThan(100);
 });
 
+test.each([
+  [65, false],
+  [66, true],
+])('with %d readings, whether the chart joins weekly averages is %s', (count, isAveraged) => {
+  const text = getSummaryText(listDailyFields(count), { dayCount: 90 });
+  expect(text.includes('Weekly average')).toBe(isAveraged);
+});
+
 describe('lows', () => {
   test('are listed newest first, with date, time, timing and note', () => {
     const readings = [
