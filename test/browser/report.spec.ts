@@ -75,7 +75,7 @@ test.describe('with 60 days of readings', () => {
 
   test('the name and date of birth are in the PDF after a restart', async ({ app }) => {
     await submitPatientForm(app, PATIENT_FIELDS);
-    await expect(app.getDialog()).toHaveCount(0);
+    await expect(app.getText('Ada Okafor')).toBeVisible();
     await app.openPath('/report');
     const { pageTexts } = await exportReportPdf(app);
     expect(pageTexts[0]).toContain('Ada Okafor Date of birth: March 4, 1946');
@@ -88,6 +88,13 @@ test.describe('with 60 days of readings', () => {
     await app.tap('Save');
     await expect(app.getButton('Add name and date of birth')).toBeVisible();
     expect(JSON.stringify(await app.getRawStorage())).not.toMatch(/Okafor|1946-03-04/);
+  });
+
+  test('Cancel asks before discarding a typed name', async ({ app }) => {
+    await app.tap('Add name and date of birth');
+    await fillPatientForm(app, PATIENT_FIELDS);
+    await app.tap('Cancel', 'Discard changes');
+    await expect(app.getButton('Add name and date of birth')).toBeVisible();
   });
 
   test('an impossible date of birth is refused, and the name is kept', async ({ app, page }) => {

@@ -60,7 +60,6 @@ export function BirthDateInput({ fields, onChange }: BirthDateInputProps): React
             onChangeText={(text) => onChange({ ...fields, [fieldName]: text })}
             inputMode="numeric"
             enterKeyHint="done"
-            selectTextOnFocus
           />
         ))}
       </ControlGrid>

@@ -1,36 +1,40 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FooterButton } from '../../components/FooterButton';
-import { FullScreenDialog } from '../../components/FullScreenDialog';
 import { LabeledInput } from '../../components/LabeledInput';
 import { Notice } from '../../components/Notice';
+import { ScreenFrame } from '../../components/ScreenFrame';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import { useServices, useSettings } from '../../context/services';
-import { useReloadBlocker } from '../../context/timeZoneReload';
 import { useAsyncAction } from '../../context/useAsyncAction';
 import { getNoonMs } from '../../domain/isoDate';
 import { getWriteErrorAdvice } from '../../presentation/writeErrorMessage';
+import { useDiscardDialog } from '../form/useDiscardDialog';
 import { BirthDateInput } from './BirthDateInput';
 import { usePatientForm } from './usePatientForm';
 import { updateReportPreferences } from './useReportPreferences';
 
-export function PatientDialog({ onClose }: { onClose: () => void }): ReactElement {
+export function PatientPage(): ReactElement {
   const { t } = useLingui();
   const { palette } = useAppearance();
   const formatter = useFormatter();
   const { settings } = useServices();
   const form = usePatientForm(useSettings((state) => state.reportPreferences));
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  useReloadBlocker(form.isDirty);
-  const [saveDetails, status, error] = useAsyncAction('report.savePatientDetails', async () => {
-    await updateReportPreferences(settings, form.details);
-    onClose();
-  });
+  const [saveDetails, status, error] = useAsyncAction('report.savePatientDetails', () =>
+    updateReportPreferences(settings, form.details),
+  );
+  const isSaved = status === 'succeeded';
+  const discardDialog = useDiscardDialog(form.isDirty && !isSaved);
+  // An effect, so that the discard guard is released before the screen is removed.
+  useEffect(() => {
+    if (isSaved) router.back();
+  }, [isSaved]);
 
   const updateFields: typeof form.updateFields = (changes) => {
     // A half-typed date is not an error.
@@ -48,10 +52,10 @@ export function PatientDialog({ onClose }: { onClose: () => void }): ReactElemen
   const { birthDate } = form.details;
 
   return (
-    <FullScreenDialog
+    <ScreenFrame
       title={t`Your details`}
       isCompact
-      onCancel={form.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      leadingAction={<ActionButton kind="link" label={t`Cancel`} onPress={() => router.back()} />}
       footer={
         <>
           {errorMessage !== false && <Notice message={errorMessage} />}
@@ -77,16 +81,7 @@ export function PatientDialog({ onClose }: { onClose: () => void }): ReactElemen
           {formatter.formatDate(getNoonMs(birthDate), 'longMonthDayYear')}
         </AppText>
       )}
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          title={t`Leave without saving?`}
-          message={t`What you entered has not been saved yet.`}
-          confirmLabel={t`Discard changes`}
-          cancelLabel={t`Keep editing`}
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </FullScreenDialog>
+      {discardDialog}
+    </ScreenFrame>
   );
 }

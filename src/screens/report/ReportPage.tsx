@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BackButton } from '../../components/BackButton';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
@@ -13,7 +13,6 @@ import { useAppearance } from '../../context/appearance';
 import { useLogbookState } from '../../context/services';
 import type { Reading } from '../../domain/reading';
 import { isLogbookLoaded, isRangeIncomplete } from '../../services/logbook/logbookState';
-import { PatientDialog } from './PatientDialog';
 import { PreviewRow } from './PreviewRow';
 import { RangePicker } from './RangePicker';
 import { PreviewEnd, PreviewMiddle, PreviewStart } from './ReportPreview';
@@ -41,8 +40,6 @@ export function ReportPage(): ReactElement {
   const isRangeEmpty = useLogbookState(
     (state) => period?.readings.length === 0 && !isRangeIncomplete(state, period.range),
   );
-  const [isPatientDialogOpen, setIsPatientDialogOpen] = useState(false);
-  const openPatientDialog = useCallback(() => setIsPatientDialogOpen(true), []);
   const title = t`Report`;
 
   return (
@@ -68,11 +65,7 @@ export function ReportPage(): ReactElement {
             {!isLoaded && <LoadingIndicator />}
             {report && (
               <View>
-                <PreviewStart
-                  content={report.content}
-                  pageCount={deferredLayout?.pageCount}
-                  onEditPatient={openPatientDialog}
-                />
+                <PreviewStart content={report.content} pageCount={deferredLayout?.pageCount} />
                 {deferredLayout && <PreviewMiddle report={deferredLayout} />}
               </View>
             )}
@@ -87,7 +80,6 @@ export function ReportPage(): ReactElement {
         }
         ListFooterComponent={report && deferredLayout && <PreviewEnd report={deferredLayout} />}
       />
-      {isPatientDialogOpen && <PatientDialog onClose={() => setIsPatientDialogOpen(false)} />}
     </ScreenFrame>
   );
 }

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { AppText, Heading } from '../../components/AppText';
 import { layout } from '../../components/layoutStyles';
 import { useAppearance } from '../../context/appearance';
-import { REPORT_LABELS } from '../../presentation/report/reportContent';
+import { REPORT_LABELS, type ReportContent } from '../../presentation/report/reportContent';
 import { findTablePages, type ReportLayout } from '../../presentation/report/reportDocument';
 import { GridExcerpt } from './GridExcerpt';
 import { Sheet, SheetFooter, SheetHeader } from './Sheet';
-import { SummarySheetBottom, SummarySheetTop, type SummarySheetTopProps } from './SummarySheet';
+import { SummarySheetBottom, SummarySheetTop } from './SummarySheet';
 
 interface PreviewProps {
   report: ReportLayout;
@@ -32,14 +32,15 @@ function GridSheet({ report }: PreviewProps): ReactElement {
   );
 }
 
-interface PreviewStartProps extends SummarySheetTopProps {
+interface PreviewStartProps {
+  content: ReportContent;
   pageCount: number | undefined;
 }
 
 /** The part of the preview that is in view when the screen opens. */
 export const PreviewStart = memo(function PreviewStart({
   pageCount,
-  ...sheetProps
+  content,
 }: PreviewStartProps): ReactElement {
   const { t } = useLingui();
   const { gap } = useAppearance();
@@ -54,7 +55,7 @@ export const PreviewStart = memo(function PreviewStart({
           >{t`${plural(pageCount, { one: '# page', other: '# pages' })}`}</AppText>
         )}
       </View>
-      <SummarySheetTop {...sheetProps} />
+      <SummarySheetTop content={content} />
     </View>
   );
 });

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText, Heading } from '../../components/AppText';
@@ -21,13 +22,8 @@ import {
   TimingsSection,
 } from './SummarySections';
 
-export interface SummarySheetTopProps {
-  content: ReportContent;
-  onEditPatient: () => void;
-}
-
 /** The upper part of page 1 of the report, at the app's text sizes. */
-export function SummarySheetTop({ content, onEditPatient }: SummarySheetTopProps): ReactElement {
+export function SummarySheetTop({ content }: { content: ReportContent }): ReactElement {
   const { period, figures, patientName, birthDate, missingMonths } = content;
   const { t } = useLingui();
   const { palette } = useAppearance();
@@ -46,7 +42,7 @@ export function SummarySheetTop({ content, onEditPatient }: SummarySheetTopProps
               ? t`Change name or date of birth`
               : t`Add name and date of birth`
           }
-          onPress={onEditPatient}
+          onPress={() => router.navigate('/patient')}
         />
         {missingMonths && (
           <AppText variant="label" color={palette.error}>

@@ -41,7 +41,7 @@ export async function enterDayCount(app, text) {
   await app.page.getByRole('textbox', { name: 'Number of days' }).fill(text);
 }
 
-/** `textsByLabel` maps the labels of the open dialog's fields to what is typed into them. */
+/** `textsByLabel` maps the labels of the form's fields to what is typed into them. */
 export async function fillPatientForm(app, textsByLabel) {
   for (const [name, text] of Object.entries(textsByLabel)) {
     await app.page.getByRole('textbox', { name, exact: true }).fill(text);

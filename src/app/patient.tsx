@@ -1,0 +1,2 @@
+export { PatientPage as default } from '../screens/report/PatientPage';
+export { ErrorBoundary } from '../screens/recovery/RecoveryPage';
