@@ -20,7 +20,9 @@ const transformIgnorePatterns = [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join
 const modulePathIgnorePatterns = ['<rootDir>/build/'];
 
 function createBabelTransform(platform) {
-  const transformer = ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }];
+  const caller = { name: 'metro', bundler: 'jest', platform };
+  // Expo's preset leaves `import()` to Metro.
+  const transformer = ['babel-jest', { caller, plugins: ['dynamic-import-node'] }];
   return { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer };
 }
 
@@ -29,6 +31,7 @@ function createNativeProject(platform, preset) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.native.test.ts?(x)'],
+    setupFiles: ['./test/support/textDecoderSetup.ts'],
     transform: { ...preset.transform, ...createBabelTransform(platform) },
     transformIgnorePatterns,
     modulePathIgnorePatterns,

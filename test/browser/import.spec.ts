@@ -106,6 +106,26 @@ test('a saved copy restores the same readings in another zone and region', async
   await page.close();
 });
 
+test('the copy offered by Delete all brings the readings back, in the cloud too', async ({
+  app,
+  page,
+}) => {
+  const getCloudCount = () =>
+    page.evaluate(async () => (await globalThis.tallydropDev.cloud.readings()).length);
+  await app.launch({ path: '/settings', readings: [{ valueMgdl: 111 }, { valueMgdl: 122 }] });
+  await app.tap('Delete all data');
+  await app.getButton('Continue').waitFor();
+  const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Save a copy')]);
+  await app.tap('OK', 'Continue', 'Delete for good', 'OK');
+  await expect.poll(getCloudCount).toBe(0);
+
+  await chooseFile(app, readFileSync(await download.path()));
+  await app.tap('Yes, bring back');
+  await confirmImport(app);
+  await expect.poll(getCloudCount).toBe(2);
+  expect(await getStoredValues(app)).toEqual([111, 122]);
+});
+
 test('a full disk is reported with what was stored', async ({ app }) => {
   await app.launch();
   await app.breakStorage('setItem', 'readings:2024-11');

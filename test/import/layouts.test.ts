@@ -2,6 +2,20 @@ import { listExclusions, listReadings, planOnEmptyDevice } from './importDevice'
 import { buildWorkbook } from './sampleFiles';
 
 test.each([
+  [
+    'a sensor column that is not named as one',
+    [
+      'Data,Histórico de glicose mg/dL,Leitura de glicose mg/dL,Glicose em tira mg/dL',
+      '2025-03-14 07:00,100,120,',
+      '2025-03-14 08:00,,,111',
+    ],
+    ['2025-03-14 08:00 111 Fasting'],
+  ],
+  [
+    'an unused glucose column',
+    ['Date,Reading,Lab glucose', '2025-03-14 07:00,126,'],
+    ['2025-03-14 07:00 126 Fasting'],
+  ],
   ['no header', ['2025-03-14,07:30,101'], ['2025-03-14 07:30 101 Fasting']],
   [
     'headings in an unknown language',

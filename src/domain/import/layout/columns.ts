@@ -139,8 +139,8 @@ function getNumberRole({ words, heading }: ColumnContent): ColumnRole {
 function findRole(column: ColumnContent): ColumnRole {
   const { words, samples } = column;
   if (isNoteColumn(column)) return 'note';
-  if (hasAnyConcept(words, 'zone')) return 'zone';
   if (isDateColumn(column)) return 'date';
+  if (hasAnyConcept(words, 'zone')) return 'zone';
   const datePartRole = findDatePartRole(column);
   if (datePartRole) return datePartRole;
   if (isTimeColumn(column)) return hasAnyConcept(words, 'other') ? 'ignored' : 'time';

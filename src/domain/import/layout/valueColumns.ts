@@ -70,6 +70,9 @@ function isConversion(column: Column, source: Column, rows: readonly SourceRow[]
 function listCandidates(columns: readonly Column[], allRows: readonly SourceRow[]): Column[] {
   const rows = allRows.slice(0, COMPARED_ROW_COUNT);
   const numberColumns = selectColumns(columns, 'number');
+  const meterColumns = numberColumns.filter(({ words }) => hasAnyConcept(words, 'meter'));
+  // The other glucose columns of a sensor export are sensor values, whatever they are called.
+  if (meterColumns.length > 0 && selectColumns(columns, 'sensor').length > 0) return meterColumns;
   return numberColumns.filter((column, position) => {
     const previous = numberColumns[position - 1];
     // A heading with a unit or a known word is the better source of the two.
@@ -109,7 +112,10 @@ function hasPlausibleValues(column: Column): boolean {
 }
 
 function chooseListColumns(candidates: Column[], answers: Answers): Column[] {
-  const headingTest = HEADING_TESTS.find((test) => candidates.some(test));
+  // An empty "Glucose" column yields to "Reading", but never to an unknown heading.
+  const headingTest =
+    HEADING_TESTS.find((test) => candidates.filter(isFilled).some(test)) ??
+    HEADING_TESTS.find((test) => candidates.some(test));
   const matches = candidates.filter(headingTest ?? hasPlausibleValues);
   const filledMatches = matches.filter(isFilled);
   if (filledMatches.length === 0) return matches;

@@ -62,6 +62,17 @@ export const HEADING_WORDS = {
     'glukoz*, glikemi*, cukier, cukru',
     'blodsukker*, blodsocker*',
   ],
+  /** Tells a meter's column from a sensor's in the same file. */
+  meter: [
+    'strip, teststrip*, meter, fingerstick, finger stick, finger prick',
+    'tira, tiras, tira reactiva, capilar',
+    'Teststreifen',
+    'bandelette, capillaire',
+    'fita',
+    'striscia, capillare',
+    'vingerprik',
+    'pasek, paska, glukometr*',
+  ],
   value: [
     'value, values, result, results, reading, readings, level, levels, measurement, concentration',
     'blood, bloods, test, meter',
@@ -220,13 +231,13 @@ export const HEADING_WORDS = {
     'nie, fałsz',
   ],
   filler: [
-    'the, a, an, at, of, and, in, on, my, taken, mid, early, late, st, nd, rd, th',
-    'de, del, el, la, las, al, en',
-    'dem, der, den, und, um, Uhr',
-    'le, du, au, et, er',
+    'the, a, an, at, of, and, in, on, my, during, taken, mid, early, late, st, nd, rd, th',
+    'durante, de, del, el, la, las, al, en',
+    'während, dem, der, den, und, um, Uhr',
+    'pendant, le, du, au, et, er',
     'da, do, das, ao, as, o, e, em',
     'di, dei, della, il, i, alle',
-    'het, om, s',
+    'tijdens, het, om, s',
     'r, roku, od',
   ],
 };
