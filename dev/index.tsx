@@ -5,6 +5,7 @@ import { App } from '../App';
 import { ServicesContext } from '../src/context/services';
 import { enableSpaceActivation } from './browser/keyboard';
 import { keepListsInVisualOrder } from './browser/listOrder';
+import { ignoreLateHistoryEvents } from './browser/lateHistoryEvents';
 import { DevDrawer } from './drawer/DevDrawer';
 import { services } from './devServices';
 import { testApi } from './testApi';
@@ -22,5 +23,6 @@ function DevRoot(): ReactElement {
 }
 
 enableSpaceActivation();
+ignoreLateHistoryEvents();
 keepListsInVisualOrder();
 registerRootComponent(DevRoot);

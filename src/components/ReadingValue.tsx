@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useAppearance } from '../context/appearance';
 import { useFormatter } from '../context/formatter';
-import { fitValueSize, VALUE_TRACKING_IN_EM } from '../presentation/metrics';
-import type { TextBox } from '../presentation/textFit';
-import { FONT_FAMILY, SPACE } from '../presentation/tokens';
+import { fitValueSize, getValueWidthInEm, VALUE_TRACKING_IN_EM } from '../presentation/metrics';
+import { estimateTextWidth, type TextBox } from '../presentation/textFit';
+import { FONT_FAMILY, MIN_TEXT_SIZE, SPACE } from '../presentation/tokens';
 import { AppText } from './AppText';
 
 interface LargeNumberProps {
@@ -39,7 +39,7 @@ export function LargeNumber({
   );
 }
 
-export function SuffixedNumber({
+function SuffixedNumber({
   suffix,
   suffixBox,
   ...props
@@ -52,6 +52,17 @@ export function SuffixedNumber({
         {suffix}
       </AppText>
     </View>
+  );
+}
+
+/** A long number takes width from its suffix, so that both stay on one line. */
+export function OneLineValue(props: LargeNumberProps & { suffix: string }): ReactElement {
+  const { text, suffix, preferredSize } = props;
+  const lineWidth = props.maxWidth - SPACE.sm;
+  const maxWidth = lineWidth - estimateTextWidth(suffix, MIN_TEXT_SIZE);
+  const numberWidth = fitValueSize(text, preferredSize, maxWidth) * getValueWidthInEm(text);
+  return (
+    <SuffixedNumber {...props} maxWidth={maxWidth} suffixBox={{ width: lineWidth - numberWidth }} />
   );
 }
 

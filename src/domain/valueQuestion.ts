@@ -7,7 +7,7 @@ const MAX_ORDINARY_MGDL = 399;
 
 /** What the user must settle before a typed value is stored. Choosing an option stores it. */
 export interface ValueQuestion {
-  kind: 'blocked' | 'missingDecimal' | 'extreme';
+  kind: 'blocked' | 'missingDecimal' | 'missingDigit' | 'extreme';
   options: ValueInput[];
   /** Set when a blocked number is valid in the other unit, but that unit is not offered. */
   unofferedUnit?: Unit;
@@ -48,6 +48,7 @@ export function findValueQuestion(
 
   const options = [...listDecimalOptions(input), ...toOptions([input])];
   if (options.length > 1) return { kind: 'missingDecimal', options };
+  if (input.text.endsWith('.')) return { kind: 'missingDigit', options };
 
   const wholeMgdl = toWholeMgdl(valueMgdl);
   const isExtreme = wholeMgdl < MIN_ORDINARY_MGDL || wholeMgdl > MAX_ORDINARY_MGDL;

@@ -4,7 +4,7 @@ import { estimateTextHeight, estimateTextWidth, getLineHeight } from './textFit'
 import { BORDER_WIDTH, MIN_TEXT_SIZE, MIN_VALUE_SIZE, SPACE } from './tokens';
 
 export const DISPLAY_PADDING = 10;
-const NUMBER_ROW_HEIGHT_IN_EM = 1.25;
+export const NUMBER_ROW_HEIGHT_IN_EM = 1.25;
 const NUMBER_TO_WINDOW_HEIGHT = 0.08;
 // Height for a larger error text would come out of the keys.
 const MAX_RESERVED_ERROR_SIZE = 28;

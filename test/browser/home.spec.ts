@@ -59,6 +59,14 @@ test('a low is never called Normal on Saved, Home or Reading', async ({ app, pag
   await expect(app.getText(/normal/i)).toHaveCount(0);
 });
 
+test('a back-dated low is marked although it is not the last reading', async ({ app }) => {
+  await app.launch({ path: '/log', readings: [{ takenAt: '2027-01-07T07:40:00-05:00' }] });
+  await app.tap('4', '5', /^Time taken/, ...'730', 'Use 7:30 AM');
+  await app.saveAndReturnHome();
+  await expect(app.getText(/^Low$/)).toBeVisible();
+  await expect(app.getText(CARE_ADVICE)).toBeVisible();
+});
+
 test('the care advice after a very high reading ends after an hour', async ({ app, page }) => {
   await app.launch({ readings: [{ valueMgdl: 300 }] });
   await expect(app.getText(CARE_ADVICE)).toBeVisible();

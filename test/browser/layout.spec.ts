@@ -34,6 +34,12 @@ test.describe('on a small phone', () => {
     await expect(app.getButton('Settings')).toBeInViewport({ ratio: 1 });
   });
 
+  test('Home needs no scrolling after a back-dated low', async ({ app }) => {
+    await app.launch({ path: '/log' });
+    await app.tap('5', '8', /^Time taken/, ...'730', 'Use 7:30 AM', 'Save');
+    await expect(app.getButton('Settings')).toBeInViewport({ ratio: 1 });
+  });
+
   test('the empty Home shows its sentence at the largest text size', async ({ app }) => {
     await app.launch({ path: '/?fontScale=3.571' });
     await expect(app.getText('Tap the red button')).toBeInViewport({ ratio: 1 });

@@ -69,9 +69,11 @@ test('hardware digits go to the open time editor only', async ({ app, page }) =>
   await expect(app.getByTestId('draft-value')).toHaveText('99');
 });
 
-test('Escape closes the time editor and keeps the entry', async ({ app, page }) => {
+test('a bounced Escape closes the time editor and keeps the entry', async ({ app, page }) => {
   await app.launch({ path: '/log' });
   await app.tap('9', '9', TIME_BUTTON);
+  await page.clock.pauseAt('2027-01-07T07:50:00-05:00');
+  await page.keyboard.press('Escape');
   await page.keyboard.press('Escape');
   await expect(app.getDialog()).toHaveCount(0);
   await expect(app.getByTestId('draft-value')).toHaveText('99');

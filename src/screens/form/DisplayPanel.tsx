@@ -4,13 +4,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { MessageDialog } from '../../components/MessageDialog';
 import { Panel } from '../../components/Panel';
-import { SuffixedNumber } from '../../components/ReadingValue';
+import { OneLineValue } from '../../components/ReadingValue';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppearance } from '../../context/appearance';
 import { DISPLAY_PADDING, type DisplayLayout } from '../../presentation/displayLayout';
-import { fitValueSize, getValueWidthInEm } from '../../presentation/metrics';
-import { estimateTextHeight, estimateTextWidth } from '../../presentation/textFit';
-import { BORDER_WIDTH, MIN_TEXT_SIZE, SPACE } from '../../presentation/tokens';
+import { estimateTextHeight } from '../../presentation/textFit';
+import { BORDER_WIDTH, MIN_TEXT_SIZE } from '../../presentation/tokens';
 
 interface DisplayPanelProps {
   layout: DisplayLayout;
@@ -22,23 +21,6 @@ interface DisplayPanelProps {
   error?: { message: string; onClose: () => void };
   accessory?: ReactNode;
   testID: string;
-}
-
-function DisplayNumber({ layout, text, suffix, testID }: DisplayPanelProps): ReactElement {
-  const lineWidth = layout.contentBox.width - SPACE.sm;
-  // An overlong number takes width from the suffix, so that both stay on one line.
-  const maxWidth = lineWidth - estimateTextWidth(suffix, MIN_TEXT_SIZE);
-  const numberWidth = fitValueSize(text, layout.numberSize, maxWidth) * getValueWidthInEm(text);
-  return (
-    <SuffixedNumber
-      testID={testID}
-      text={text}
-      preferredSize={layout.numberSize}
-      maxWidth={maxWidth}
-      suffix={suffix}
-      suffixBox={{ width: lineWidth - numberWidth }}
-    />
-  );
 }
 
 function DisplayError({
@@ -68,7 +50,13 @@ function DisplayBody(props: DisplayPanelProps): ReactElement {
           {props.placeholder}
         </AppText>
       ) : (
-        <DisplayNumber {...props} />
+        <OneLineValue
+          testID={props.testID}
+          text={props.text}
+          suffix={props.suffix}
+          preferredSize={layout.numberSize}
+          maxWidth={layout.contentBox.width}
+        />
       )}
       {layout.accessoryPosition !== 'hidden' && props.accessory}
     </>

@@ -3,39 +3,44 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PressTarget } from '../../components/PressTarget';
-import { ReadingValue } from '../../components/ReadingValue';
+import { OneLineValue } from '../../components/ReadingValue';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
 import type { ValueInput } from '../../domain/valueInput';
-import type { ValueQuestion } from '../../domain/valueQuestion';
+import { NUMBER_ROW_HEIGHT_IN_EM } from '../../presentation/displayLayout';
 import { UNIT_SYMBOLS } from '../../presentation/messages';
-import { BORDER_WIDTH, RADIUS, SPACE } from '../../presentation/tokens';
+import type { TextBox } from '../../presentation/textFit';
+import { BORDER_WIDTH, MIN_VALUE_SIZE, RADIUS, SPACE } from '../../presentation/tokens';
 
-const NUMBER_SIZE = 72;
-const HORIZONTAL_INSET = 2 * (SPACE.sm + BORDER_WIDTH);
+const MAX_NUMBER_SIZE = 72;
+const INSET = 2 * (SPACE.sm + BORDER_WIDTH);
 
 interface ValueOptionProps {
-  kind: ValueQuestion['kind'];
   option: ValueInput;
+  caption: string | undefined;
+  /** The content shrinks to this, because an answer that is partly hidden could still be pressed. */
+  maxSize: Required<TextBox>;
   onPress: () => void;
 }
 
 /** One answer to a value question. Pressing it saves the reading. */
-export function ValueOption({ kind, option, onPress }: ValueOptionProps): ReactElement {
+export function ValueOption({ option, caption, maxSize, onPress }: ValueOptionProps): ReactElement {
   const { t } = useLingui();
-  const { palette, readableWidth, lineHeight } = useAppearance();
+  const { palette, lineHeight } = useAppearance();
   const formatter = useFormatter();
   const number = formatter.localizeDecimal(option.text);
   const unit = UNIT_SYMBOLS[option.unit];
+  const width = maxSize.width - INSET;
+  const height = maxSize.height - INSET;
   const style = [
     styles.option,
-    { backgroundColor: palette.card, borderColor: palette.controlBorder },
+    { width: maxSize.width, backgroundColor: palette.card, borderColor: palette.controlBorder },
   ];
 
   if (option.unit !== formatter.unit) {
     const title = t`My meter shows ${unit}`;
-    const fitBox = { width: readableWidth - HORIZONTAL_INSET, height: 2 * lineHeight };
     const effect = t`Saves ${number} and changes the unit to ${unit}.`;
+    const fitBox = { width, height: height / 2 };
     return (
       <PressTarget accessibilityLabel={`${title}. ${effect}`} onPress={onPress} style={style}>
         <AppText variant="heading" isCentered fitBox={fitBox}>
@@ -47,19 +52,22 @@ export function ValueOption({ kind, option, onPress }: ValueOptionProps): ReactE
       </PressTarget>
     );
   }
-  const caption = { blocked: t`Save it as`, extreme: t`Yes, save`, missingDecimal: '' }[kind];
+
+  const spareHeight = height - MIN_VALUE_SIZE * NUMBER_ROW_HEIGHT_IN_EM;
+  const captionHeight = caption === undefined ? 0 : Math.min(lineHeight, spareHeight);
+  const numberSize = Math.min(MAX_NUMBER_SIZE, (height - captionHeight) / NUMBER_ROW_HEIGHT_IN_EM);
   return (
     <PressTarget
-      accessibilityLabel={`${caption} ${number} ${unit}`.trim()}
+      accessibilityLabel={[caption, number, unit].filter(Boolean).join(' ')}
       onPress={onPress}
       style={style}
     >
-      {caption !== '' && (
-        <AppText variant="heading" isCentered reservedWidth={HORIZONTAL_INSET}>
+      {caption !== undefined && (
+        <AppText variant="heading" isCentered fitBox={{ width, height: captionHeight }}>
           {caption}
         </AppText>
       )}
-      <ReadingValue text={number} preferredSize={NUMBER_SIZE} maxWidth={readableWidth} />
+      <OneLineValue text={number} suffix={unit} preferredSize={numberSize} maxWidth={width} />
     </PressTarget>
   );
 }
@@ -67,6 +75,7 @@ export function ValueOption({ kind, option, onPress }: ValueOptionProps): ReactE
 const styles = StyleSheet.create({
   option: {
     alignItems: 'center',
+    justifyContent: 'center',
     padding: SPACE.sm,
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.control,

@@ -7,13 +7,14 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { StorageNotice } from '../../components/StorageNotice';
 import { TwoColumns } from '../../components/TwoColumns';
 import { useAppearance } from '../../context/appearance';
-import { useBackDatedSaveStore } from '../../context/backDatedSaveStore';
 import { useEnvironment, useLogbookState } from '../../context/services';
+import { needsCareAdvice } from '../../domain/careAdvice';
 import { findLastReading } from '../../domain/timeline';
 import { isLogbookEmpty } from '../../services/logbook/logbookState';
 import { ImportButton } from '../import/ImportButton';
 import { InterruptedImportDialog } from '../import/InterruptedImportDialog';
 import { LogReadingButton } from '../LogReadingButton';
+import { AddAnotherPanel } from './AddAnotherPanel';
 import { ChangeCard } from './ChangeCard';
 import { HomeChart } from './HomeChart';
 import { HomeHeader } from './HomeHeader';
@@ -21,6 +22,7 @@ import { HomeMenu } from './HomeMenu';
 import { LastReadingHero } from './LastReadingHero';
 import { OptionalContent } from './OptionalContent';
 import { TodayReadings } from './TodayReadings';
+import { useBackDatedReading } from './useBackDatedReading';
 import { useScrollReset } from './useScrollReset';
 
 function EmptyLogbookMessage(): ReactElement {
@@ -37,19 +39,33 @@ function EmptyLogbookMessage(): ReactElement {
 }
 
 export function HomePage(): ReactElement {
-  const { palette, isWide, isSpacious, isLandscapePhone, gap, columnWidth, footerHeight } =
-    useAppearance();
+  const {
+    palette,
+    textScale,
+    isShort,
+    isStacked,
+    isWide,
+    isSpacious,
+    isLandscapePhone,
+    gap,
+    columnWidth,
+    footerHeight,
+  } = useAppearance();
   const nowMs = useEnvironment((state) => state.nowMs);
   const lastReading = useLogbookState((state) => findLastReading(state.timeline, nowMs));
   const isEmpty = useLogbookState(isLogbookEmpty);
-  const backDatedId = useBackDatedSaveStore((state) => state.readingId);
-  const scrollRef = useScrollReset(`${lastReading?.id} ${backDatedId}`);
+  const backDatedReading = useBackDatedReading();
+  const scrollRef = useScrollReset(`${lastReading?.id} ${backDatedReading?.id}`);
+  const hasAdvice = lastReading !== undefined && needsCareAdvice(lastReading, nowMs);
+  // Without the card's figures, the advice and the menu both stay in view on a small phone.
+  const isCrowded =
+    hasAdvice && isShort && !isStacked && (backDatedReading !== undefined || textScale > 1);
 
   const summary = (
     <>
       {lastReading && (
         <View>
-          <LastReadingHero reading={lastReading} />
+          <LastReadingHero reading={lastReading} showsFigures={!isCrowded} />
         </View>
       )}
       {isEmpty && <EmptyLogbookMessage />}
@@ -71,7 +87,14 @@ export function HomePage(): ReactElement {
   );
   return (
     <ScreenFrame hasTwoColumns contentGap={gap} footer={logButton} scrollRef={scrollRef}>
-      <HomeHeader lastReading={lastReading} />
+      {backDatedReading ? (
+        <AddAnotherPanel
+          savedReading={backDatedReading}
+          showsWarnings={backDatedReading.id !== lastReading?.id}
+        />
+      ) : (
+        <HomeHeader isHidden={hasAdvice && !isSpacious} />
+      )}
       <StorageNotice />
       <InterruptedImportDialog />
       {isWide ? (

@@ -43,7 +43,13 @@ function useRecentFigures(): { label: string; value: string }[] {
   ];
 }
 
-export function LastReadingHero({ reading }: { reading: Reading }): ReactElement {
+export function LastReadingHero({
+  reading,
+  showsFigures,
+}: {
+  reading: Reading;
+  showsFigures: boolean;
+}): ReactElement {
   const { t } = useLingui();
   const { palette, iconScale, windowHeight, columnWidth, gutter } = useAppearance();
   const formatter = useFormatter();
@@ -104,18 +110,27 @@ export function LastReadingHero({ reading }: { reading: Reading }): ReactElement
             </AppText>
           )}
         </View>
-        <View style={[layout.wrappingRow, styles.figures, { backgroundColor: palette.heroInset }]}>
-          {figures.map(({ label, value }) => (
-            <View key={label} style={styles.figure}>
-              <AppText color={foreground} isCentered reservedWidth={2 * SPACE.sm}>
-                {label}
-              </AppText>
-              <AppText variant="heading" color={foreground} isCentered reservedWidth={2 * SPACE.sm}>
-                {value}
-              </AppText>
-            </View>
-          ))}
-        </View>
+        {showsFigures && (
+          <View
+            style={[layout.wrappingRow, styles.figures, { backgroundColor: palette.heroInset }]}
+          >
+            {figures.map(({ label, value }) => (
+              <View key={label} style={styles.figure}>
+                <AppText color={foreground} isCentered reservedWidth={2 * SPACE.sm}>
+                  {label}
+                </AppText>
+                <AppText
+                  variant="heading"
+                  color={foreground}
+                  isCentered
+                  reservedWidth={2 * SPACE.sm}
+                >
+                  {value}
+                </AppText>
+              </View>
+            ))}
+          </View>
+        )}
       </HeroSurface>
     </PressTarget>
   );

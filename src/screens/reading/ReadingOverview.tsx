@@ -8,9 +8,9 @@ import { FooterButton } from '../../components/FooterButton';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { TwoColumns } from '../../components/TwoColumns';
 import { useAppearance } from '../../context/appearance';
-import { getDraftTimeFields, getDraftTiming } from '../../domain/draft';
+import { getDraftNoteText, getDraftTimeFields, getDraftTiming } from '../../domain/draft';
 import type { Reading } from '../../domain/reading';
-import { TimeAndNoteRows } from '../form/TimeAndNoteButtons';
+import { TimeAndNoteButtons, TimeAndNoteRows } from '../form/TimeAndNoteButtons';
 import { TimingChoices } from '../form/TimingChoices';
 import type { DraftForm } from '../form/useDraftForm';
 import { SourcesButton } from '../SourcesButton';
@@ -36,7 +36,7 @@ export function ReadingOverview({
 }: ReadingOverviewProps): ReactElement {
   const { draft, context, actions } = form;
   const { t } = useLingui();
-  const { gap, columnWidth, isStacked } = useAppearance();
+  const { gap, columnWidth, isShort, isStacked } = useAppearance();
   const editedReading = {
     ...reading,
     ...getDraftTimeFields(draft, context.nowMs),
@@ -67,7 +67,11 @@ export function ReadingOverview({
               columnCount={isStacked ? 1 : 2}
               onSelect={(timing) => actions.updateDraft({ timing })}
             />
-            <TimeAndNoteRows form={form} />
+            {isShort && !isStacked && getDraftNoteText(draft) === '' ? (
+              <TimeAndNoteButtons form={form} width={columnWidth} columnCount={2} />
+            ) : (
+              <TimeAndNoteRows form={form} />
+            )}
             <OriginRows reading={editedReading} />
             <ControlGrid>
               <SourcesButton />

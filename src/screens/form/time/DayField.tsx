@@ -18,8 +18,10 @@ import { getCellWidth } from '../../../presentation/metrics';
 interface DayFieldProps {
   dayStartMs: number;
   width: number;
-  /** Takes one row: the day between two arrows. */
-  isFolded: boolean;
+  /** It fills as many rows as Log does, so that no key appears where Log's time button was. */
+  rowCount: number;
+  /** Names the day on the date picker's button. */
+  showsDay: boolean;
   onChange: (dayStartMs: number) => void;
   onPickDate: () => void;
 }
@@ -31,7 +33,8 @@ function DayButton({ width, ...buttonProps }: ActionButtonProps & { width: numbe
 export function DayField({
   dayStartMs,
   width,
-  isFolded,
+  rowCount,
+  showsDay,
   onChange,
   onPickDate,
 }: DayFieldProps): ReactElement {
@@ -40,10 +43,20 @@ export function DayField({
   const formatter = useFormatter();
   const { todayStartMs } = formatter;
   const day = formatter.formatShortDay(dayStartMs);
-  const stepWidth = isFolded ? controlHeight : getCellWidth(width, 3, gap);
+  const isFolded = rowCount === 1;
+  const hasPickerRow = rowCount > 2;
+  const stepWidth = isFolded ? controlHeight : getCellWidth(width, hasPickerRow ? 2 : 3, gap);
   const showsStepLabels =
     !isFolded && estimateMinButtonWidth([t`Earlier`, t`Later`], iconScale) <= stepWidth;
   useAnnouncement(formatter.formatDay(dayStartMs));
+  const pickerButton = (
+    <DayButton
+      label={showsDay ? day : t`Pick date`}
+      accessibilityLabel={showsDay ? t`Pick date: ${day}` : undefined}
+      width={hasPickerRow ? width : width - 2 * (stepWidth + gap)}
+      onPress={onPickDate}
+    />
+  );
   return (
     <>
       {!isFolded && (
@@ -65,12 +78,7 @@ export function DayField({
           isRepeatable
           onPress={() => onChange(getDayStartMs(dayStartMs, -1))}
         />
-        <DayButton
-          label={isFolded ? day : t`Pick date`}
-          accessibilityLabel={isFolded ? t`Pick date: ${day}` : undefined}
-          width={width - 2 * (stepWidth + gap)}
-          onPress={onPickDate}
-        />
+        {!hasPickerRow && pickerButton}
         <DayButton
           icon={ChevronRight}
           isIconLast
@@ -82,6 +90,7 @@ export function DayField({
           onPress={() => onChange(getDayStartMs(dayStartMs, 1))}
         />
       </View>
+      {hasPickerRow && pickerButton}
     </>
   );
 }

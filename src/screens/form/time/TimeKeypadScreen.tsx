@@ -55,7 +55,7 @@ export function TimeKeypadScreen(props: TimeKeypadScreenProps): ReactElement {
     },
     [t`Yesterday`, t`Today`],
   );
-  const isDayFolded = fieldRowCount === 1 || displayLayout.accessoryPosition !== 'beside';
+  const isDayInDisplay = fieldRowCount > 1 && displayLayout.accessoryPosition === 'beside';
   const dayLabelBox = {
     ...displayLayout.contentBox,
     width: arrangement === 'twoColumns' ? fieldWidth : DAY_LABEL_WIDTH,
@@ -83,7 +83,7 @@ export function TimeKeypadScreen(props: TimeKeypadScreenProps): ReactElement {
             placeholder={t`Type the time`}
             error={error && { message: errorMessages[error], onClose: props.onCloseError }}
             accessory={
-              !isDayFolded && (
+              isDayInDisplay && (
                 <View style={{ maxWidth: dayLabelBox.width }}>
                   <AppText variant="label" color={palette.heading} fitBox={dayLabelBox}>
                     {formatter.formatDay(draft.dayStartMs)}
@@ -97,7 +97,8 @@ export function TimeKeypadScreen(props: TimeKeypadScreenProps): ReactElement {
           <DayField
             dayStartMs={draft.dayStartMs}
             width={fieldWidth}
-            isFolded={isDayFolded}
+            rowCount={fieldRowCount}
+            showsDay={!isDayInDisplay}
             onChange={props.onChangeDay}
             onPickDate={props.onPickDate}
           />
