@@ -12,14 +12,16 @@ import { useFilterSummary, type FilterResult } from './useFilterSummary';
 /** Always pinned, so that a search is never mistaken for lost readings. */
 export function FilterBanner(props: FilterResult & { onClear: () => void }): ReactElement {
   const { t } = useLingui();
-  const { isStacked } = useAppearance();
+  const { isStacked, isLandscapePhone } = useAppearance();
   const { title, pinnedDetails, scrollingDetails } = useFilterSummary(props);
   useAnnouncement([title, ...pinnedDetails, ...scrollingDetails].join('. '));
-  const details = pinnedDetails.map((detail) => <BannerText key={detail}>{detail}</BannerText>);
+  const details = pinnedDetails.length > 0 && (
+    <BannerText>{pinnedDetails.join(isLandscapePhone ? ' · ' : '\n')}</BannerText>
+  );
   return (
     <Banner role="status">
       <View style={layout.row}>
-        <View style={[styles.text, layout.fill]}>
+        <View style={[styles.text, layout.fill, isLandscapePhone && styles.oneLine]}>
           <BannerText variant="label">{title}</BannerText>
           {!isStacked && details}
         </View>
@@ -41,5 +43,6 @@ export function FilterOverflow(props: FilterResult): ReactElement[] {
 }
 
 const styles = StyleSheet.create({
-  text: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, paddingVertical: 2 },
+  text: { paddingVertical: 2 },
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg },
 });
