@@ -39,7 +39,7 @@ export function LargeNumber({
   );
 }
 
-function SuffixedNumber({
+export function SuffixedNumber({
   suffix,
   suffixBox,
   ...props
