@@ -56,7 +56,7 @@ test.describe('with a few readings', () => {
   test('the banner gives the count and the average of the matches', async ({ app, page }) => {
     await app.tap('Find', 'After Meal', /^Show/);
     await expect(page.getByRole('status')).toHaveText(
-      /^2 readings found.*After Meal.*Average 178 mg\/dL/,
+      /^2 readings found.*After Meal.*Average 178 mg\/dL/s,
     );
   });
 
