@@ -42,6 +42,8 @@ test('Undo is still offered after a look at History', async ({ app }) => {
   await app.tap('Check them in History');
   await expect(app.getByTestId('reading-row')).toHaveCount(5);
   await app.tap('Back', 'Undo');
+  await expect(app.getDialog()).toContainText('Undo 4 readings?');
+  await app.tap('Undo');
   await expect(app.getText('4 readings were removed again.')).toBeVisible();
   expect(await getStoredValues(app)).toEqual([250]);
 });

@@ -1,9 +1,11 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Undo from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActionButton } from '../../components/ActionButton';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FooterButton } from '../../components/FooterButton';
 import { useFormatter } from '../../context/formatter';
 import { describeOutcome } from '../../presentation/import/outcomeMessages';
@@ -19,9 +21,11 @@ interface OutcomeStepProps {
 
 export function OutcomeStep({ outcome, onUndo }: OutcomeStepProps): ReactElement {
   const { t } = useLingui();
-  const { operation, storedCount, failure } = outcome;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { operation, storedCount, totalCount, failure } = outcome;
   const hasFailed = failure !== undefined;
   const canUndo = operation === 'import' ? storedCount > 0 : hasFailed;
+  const count = operation === 'import' ? storedCount : totalCount - storedCount;
   return (
     <ImportFrame canCancel={false} footer={<FooterButton label={t`Done`} onPress={returnHome} />}>
       <StatementPanel
@@ -37,8 +41,22 @@ export function OutcomeStep({ outcome, onUndo }: OutcomeStepProps): ReactElement
             label={t`Check them in History`}
             onPress={() => router.push('/history')}
           />
-          <ActionButton kind="destructive" icon={Undo} label={t`Undo`} onPress={onUndo} />
+          <ActionButton
+            kind="destructive"
+            icon={Undo}
+            label={t`Undo`}
+            onPress={() => setIsConfirming(true)}
+          />
         </>
+      )}
+      {isConfirming && (
+        <ConfirmDialog
+          title={t`${plural(count, { one: 'Undo # reading?', other: 'Undo # readings?' })}`}
+          message={t`Readings that this file added are removed, even if you have edited them since. Your other readings stay.`}
+          confirmLabel={t`Undo`}
+          onConfirm={onUndo}
+          onCancel={() => setIsConfirming(false)}
+        />
       )}
     </ImportFrame>
   );
