@@ -23,6 +23,7 @@ async function flingList(list, deltaY) {
   );
   for (let frameIndex = 0; frameIndex < 5; frameIndex += 1) {
     scroller.scrollTop += deltaY;
+    await new Promise((resolve) => scroller.addEventListener('scroll', resolve, { once: true }));
     await new Promise(requestAnimationFrame);
   }
 }
@@ -103,12 +104,11 @@ test.describe('after eight long flings', () => {
   test.beforeEach(async ({ app }) => {
     await launchHistory(app);
     await app.tap('Find', 'Cancel');
-    // FlashList mounts cells ahead by velocity. A frozen Date keeps it high on a slow machine too.
-    await app.page.clock.setFixedTime(DEFAULT_NOW);
-    for (const deltaY of [200, 300, 400, -200, 1000, 300, -200, 200]) {
+    // FlashList mounts cells ahead in proportion to the velocity.
+    for (const deltaY of [2000, 8000, 90_000, -3000, 60_000, 20_000, -5000, 2000]) {
       await app.getByTestId('history-list').evaluate(flingList, deltaY);
     }
-    await expect(app.getByTestId('sticky-day')).toContainText('2026');
+    await expect(app.getByTestId('sticky-day')).toContainText('2021');
   });
 
   test('the page has under 1,500 elements', async ({ page }) => {
