@@ -1,6 +1,8 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const linguiPlugin = require('eslint-plugin-lingui');
 const { hermesGlobals, hermesProperties, hermesSyntax } = require('./eslint/hermesRestrictions');
+const { unlocalizedStringOptions } = require('./eslint/unlocalizedStrings');
 
 // A layer may import only the layers listed after it.
 const LAYERS = ['app', 'screens', 'components', 'context', 'presentation', 'services', 'domain'];
@@ -60,5 +62,12 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', ...hermesProperties],
       'no-restricted-syntax': ['error', ...hermesSyntax, ...droppedErrorSyntax],
     },
+  },
+  {
+    files: ['src/{app,screens,components,context,presentation}/**/*.{ts,tsx}'],
+    // Publications are cited in their own language, and the other two hold CSS and font metrics.
+    ignores: [...TEST_FILES, '**/citations.ts', '**/reportStyles.ts', '**/textFit.ts'],
+    plugins: { lingui: linguiPlugin },
+    rules: { 'lingui/no-unlocalized-strings': ['error', unlocalizedStringOptions] },
   },
 ]);

@@ -57,16 +57,18 @@ function getButtonColors(
   }[kind];
 }
 
+/** Returns the width that a button with an icon takes besides its label. */
+export function getIconButtonInset(iconScale: number): number {
+  return DEFAULT_ICON_SIZE * iconScale + ICON_GAP + 2 * (BORDER_WIDTH + HORIZONTAL_PADDING);
+}
+
 /** Returns the narrowest button that shows an icon beside any of `labels`. */
 export function estimateMinButtonWidth(
   labels: readonly string[],
   iconScale: number,
   fontSize?: number,
 ): number {
-  const iconWidth = DEFAULT_ICON_SIZE * iconScale + ICON_GAP;
-  return (
-    estimateMinLineWidth(labels, fontSize) + iconWidth + 2 * (BORDER_WIDTH + HORIZONTAL_PADDING)
-  );
+  return estimateMinLineWidth(labels, fontSize) + getIconButtonInset(iconScale);
 }
 
 export function ActionButton(props: ActionButtonProps): ReactElement {

@@ -3,7 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppearance } from '../context/appearance';
-import { ActionButton, estimateMinButtonWidth } from './ActionButton';
+import { estimateTextWidth } from '../presentation/textFit';
+import { ActionButton, estimateMinButtonWidth, getIconButtonInset } from './ActionButton';
 import { ControlGrid, useFittingColumns } from './ControlGrid';
 import { layout } from './layoutStyles';
 
@@ -22,18 +23,21 @@ interface ChoiceGroupProps<T> {
 }
 
 export function ChoiceGroup<T extends string | number>(props: ChoiceGroupProps<T>): ReactElement {
-  const { isNarrow, iconScale } = useAppearance();
+  const { isNarrow, iconScale, bodyTextSize } = useAppearance();
   const labels = props.options.map((option) => props.getLabel(option));
   const { columnCount, cellWidth } = useFittingColumns(
     props.columnCount ?? 2,
     estimateMinButtonWidth(labels, iconScale),
   );
+  const labelWidth = cellWidth - getIconButtonInset(iconScale);
+  const showsIcons =
+    !isNarrow && labels.every((label) => estimateTextWidth(label, bodyTextSize) <= labelWidth);
   return (
     <View role="radiogroup" aria-label={props.accessibilityLabel}>
       <ControlGrid columnCount={columnCount} minCellWidth={props.minCellWidth}>
         {props.options.map((option) => {
           const isSelected = option === props.selectedOption;
-          const decorativeIcon = isNarrow ? undefined : props.getIcon?.(option);
+          const decorativeIcon = showsIcons ? props.getIcon?.(option) : undefined;
           return (
             <ActionButton
               key={option}

@@ -6,6 +6,7 @@ import { BORDER_WIDTH, RADIUS, SPACE } from '../presentation/tokens';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText, Heading } from './AppText';
 import { AvailableWidthContext } from './AvailableWidth';
+import { layout } from './layoutStyles';
 import { ModalLayer } from './ModalLayer';
 import { Panel } from './Panel';
 import { useAnnouncement } from './useAnnouncement';
@@ -35,14 +36,14 @@ export function DialogFrame(props: DialogFrameProps): ReactElement {
   useAnnouncement(`${title} ${message}`);
   const width = Math.min(readableWidth, MAX_WIDTH * textScale);
   const scrimStyle = {
-    justifyContent: props.isBottomAligned ? 'flex-end' : 'center',
     paddingTop: insets.top + gutter,
     paddingBottom: insets.bottom + gutter,
     backgroundColor: palette.scrim,
-  } as const;
+  };
   return (
     <ModalLayer title={title} onClose={props.onClose}>
       <View style={[styles.scrim, scrimStyle]}>
+        <View style={layout.fill} />
         <AvailableWidthContext value={width}>
           <Panel style={[styles.dialog, { width }]}>
             <ScrollView
@@ -66,6 +67,7 @@ export function DialogFrame(props: DialogFrameProps): ReactElement {
             ))}
           </Panel>
         </AvailableWidthContext>
+        {!props.isBottomAligned && <View style={styles.bottomSpacer} />}
       </View>
     </ModalLayer>
   );
@@ -73,6 +75,8 @@ export function DialogFrame(props: DialogFrameProps): ReactElement {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center' },
+  // Keeps the buttons above the keypad, where the double-tap guard would ignore the next digit.
+  bottomSpacer: { flex: 6 },
   dialog: { flexShrink: 1, borderRadius: RADIUS.hero },
   text: { gap: SPACE.sm, paddingVertical: SPACE.sm },
 });

@@ -61,6 +61,8 @@ export function ScreenHeader({
     ? estimateTextWidth(t`More`, bodyTextSize) + iconWidth
     : 0;
   const trailingWidth = fitsCentered ? Math.max(leadingWidth, minTrailingWidth) : minTrailingWidth;
+  const titleWidth = readableWidth - leadingWidth - trailingWidth;
+  const fitsOneLine = estimateTextWidth(title, MIN_TEXT_SIZE) <= titleWidth;
   return (
     <View style={styles.header}>
       <View style={[styles.leading, { minWidth: leadingWidth }]}>{leadingAction}</View>
@@ -68,7 +70,7 @@ export function ScreenHeader({
         <Heading
           variant="title"
           isCentered
-          fitBox={{ width: readableWidth - leadingWidth - trailingWidth, height: controlHeight }}
+          fitBox={{ width: titleWidth, height: fitsOneLine ? undefined : controlHeight }}
         >
           {title}
         </Heading>

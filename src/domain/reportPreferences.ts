@@ -25,6 +25,7 @@ export const reportPreferencesSchema = v.object({
   patientName: createOptionalField(v.pipe(v.string(), v.check(isNameWithinLimit))),
   birthDate: createOptionalField(isoDateSchema),
   range: createOptionalField(reportRangeSchema),
+  isInEnglish: createOptionalField(v.boolean()),
   /** The last two days on which a report was shared, newest first. */
   reportDates: createOptionalField(v.array(isoDateSchema)),
 });

@@ -48,6 +48,7 @@ export class Formatter {
   readonly isEnglish: boolean;
   readonly unitSymbol: string;
   private readonly dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+  private englishFormatter: Formatter | undefined;
 
   constructor(
     readonly unit: Unit,
@@ -62,7 +63,9 @@ export class Formatter {
 
   /** Keeps the unit and the region. */
   toEnglish(): Formatter {
-    return this.isEnglish ? this : new Formatter(this.unit, this.region, this.todayStartMs);
+    if (this.isEnglish) return this;
+    this.englishFormatter ??= new Formatter(this.unit, this.region, this.todayStartMs);
+    return this.englishFormatter;
   }
 
   formatMessage(descriptor: MessageDescriptor): string {

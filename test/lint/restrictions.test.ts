@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { lintStatements } from './lintStatements';
 
 const MISSING_BUILT_INS = [
   '[2, 1].toSorted();',
@@ -24,18 +24,8 @@ const ALLOWED_STATEMENTS = [
 ];
 const STATEMENTS = [...MISSING_BUILT_INS, ...DROPPED_ERRORS, ...ALLOWED_STATEMENTS];
 
-/** Lints one statement a line as `filePath`. ESLint cannot import its config inside Jest. */
 function listRejectedStatements(filePath) {
-  const { stdout } = spawnSync(
-    process.execPath,
-    ['node_modules/eslint/bin/eslint.js', '--format=json', '--stdin', '--stdin-filename', filePath],
-    { input: STATEMENTS.join('\n'), encoding: 'utf8' },
-  );
-  const [{ messages, fatalErrorCount }] = JSON.parse(stdout);
-  expect(fatalErrorCount).toBe(0);
-  return messages
-    .filter(({ ruleId }) => ruleId.startsWith('no-restricted-'))
-    .map(({ line }) => STATEMENTS[line - 1]);
+  return lintStatements(STATEMENTS, filePath, 'no-restricted-');
 }
 
 describe('in shipped code', () => {

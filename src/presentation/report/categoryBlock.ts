@@ -55,7 +55,10 @@ export function createCategoryBlock(
   const totalWidth = sum(
     shares,
     ({ label, detail }) =>
-      BAR_HEIGHT + BLOCK_GAP + estimatePrintWidth(`${label} ${detail}`) * BOLD_WIDTH_FACTOR,
+      BAR_HEIGHT +
+      BLOCK_GAP +
+      estimatePrintWidth(label) * BOLD_WIDTH_FACTOR +
+      estimatePrintWidth(` ${detail}`),
   );
   const lineCount = totalWidth <= width ? 1 : shares.length;
   const renderHtml = (): string => {

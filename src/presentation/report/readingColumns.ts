@@ -8,7 +8,13 @@ import { MAX_MGDL } from '../../domain/units';
 import type { Formatter } from '../formatter';
 import type { LayoutContext } from './pageLayout';
 import { REPORT_LABELS } from './reportContent';
-import { countCellLines, measureColumn, shrinkColumns, type Column } from './tableLayout';
+import {
+  countCellLines,
+  measureColumn,
+  measureMinColumn,
+  shrinkColumns,
+  type Column,
+} from './tableLayout';
 import { getValueStyle, MARKS } from './valueHtml';
 
 const MIN_NOTE_WIDTH_FRACTION = 0.12;
@@ -121,6 +127,7 @@ export function layOutColumns(
     definitions.map((definition) => ({
       ...definition,
       width: measureColumn(definition.title, definition.widestTexts),
+      minWidth: measureMinColumn(definition.title, definition.widestTexts),
     })),
     pageWidth * (1 - MIN_NOTE_WIDTH_FRACTION),
   );

@@ -10,3 +10,14 @@ test.each([
   );
   expect(columns.map((column) => column.width)).toEqual(expectedWidths);
 });
+
+test('a column of one long word keeps its width', () => {
+  const columns = fitColumns(
+    [
+      { width: 150, minWidth: 150 },
+      { width: 100, minWidth: 20 },
+    ],
+    200,
+  );
+  expect(columns.map((column) => column.width)).toEqual([150, 50]);
+});

@@ -1,4 +1,4 @@
-import { max, sort, sum } from 'd3-array';
+import { max, sum } from 'd3-array';
 import { escape } from 'html-escaper';
 import {
   BOLD_WIDTH_FACTOR,
@@ -18,6 +18,8 @@ const TITLE_SIZE = TABLE_HEAD_FONT_SIZE * BOLD_WIDTH_FACTOR;
 export interface Column {
   title: string;
   width: number;
+  /** `shrinkColumns` keeps at least this width. */
+  minWidth?: number;
 }
 
 export interface Table {
@@ -38,17 +40,19 @@ export function measureColumn(title: string, texts: string[]): number {
   return contentWidth + 1 + 2 * CELL_PADDING.horizontal;
 }
 
+/** Returns the width at which `title` and `texts` wrap without breaking a word. */
+export function measureMinColumn(title: string, texts: string[]): number {
+  const words = texts.flatMap((text) => text.split(' '));
+  return Math.max(...title.split(' ').map((titleWord) => measureColumn(titleWord, words)));
+}
+
 /** Narrows the widest columns, whose text then wraps, until the total is at most `maxWidth`. */
 export function shrinkColumns<T extends Column>(columns: T[], maxWidth: number): T[] {
-  let remainingWidth = maxWidth;
-  for (const [index, { width }] of sort(columns, (column) => column.width).entries()) {
-    const widthLimit = remainingWidth / (columns.length - index);
-    if (width > widthLimit) {
-      return columns.map((column) => ({ ...column, width: Math.min(column.width, widthLimit) }));
-    }
-    remainingWidth -= width;
-  }
-  return columns;
+  let widthLimit = Math.ceil(max(columns, (column) => column.width) ?? 0);
+  const getWidth = ({ width, minWidth = 0 }: Column): number =>
+    Math.max(minWidth, Math.min(width, widthLimit));
+  while (widthLimit > 0 && sum(columns, getWidth) > maxWidth) widthLimit -= 1;
+  return columns.map((column) => ({ ...column, width: getWidth(column) }));
 }
 
 /** Returns columns whose widths add up to exactly `totalWidth`. */

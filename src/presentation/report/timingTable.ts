@@ -15,6 +15,7 @@ import {
   fitColumns,
   getRowHeight,
   measureColumn,
+  measureMinColumn,
   shrinkColumns,
   toTableBlock,
   type Column,
@@ -112,9 +113,12 @@ export function createTimingBlock(
   const measuredColumns = listColumns(summary, formatter).map((column) => ({
     ...column,
     width: measureColumn(column.title, rows.map(column.getText)),
+    minWidth: measureMinColumn(column.title, rows.map(column.getText)),
   }));
   // A wrapped title costs one line, but wrapped labels cost a line in every row.
-  const labelColumns = shrinkColumns(measuredColumns.slice(0, 1), width * MAX_LABEL_WIDTH_FRACTION);
+  const minFiguresWidth = sum(measuredColumns.slice(1), (column) => column.minWidth);
+  const maxLabelWidth = Math.min(width * MAX_LABEL_WIDTH_FRACTION, width - minFiguresWidth);
+  const labelColumns = shrinkColumns(measuredColumns.slice(0, 1), maxLabelWidth);
   const figuresWidth = width - sum(labelColumns, (column) => column.width);
   const columns = [...labelColumns, ...fitColumns(measuredColumns.slice(1), figuresWidth)];
   return toTableBlock({

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { ActionButton, type ActionButtonProps } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
+import { WidthInset } from '../../components/AvailableWidth';
 import { useAppearance } from '../../context/appearance';
 import { RADIUS, SPACE, type TextVariant } from '../../presentation/tokens';
 import { useHistoryLayout } from './useHistoryLayout';
@@ -10,14 +11,16 @@ export function Banner({ style, ...viewProps }: ViewProps): ReactElement {
   const { palette } = useAppearance();
   const padding = useHistoryLayout().isCompact ? SPACE.xs : SPACE.sm;
   return (
-    <View
-      {...viewProps}
-      style={[
-        styles.banner,
-        { paddingVertical: padding, paddingRight: padding, backgroundColor: palette.selected },
-        style,
-      ]}
-    />
+    <WidthInset inset={SPACE.lg + padding}>
+      <View
+        {...viewProps}
+        style={[
+          styles.banner,
+          { paddingVertical: padding, paddingRight: padding, backgroundColor: palette.selected },
+          style,
+        ]}
+      />
+    </WidthInset>
   );
 }
 
@@ -30,7 +33,9 @@ export function BannerButton(
 ): ReactElement {
   const { palette } = useAppearance();
   return (
-    <ActionButton {...props} style={[styles.button, { borderColor: palette.controlBorder }]} />
+    <WidthInset inset={2 * SPACE.md}>
+      <ActionButton {...props} style={[styles.button, { borderColor: palette.controlBorder }]} />
+    </WidthInset>
   );
 }
 

@@ -3,6 +3,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { WidthInset } from '../../components/AvailableWidth';
 import { layout } from '../../components/layoutStyles';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
@@ -43,14 +44,16 @@ export const DayHeader = memo(function DayHeader(props: DayHeaderProps): ReactEl
       testID={isPinned ? 'sticky-day' : 'day-header'}
       style={[layout.wrappingRow, styles.header, isDateOnly && styles.dateOnly]}
     >
-      <AppText variant="label" color={palette.heading}>
-        {date}
-      </AppText>
-      {!isDateOnly && (
-        <AppText color={palette.secondaryText}>
-          {formatAverage(formatter.formatValue(averageMgdl))}
+      <WidthInset inset={2 * SPACE.xs}>
+        <AppText variant="label" color={palette.heading}>
+          {date}
         </AppText>
-      )}
+        {!isDateOnly && (
+          <AppText color={palette.secondaryText}>
+            {formatAverage(formatter.formatValue(averageMgdl))}
+          </AppText>
+        )}
+      </WidthInset>
     </View>
   );
 });

@@ -6,7 +6,8 @@ import Watch from 'lucide-react-native/icons/watch';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { CategoryChips } from '../../components/CategoryChips';
+import { AvailableWidthContext } from '../../components/AvailableWidth';
+import { CategoryChips, useWidestChipSizes } from '../../components/CategoryChips';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layoutStyles';
 import { PressTarget } from '../../components/PressTarget';
@@ -64,16 +65,20 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
   const { valueMgdl, timing, note } = reading;
   const { palette, textScale, bodyTextSize } = useAppearance();
   const formatter = useFormatter();
-  const isStacked = width / textScale < MIN_WIDTH_FOR_COLUMNS;
   const isNarrow = width / textScale < MIN_WIDTH_FOR_CHEVRON;
   const valueSize = MIN_VALUE_SIZE * textScale;
-  const valueWidth = isStacked
-    ? width * STACKED_VALUE_WIDTH_FRACTION
-    : Math.ceil(valueSize * getValueWidthInEm(formatter.formatValue(MAX_MGDL)));
+  const widestValueWidth = Math.ceil(
+    valueSize * getValueWidthInEm(formatter.formatValue(MAX_MGDL)),
+  );
+  const contentWidth = width - PADDING_LEFT - SPACE.sm;
+  const widthBesideValue = contentWidth - widestValueWidth - SPACE.sm;
+  const minChipWidth = useWidestChipSizes().twoLines.width;
+  const isStacked = width / textScale < MIN_WIDTH_FOR_COLUMNS || widthBesideValue < minChipWidth;
+  const valueWidth = isStacked ? width * STACKED_VALUE_WIDTH_FRACTION : widestValueWidth;
   const time = formatter.formatClockTime(getTakenAtMs(reading));
   const caption = `${time} · ${formatter.formatTiming(timing)}`;
   const isCaptionSplit = isStacked
-    ? estimateTextWidth(caption, bodyTextSize) > width - PADDING_LEFT - SPACE.sm
+    ? estimateTextWidth(caption, bodyTextSize) > contentWidth
     : isNarrow;
   const description = describeHistoryRow(reading, formatter);
   const highlightLabel = highlight && formatter.formatMessage(HIGHLIGHT_LABELS[highlight]);
@@ -115,23 +120,25 @@ export const ReadingRow = memo(function ReadingRow(props: ReadingRowProps): Reac
         <AppText color={palette.secondaryText}>{formatter.unitSymbol}</AppText>
       </View>
       <View style={[styles.details, isStacked ? styles.stackedDetails : styles.inlineDetails]}>
-        <View style={styles.chipRow}>
-          <CategoryChips valueMgdl={valueMgdl} timing={timing} />
-          {isFromWatch || hasHiddenNote ? (
-            <View style={styles.marks}>
-              {isFromWatch && (
-                <Icon testID="watch-mark" icon={Watch} color={palette.secondaryText} />
-              )}
-              {hasHiddenNote && (
-                <Icon testID="note-mark" icon={NotebookPen} color={palette.secondaryText} />
-              )}
-              {chevron}
-            </View>
-          ) : (
-            chevron
-          )}
-        </View>
-        <AppText>{isCaptionSplit ? caption.replace(' · ', '\n') : caption}</AppText>
+        <AvailableWidthContext value={isStacked ? contentWidth : widthBesideValue}>
+          <View style={styles.chipRow}>
+            <CategoryChips valueMgdl={valueMgdl} timing={timing} />
+            {isFromWatch || hasHiddenNote ? (
+              <View style={styles.marks}>
+                {isFromWatch && (
+                  <Icon testID="watch-mark" icon={Watch} color={palette.secondaryText} />
+                )}
+                {hasHiddenNote && (
+                  <Icon testID="note-mark" icon={NotebookPen} color={palette.secondaryText} />
+                )}
+                {chevron}
+              </View>
+            ) : (
+              chevron
+            )}
+          </View>
+          <AppText>{isCaptionSplit ? caption.replace(' · ', '\n') : caption}</AppText>
+        </AvailableWidthContext>
       </View>
       {note && showsNote ? (
         <View style={styles.fullLine}>

@@ -40,9 +40,10 @@ export function HomeMenu(): ReactElement {
   const tileStyle = {
     backgroundColor: palette.card,
     borderColor: palette.controlBorder,
+    justifyContent: isIconBeside ? 'flex-start' : 'center',
     minHeight: isShort ? 64 : 80,
     paddingVertical: isSpacious ? SPACE.md : SPACE.sm,
-  };
+  } as const;
   return (
     <ControlGrid columnCount={columnCount}>
       {DESTINATIONS.map(({ href, label, icon }) => (

@@ -15,13 +15,18 @@ import type { Reading } from '../../domain/reading';
 import { isLogbookLoaded, isRangeIncomplete } from '../../services/logbook/logbookState';
 import { PreviewRow } from './PreviewRow';
 import { RangePicker } from './RangePicker';
+import { EnglishReportSwitch, ReportLanguageScope } from './ReportLanguage';
 import { PreviewEnd, PreviewMiddle, PreviewStart } from './ReportPreview';
 import { SharePdfButton } from './SharePdfButton';
 import { useReport } from './useReport';
 import { useReportRange } from './useReportRange';
 
 function renderRow({ item }: ListRenderItemInfo<Reading>): ReactElement {
-  return <PreviewRow reading={item} />;
+  return (
+    <ReportLanguageScope>
+      <PreviewRow reading={item} />
+    </ReportLanguageScope>
+  );
 }
 
 function getRowKey(reading: Reading): string {
@@ -61,12 +66,17 @@ export function ReportPage(): ReactElement {
           <View style={{ gap: gutter, paddingTop: gap }}>
             <ScrollingTitle title={title} />
             <RangePicker selection={selection} isRangeEmpty={isRangeEmpty} />
+            {report && <EnglishReportSwitch />}
             {period && <StorageNotice range={period.range} />}
             {!isLoaded && <LoadingIndicator />}
             {report && (
               <View>
                 <PreviewStart content={report.content} pageCount={deferredLayout?.pageCount} />
-                {deferredLayout && <PreviewMiddle report={deferredLayout} />}
+                {deferredLayout && (
+                  <ReportLanguageScope>
+                    <PreviewMiddle report={deferredLayout} />
+                  </ReportLanguageScope>
+                )}
               </View>
             )}
             {isRangeEmpty && (
@@ -78,7 +88,14 @@ export function ReportPage(): ReactElement {
             )}
           </View>
         }
-        ListFooterComponent={report && deferredLayout && <PreviewEnd report={deferredLayout} />}
+        ListFooterComponent={
+          report &&
+          deferredLayout && (
+            <ReportLanguageScope>
+              <PreviewEnd report={deferredLayout} />
+            </ReportLanguageScope>
+          )
+        }
       />
     </ScreenFrame>
   );

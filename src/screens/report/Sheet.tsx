@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { AvailableWidthContext } from '../../components/AvailableWidth';
 import { layout } from '../../components/layoutStyles';
 import { useAppearance } from '../../context/appearance';
 import { useFormatter } from '../../context/formatter';
@@ -25,6 +26,7 @@ interface SheetProps {
 /** A sheet of paper. Its square corners distinguish it from the app's cards. */
 export function Sheet({ part = 'whole', children }: SheetProps): ReactElement {
   const { palette, gutter } = useAppearance();
+  const contentWidth = useSheetContentWidth();
   const hasTop = part === 'whole' || part === 'top';
   const hasBottom = part === 'whole' || part === 'bottom';
   return (
@@ -37,7 +39,7 @@ export function Sheet({ part = 'whole', children }: SheetProps): ReactElement {
         hasBottom && { borderBottomWidth: SHEET_EDGE_WIDTH },
       ]}
     >
-      {children}
+      <AvailableWidthContext value={contentWidth}>{children}</AvailableWidthContext>
     </View>
   );
 }

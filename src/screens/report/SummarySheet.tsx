@@ -13,6 +13,7 @@ import {
   type ReportContent,
 } from '../../presentation/report/reportContent';
 import type { ReportLayout } from '../../presentation/report/reportDocument';
+import { ReportLanguageScope, useReportFormatter } from './ReportLanguage';
 import { Sheet, SheetFooter, SheetHeader } from './Sheet';
 import {
   CategoriesSection,
@@ -25,9 +26,10 @@ import {
 /** The upper part of page 1 of the report, at the app's text sizes. */
 export function SummarySheetTop({ content }: { content: ReportContent }): ReactElement {
   const { period, figures, patientName, birthDate, missingMonths } = content;
+  // The button is not part of the report, so it stays in the app's language.
   const { t } = useLingui();
   const { palette } = useAppearance();
-  const formatter = useFormatter();
+  const formatter = useReportFormatter();
   return (
     <Sheet part="top">
       <SheetHeader>
@@ -50,8 +52,10 @@ export function SummarySheetTop({ content }: { content: ReportContent }): ReactE
           </AppText>
         )}
       </SheetHeader>
-      <KeyFiguresSection content={content} />
-      <TimingsSection rows={figures.timingSummary.rows} />
+      <ReportLanguageScope>
+        <KeyFiguresSection content={content} />
+        <TimingsSection rows={figures.timingSummary.rows} />
+      </ReportLanguageScope>
     </Sheet>
   );
 }

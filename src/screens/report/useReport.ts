@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useFormatter } from '../../context/formatter';
 import { useLogbookState, useSettings } from '../../context/services';
 import type { Period } from '../../domain/period';
 import { computeReportFigures } from '../../domain/reportFigures';
 import { Report } from '../../presentation/report/report';
 import { isRangeIncomplete, selectMissingMonths } from '../../services/logbook/logbookState';
+import { useReportFormatter } from './ReportLanguage';
 
 /** Returns undefined while `period` is undefined or has no readings. */
 export function useReport(period: Period | undefined): Report | undefined {
-  const formatter = useFormatter();
+  const formatter = useReportFormatter();
   const targets = useSettings((settings) => settings.targets);
   const patientName = useSettings((settings) => settings.reportPreferences.patientName);
   const birthDate = useSettings((settings) => settings.reportPreferences.birthDate);

@@ -1,13 +1,25 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { AvailableWidthContext, useAvailableWidth } from '../../../components/AvailableWidth';
 import { layout } from '../../../components/layoutStyles';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useAppearance } from '../../../context/appearance';
+import { getCellWidth } from '../../../presentation/metrics';
 import { SPACE } from '../../../presentation/tokens';
 import { Banner, BannerButton, BannerText } from '../Banner';
 import { useFilterSummary, type FilterResult } from './useFilterSummary';
+
+/** The text of each of its two children fits half of the row. */
+function SplitRow({ children }: PropsWithChildren): ReactElement {
+  const halfWidth = getCellWidth(useAvailableWidth(), 2, SPACE.sm);
+  return (
+    <AvailableWidthContext value={halfWidth}>
+      <View style={layout.row}>{children}</View>
+    </AvailableWidthContext>
+  );
+}
 
 /** Always pinned, so that a search is never mistaken for lost readings. */
 export function FilterBanner(props: FilterResult & { onClear: () => void }): ReactElement {
@@ -20,7 +32,7 @@ export function FilterBanner(props: FilterResult & { onClear: () => void }): Rea
   );
   return (
     <Banner role="status">
-      <View style={layout.row}>
+      <SplitRow>
         <View style={[styles.text, layout.fill, isLandscapePhone && styles.oneLine]}>
           <BannerText variant="label">{title}</BannerText>
           {!isStacked && details}
@@ -29,7 +41,7 @@ export function FilterBanner(props: FilterResult & { onClear: () => void }): Rea
           label={t({ message: 'Clear', comment: 'Ends the search' })}
           onPress={props.onClear}
         />
-      </View>
+      </SplitRow>
       {isStacked && <View style={styles.text}>{details}</View>}
     </Banner>
   );

@@ -3,14 +3,17 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '../../../components/AppText';
-import { ControlGrid } from '../../../components/ControlGrid';
+import { ControlGrid, useFittingColumns } from '../../../components/ControlGrid';
 import { Icon } from '../../../components/Icon';
 import { PressTarget } from '../../../components/PressTarget';
 import { useAppearance } from '../../../context/appearance';
+import { estimateMinLineWidth } from '../../../presentation/textFit';
 import { BORDER_WIDTH, RADIUS, SPACE, type Palette } from '../../../presentation/tokens';
 
 const BADGE_SIZE = 26;
 const BADGE_ICON_SIZE = 20;
+const BADGE_GAP = 6;
+const PADDING_RIGHT = 2;
 
 /** A chip has a round badge, with or without an icon, before its label. */
 export interface ChipStyle {
@@ -45,6 +48,9 @@ function getSelectedChipStyle({ selected, onSelected }: Palette): ChipStyle {
 export function FilterChoices<T extends string>(props: FilterChoicesProps<T>): ReactElement {
   const { palette, iconScale, controlHeight } = useAppearance();
   const badgeSize = { width: BADGE_SIZE * iconScale, height: BADGE_SIZE * iconScale };
+  const chipInset = badgeSize.width + BADGE_GAP + SPACE.sm + PADDING_RIGHT + 2 * BORDER_WIDTH;
+  const minLabelWidth = estimateMinLineWidth(props.options.map(props.getLabel));
+  const { columnCount } = useFittingColumns(2, minLabelWidth + chipInset);
 
   const renderChip = (option: T): ReactElement => {
     const label = props.getLabel(option);
@@ -67,7 +73,7 @@ export function FilterChoices<T extends string>(props: FilterChoicesProps<T>): R
         <View style={[styles.badge, badgeSize, { backgroundColor: badgeFill }]}>
           {icon && <Icon icon={icon} color={iconColor ?? foreground} size={BADGE_ICON_SIZE} />}
         </View>
-        <AppText variant="label" color={foreground}>
+        <AppText variant="label" color={foreground} reservedWidth={chipInset}>
           {label}
         </AppText>
       </PressTarget>
@@ -77,7 +83,7 @@ export function FilterChoices<T extends string>(props: FilterChoicesProps<T>): R
     <>
       <Heading>{props.heading}</Heading>
       <View role="radiogroup" aria-label={props.heading}>
-        <ControlGrid>{props.options.map(renderChip)}</ControlGrid>
+        <ControlGrid columnCount={columnCount}>{props.options.map(renderChip)}</ControlGrid>
       </View>
     </>
   );
@@ -88,9 +94,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: BADGE_GAP,
     paddingLeft: SPACE.sm,
-    paddingRight: 2,
+    paddingRight: PADDING_RIGHT,
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.control,
   },

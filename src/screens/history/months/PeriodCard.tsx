@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { WidthInset } from '../../../components/AvailableWidth';
 import { layout } from '../../../components/layoutStyles';
 import { PressTarget } from '../../../components/PressTarget';
 import { CategoryBar } from '../../../components/statistics/CategoryBar';
@@ -53,16 +54,18 @@ export function PeriodCard(props: PeriodCardProps): ReactElement {
       onPress={props.onPress}
       style={[styles.card, styles[variant], colors]}
     >
-      <View style={layout.wrappingRow}>
-        <AppText variant="heading">{title}</AppText>
-        <Chevron />
-      </View>
-      <View style={[layout.wrappingRow, styles.figures]}>
-        {variant === 'row' && <AppText color={palette.secondaryText}>{readingCount}</AppText>}
-        <AppText color={palette.secondaryText}>
-          {formatAverage(formatter.formatValue(averageMgdl))}
-        </AppText>
-      </View>
+      <WidthInset inset={2 * (styles[variant].padding + BORDER_WIDTH)}>
+        <View style={layout.wrappingRow}>
+          <AppText variant="heading">{title}</AppText>
+          <Chevron />
+        </View>
+        <View style={[layout.wrappingRow, styles.figures]}>
+          {variant === 'row' && <AppText color={palette.secondaryText}>{readingCount}</AppText>}
+          <AppText color={palette.secondaryText}>
+            {formatAverage(formatter.formatValue(averageMgdl))}
+          </AppText>
+        </View>
+      </WidthInset>
       <CategoryBar counts={counts} />
     </PressTarget>
   );
