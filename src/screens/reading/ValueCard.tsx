@@ -45,7 +45,7 @@ export function ValueCard({ reading, width, onChange }: ValueCardProps): ReactEl
   );
   return (
     <Panel style={styles.panel}>
-      <View style={rowWidth <= width ? layout.wrappingRow : styles.column}>
+      <View style={isRow ? layout.wrappingRow : styles.column}>
         <ReadingValue
           testID="draft-value"
           text={formatter.formatValue(reading.valueMgdl)}
