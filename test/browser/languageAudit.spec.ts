@@ -1,42 +1,38 @@
-import { listDailyFields } from '../support/periodFixtures';
 import { findLayoutProblems } from './support/findLayoutProblems';
 import { expect, test } from './support/fixtures';
-import { LANGUAGE_TOURS } from './support/languageTours';
+import { LANGUAGE_TOURS, listTourReadings } from './support/languageTours';
 import { exportReportPdf, listBrokenWords } from './support/reportPdf';
 
 const LOCALES = ['en-GB', 'es-ES', 'de-DE', 'fr-FR', 'pt-BR', 'it-IT', 'nl-NL', 'pl-PL'];
-const FONT_SCALES = [1, 3.571];
-
-// Every timing and level occurs. The newest reading has the longest category name.
-const READINGS = listDailyFields(190, (index) => ({
-  valueMgdl: [115, 50, 600, 90, 160][index % 5],
-  timing: ['BeforeMeal', 'Bedtime', 'AfterMeal', 'Fasting'][index % 4],
-}));
-
-test.use({ viewport: { width: 320, height: 568 } });
+const DISPLAYS = [
+  { width: 320, height: 568, fontScale: 1, tours: LANGUAGE_TOURS },
+  { width: 320, height: 568, fontScale: 3.571, tours: LANGUAGE_TOURS },
+  // The smallest phone on which Log shows all of its fields.
+  { width: 375, height: 667, fontScale: 1, tours: { logging: LANGUAGE_TOURS.logging } },
+];
 
 for (const locale of LOCALES) {
   test.describe(locale, () => {
     test.use({ locale });
 
     // These ranges have the most week columns and the most month columns.
-    for (const dayCount of ['42', '190']) {
+    for (const dayCount of [42, 190]) {
       test(`the PDF of ${dayCount} days cuts and breaks no word`, async ({ app, page }) => {
         await app.launch({ path: '/report' });
-        await app.seedReadings(READINGS);
+        await app.seedReadings(listTourReadings(dayCount));
         await app.tap('Custom');
-        await page.getByRole('textbox').fill(dayCount);
+        await page.getByRole('textbox').fill(String(dayCount));
         const { overflows, reportPage } = await exportReportPdf(app);
         expect([...overflows, ...(await listBrokenWords(reportPage))]).toEqual([]);
       });
     }
   });
 
-  for (const fontScale of FONT_SCALES) {
-    test.describe(`${locale} at ${fontScale}x`, () => {
-      test.use({ locale });
+  for (const { width, height, fontScale, tours } of DISPLAYS) {
+    test.describe(`${locale} on ${width}x${height} at ${fontScale}x`, () => {
+      test.use({ locale, viewport: { width, height } });
 
-      for (const [tourName, runTour] of Object.entries(LANGUAGE_TOURS)) {
+      for (const [tourName, runTour] of Object.entries(tours)) {
         test(`the ${tourName} screens have no layout problem`, async ({ app, page }) => {
           const audit = async (stateName, ...taps) => {
             await app.tap(...taps);
@@ -44,7 +40,7 @@ for (const locale of LOCALES) {
           };
           await app.launch({ path: `/?fontScale=${fontScale}` });
           await audit('empty Home');
-          await app.seedReadings(READINGS);
+          await app.seedReadings(listTourReadings(40));
           await runTour(app, audit);
         });
       }

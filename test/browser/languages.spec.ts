@@ -1,15 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { listDailyFields } from '../support/periodFixtures';
 import { expect, test } from './support/fixtures';
 import { exportReportPdf } from './support/reportPdf';
 
 const LETTER = [612, 792];
 const CATALOG_SCRIPT_PATTERN = /\/([a-z]{2}(?:-GB)?)-\w+\.js$/;
-
-const READINGS = listDailyFields(40, (index) => ({
-  valueMgdl: [115, 50, 600, 90, 160][index % 5],
-  timing: ['BeforeMeal', 'Bedtime', 'AfterMeal', 'Fasting'][index % 4],
-}));
+const READINGS = [{ valueMgdl: 115 }];
 
 function setPreferredLanguages(languages) {
   Object.defineProperty(navigator, 'languages', { value: languages, configurable: true });

@@ -26,6 +26,7 @@ export function OutcomeStep({ outcome, onUndo }: OutcomeStepProps): ReactElement
   const hasFailed = failure !== undefined;
   const canUndo = operation === 'import' ? storedCount > 0 : hasFailed;
   const count = operation === 'import' ? storedCount : totalCount - storedCount;
+  const undoLabel = t({ message: 'Undo', context: 'import', comment: 'Must differ from Cancel' });
   return (
     <ImportFrame canCancel={false} footer={<FooterButton label={t`Done`} onPress={returnHome} />}>
       <StatementPanel
@@ -44,7 +45,7 @@ export function OutcomeStep({ outcome, onUndo }: OutcomeStepProps): ReactElement
           <ActionButton
             kind="destructive"
             icon={Undo}
-            label={t`Undo`}
+            label={undoLabel}
             onPress={() => setIsConfirming(true)}
           />
         </>
@@ -53,7 +54,7 @@ export function OutcomeStep({ outcome, onUndo }: OutcomeStepProps): ReactElement
         <ConfirmDialog
           title={t`${plural(count, { one: 'Undo # reading?', other: 'Undo # readings?' })}`}
           message={t`Readings that this file added are removed, even if you have edited them since. Your other readings stay.`}
-          confirmLabel={t`Undo`}
+          confirmLabel={undoLabel}
           onConfirm={onUndo}
           onCancel={() => setIsConfirming(false)}
         />

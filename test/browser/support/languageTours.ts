@@ -1,6 +1,15 @@
+import { listDailyFields } from '../../support/periodFixtures';
 import { chooseFile } from './importFiles';
 
 const AMBIGUOUS_FILE = 'Date,Time,Glucose (mg/dL)\n03/04/2026,08:00,112\n05/04/2026,15:00,HI';
+
+/** Every timing and level occurs. The newest reading has the longest category name. */
+export function listTourReadings(dayCount) {
+  return listDailyFields(dayCount, (index) => ({
+    valueMgdl: [115, 50, 600, 90, 160][index % 5],
+    timing: ['BeforeMeal', 'Bedtime', 'AfterMeal', 'Fasting'][index % 4],
+  }));
+}
 
 async function tapTimeField(app) {
   await app.tapFormField(app.translate('Time taken: {takenAt}', { takenAt: app.translate('Now') }));
@@ -91,7 +100,7 @@ export const LANGUAGE_TOURS = {
     await app.getByTestId('import-confirm').waitFor();
     await audit('import preview');
     await app.getByTestId('import-confirm').click();
-    await app.getButton('Undo').waitFor();
+    await app.getButton('Done').waitFor();
     await audit('import result');
   },
 };
