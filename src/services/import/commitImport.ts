@@ -12,6 +12,8 @@ import {
 } from './importJournal';
 
 const CHANGES_PER_BATCH = 1000;
+/** A purge with this timestamp loses to every version of its reading. */
+const EARLIEST_TIMESTAMP = toTimestamp(0);
 
 export interface CommitOutcome extends ImportProgress {
   storedChanges: Change[];
@@ -80,6 +82,30 @@ async function commitInBatches(
   return { ...getProgress(), storedChanges, failure };
 }
 
+/** Keeps a run from exchanging a reading between the decision about it and its commit. */
+async function runWithSyncSuspended(
+  { syncEngine }: ImportDependencies,
+  commitChanges: () => Promise<CommitOutcome>,
+): Promise<CommitOutcome> {
+  await syncEngine.suspendSync();
+  return commitChanges().finally(() => void syncEngine.resumeSync());
+}
+
+/** See `overridePurge`. Sync must be suspended. */
+async function tryRecordCopyImport({ adapters, syncEngine }: ImportDependencies): Promise<void> {
+  const { metadata } = syncEngine.localState;
+  try {
+    await metadata.loadMetadata();
+    await metadata.updateTasks({ copyImportedAtMs: adapters.getNowMs() });
+  } catch (error) {
+    adapters.reportError('import.recordCopyImport', error);
+  }
+}
+
+function addsSavedReading({ kind, hasSavedId }: Change): boolean {
+  return kind === 'add' && hasSavedId;
+}
+
 /** Skips a reading that sync has changed since the preview. It never rejects. */
 export function commitImport(
   changes: readonly Change[],
@@ -88,24 +114,33 @@ export function commitImport(
 ): Promise<CommitOutcome> {
   const buildRecord: CommitRun['buildRecord'] = ({ reading, previous }, current) =>
     isSameVersion(previous, current) ? reading : undefined;
-  return commitInBatches({ operation: 'import', changes, buildRecord, onProgress }, dependencies);
+  const run: CommitRun = { operation: 'import', changes, buildRecord, onProgress };
+  if (!changes.some(addsSavedReading)) return commitInBatches(run, dependencies);
+  return runWithSyncSuspended(dependencies, async () => {
+    await tryRecordCopyImport(dependencies);
+    return commitInBatches(run, dependencies);
+  });
 }
 
 function buildUndoRecord(
   change: Change,
   current: Reading,
-  { nowMs, isCloudInReach }: { nowMs: number; isCloudInReach: boolean },
+  { adapters, syncEngine }: ImportDependencies,
 ): LogRecord | undefined {
-  const isUnchanged = isSameVersion(change.reading, current);
-  const updatedAt = getNextTimestamp(current, nowMs);
-  if (change.previous && isLive(change.previous)) {
-    return isUnchanged ? { ...change.previous, updatedAt, syncState: 'local' } : undefined;
+  const { kind, reading, previous } = change;
+  const isUnchanged = isSameVersion(reading, current);
+  const updatedAt = getNextTimestamp(current, adapters.getNowMs());
+  if (previous && isLive(previous)) {
+    return isUnchanged ? { ...previous, updatedAt, syncState: 'local' } : undefined;
   }
-  if (change.kind === 'restore' || !isUnchanged) return toPurgedRecord(current.id, updatedAt);
-  // The cloud may have held this reading before the import, and must not lose it at the next sync.
-  if (change.hasSavedId && current.syncState === 'local' && !isCloudInReach) {
-    return toPurgedRecord(current.id, toTimestamp(Date.parse(current.updatedAt) - 1));
+  // The cloud may have held a saved reading before the import, and must not lose it.
+  if (addsSavedReading(change)) {
+    const origin = syncEngine.localState.getOrigin(current.id);
+    if (origin === undefined) return previous ?? toPurgedRecord(current.id, EARLIEST_TIMESTAMP);
+    const wasDeletedInCloud = previous?.syncState === 'synced';
+    if (origin === 'cloud' && !wasDeletedInCloud) return undefined;
   }
+  if (kind === 'restore' || !isUnchanged) return toPurgedRecord(current.id, updatedAt);
   // A purge wins the tie, and the planner can tell it from a deletion, which is always later.
   return toPurgedRecord(current.id, current.updatedAt);
 }
@@ -116,17 +151,11 @@ export async function undoImport(
   dependencies: ImportDependencies,
   onProgress: CommitRun['onProgress'],
 ): Promise<CommitOutcome> {
-  const { adapters, logbook, syncEngine } = dependencies;
-  const { status } = syncEngine.store.getState();
-  const context = {
-    nowMs: adapters.getNowMs(),
-    isCloudInReach: status === 'syncing' || status === 'upToDate',
-  };
+  const { adapters, logbook } = dependencies;
   const buildRecord: CommitRun['buildRecord'] = (change, current) =>
-    current && isLive(current) ? buildUndoRecord(change, current, context) : undefined;
-  const outcome = await commitInBatches(
-    { operation: 'undo', changes, buildRecord, onProgress },
-    dependencies,
+    current && isLive(current) ? buildUndoRecord(change, current, dependencies) : undefined;
+  const outcome = await runWithSyncSuspended(dependencies, () =>
+    commitInBatches({ operation: 'undo', changes, buildRecord, onProgress }, dependencies),
   );
   // The timestamp of a first purge identifies it, so only the other versions are recorded.
   const undoVersions = outcome.storedChanges

@@ -21,10 +21,12 @@ const SYNC_TIMEOUT_MS = 5000;
 // Fewer readings fit in a month's storage whatever their notes are.
 const MIN_CHECKED_MONTH_SIZE = 1000;
 
-/** A new device must learn of edits and deletions first, or sync would overrule the restore. */
-async function pullUnknownIds(ids: Set<string>, dependencies: ImportDependencies): Promise<void> {
+/** Readings, edits and deletions that have yet to be pulled would change the plan. */
+async function waitForPull(savedIds: Set<string>, dependencies: ImportDependencies): Promise<void> {
   const { logbook, syncEngine } = dependencies;
-  if (Array.from(ids).every((id) => logbook.getRecord(id))) return;
+  const { status, pendingCount } = syncEngine.store.getState();
+  const isDownloading = status === 'syncing' && pendingCount === 0;
+  if (!isDownloading && Array.from(savedIds).every((id) => logbook.getRecord(id))) return;
   await pTimeout(syncEngine.syncNow(), { milliseconds: SYNC_TIMEOUT_MS, message: false });
 }
 
@@ -35,7 +37,7 @@ async function compareWithLogbook(
   const { logbook, adapters } = dependencies;
   const savedIds = new Set(candidates.flatMap(({ savedReading }) => savedReading?.id ?? []));
   await logbook.loadRecords();
-  await pullUnknownIds(savedIds, dependencies);
+  await waitForPull(savedIds, dependencies);
   const undoTimestamps = await loadUndoTimestamps(adapters);
   const planner = new ImportPlanner(
     {
