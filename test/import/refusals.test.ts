@@ -26,12 +26,19 @@ test.each([
   ],
   ['JSON', 'notATable', '{"date":"2025-03-14","value":100}'],
   [
-    'Windows-1250 text',
+    'Windows-1250 text without Polish headings',
     'undecodableText',
-    toBytes('Data;Cukier;Uwagi\n2025-03-14;100;b\xf3l g\xb3owy'),
+    toBytes('Date;Sugar;Note\n2025-03-14;100;b\xf3l g\xb3owy'),
   ],
   ['a header alone', 'noValues', 'Date,Time,Glucose\n'],
   ['blood pressure', 'noValues', 'Date,Systolic,Diastolic,Pulse\n2025-03-14,130,85,70'],
+  [
+    'a grid titled as blood pressure',
+    'noValues',
+    'Blutdrucktagebuch\nDatum;morgens;abends\n14.03.2025;130/80;135/85',
+  ],
+  ['a list titled as weight', 'noValues', 'My weight\nDate,Value\n2025-03-14,182'],
+  ['a row for each week', 'noDates', 'Week of,Mon,Tue,Wed,Thu,Fri\n2025-03-17,101,102,103,104,105'],
   ['values without dates', 'noDates', 'Glucose,Note\n100,a\n120,b'],
   [
     'a sensor export without strips',

@@ -1,3 +1,4 @@
+import { MEAL_TIMINGS } from '../timingGuess';
 import { parseDate, type WrittenDate } from './cells/dateText';
 import { parseOffsetMinutes, parseTime, type WrittenTime } from './cells/timeText';
 import {
@@ -122,7 +123,10 @@ export class BlockReader {
       !this.parseTimingTags(getCellText(row, column)).timing;
     if (savedVersion && source.timings.some(lacksTiming)) return 'unclearTiming';
     const notes = source.notes.map((column) => readNote(row, column, this.layout));
-    return values.map((value) => ({
+    // Such as "101/151" under "Lunch (before/after)".
+    const { concepts } = source.value.words;
+    const isMealPair = values.length === 2 && concepts.has('before') && concepts.has('after');
+    return values.map((value, index) => ({
       row,
       date,
       isDateInherited,
@@ -133,7 +137,10 @@ export class BlockReader {
         this.analyzeText(getCellText(row, this.block.unit)).unit ??
         source.value.words.unit,
       time: value.time ?? rowTime,
-      hints: this.readHints(row, timedSource, value),
+      hints: {
+        ...this.readHints(row, timedSource, { ...value, time: value.time ?? rowTime }),
+        ...(isMealPair && { timing: MEAL_TIMINGS[index] }),
+      },
       note: [value.remark, ...notes].filter(Boolean).join('; '),
       person: getCellText(row, this.block.person),
       isCopyRow: technicalIndexes !== undefined,
@@ -149,6 +156,11 @@ export class BlockReader {
     return value.index >= headingCount || /^ ?[1-3]?\d,\d\d?\s?$/.test(valueAndNextCell);
   }
 
+  private readTimeText(row: TableRow, source: ValueSource): string {
+    const text = getCellText(row, source.time);
+    return this.block.hasSuffixedHours ? text.replace(/^(\d) ?(h|uur)$/i, '0$1:00') : text;
+  }
+
   private readTime(
     { row, date, isDateInherited }: RowFields,
     source: ValueSource,
@@ -156,7 +168,7 @@ export class BlockReader {
     const { block } = this;
     const isPadding = isDateInherited || (block.hasPaddedDates && isMidnight(date.time));
     let time = source.headingTime ?? (isPadding ? undefined : date.time);
-    const timeText = getCellText(row, source.time);
+    const timeText = this.readTimeText(row, source);
     // Beside a date that has a time, an unnamed column of times may be a duration.
     const isTimeHeading = source.time && hasAnyConcept(source.time.words, 'time');
     if (/\d/.test(timeText) && (!time || isTimeHeading)) {
@@ -186,7 +198,11 @@ export class BlockReader {
       return isMarked === false && mark.hints.timing === 'Fasting' ? { isNotFasting: true } : {};
     });
     const notes = this.layout.technicalIndexes ? [] : source.notes;
-    const timeWords = getCellText(row, source.time).replace(/[\d:.]{3,}/, '');
+    // The note "late dinner" must not move a reading from 7:00 to 19:00.
+    const noteHints = notes
+      .map((column) => this.parseTimingInNote(getCellText(row, column)))
+      .filter(({ timing, hour }) => !value.time || timing !== undefined || hour === undefined);
+    const timeWords = this.readTimeText(row, source).replace(/[\d:.]{3,}|\d+ ?h ?\d\d/i, '');
     return mergeTimingHints([
       this.parseTimingInNote(value.remark ?? ''),
       source.value.hints,
@@ -194,7 +210,7 @@ export class BlockReader {
       ...markHints,
       this.parseTimingTags(timeWords),
       source.time?.hints ?? {},
-      ...notes.map((column) => this.parseTimingInNote(getCellText(row, column))),
+      ...noteHints,
     ]);
   }
 }

@@ -29,8 +29,9 @@ function resolveHour(time: WrittenTime, hints: TimingHints): number {
   ) {
     return applyMeridiem(time, hints.meridiem).hour;
   }
+  if (!time.lacksMeridiem) return time.hour;
   const namesPartOfDay = hints.hour !== undefined || hints.timing === 'Bedtime';
-  if (!time.lacksMeridiem || !namesPartOfDay) return time.hour;
+  if (!namesPartOfDay) return hints.followsNoon ? applyMeridiem(time, 'PM').hour : time.hour;
   const otherHour = (time.hour + HALF_DAY_HOURS) % 24;
   const usualHour = getUsualHour(hints);
   const isOtherCloser =

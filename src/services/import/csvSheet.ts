@@ -13,7 +13,9 @@ import { appendRow, type Sheet } from './sheet';
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 12_000;
 const CHUNK_LENGTH = 200_000;
-/** What Polish, Mac, Cyrillic and broken UTF-8 text look like when read as Windows-1252. */
+/** Polish Excel saves Windows-1250, and most of its letters are valid in Windows-1252 too. */
+const POLISH_WORD_PATTERN = /\b(cukier|cukru|glukoz|glikemi[ai]|godzin|czczo|pomiar|wynik|uwagi)/i;
+/** What Central European, Mac, Cyrillic and broken UTF-8 text look like when read as Windows-1252. */
 const MOJIBAKE_PATTERN =
   /[\ufffd\x81\x8d\x8f\x90\x9d]|[a-z][³¹¿][a-z]|[a-z][ŽŸŠˆ]|[À-ÿ]{4}|Ã[\xa0-\xbf]/;
 /** Two control characters close together occur in binary data only. */
@@ -25,6 +27,10 @@ function decodeText(bytes: Uint8Array): string {
   const text = ensureString(bytes);
   if (getBOMEncoding(bytes)) return text;
   if (BINARY_PATTERN.test(text.slice(0, SAMPLE_LENGTH))) throw new ImportError('notATable');
+  const isSingleByte = text.length === bytes.length;
+  if (isSingleByte && POLISH_WORD_PATTERN.test(text.slice(0, SAMPLE_LENGTH))) {
+    return ensureString(bytes, { encoding: 'windows-1250' });
+  }
   if (MOJIBAKE_PATTERN.test(text)) throw new ImportError('undecodableText');
   return text;
 }

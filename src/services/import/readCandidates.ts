@@ -1,3 +1,4 @@
+import { markAfternoonTimes } from '../../domain/import/afternoonTimes';
 import { BlockReader } from '../../domain/import/blockReader';
 import { CandidateBuilder, type Candidate } from '../../domain/import/candidate';
 import type { Entry } from '../../domain/import/entry';
@@ -48,7 +49,7 @@ export async function readCandidates(
   const candidates: Candidate[] = [];
   for (const entries of entriesByTable) {
     const unitsByLabel = resolveUnits(entries.filter(isOwnEntry), answers);
-    await forEachWithYield(entries, (entry) => {
+    await forEachWithYield(markAfternoonTimes(entries, resolveDate), (entry) => {
       const { row, cellText, date, unitLabel } = entry;
       const unit = isOwnEntry(entry) && unitsByLabel.get(unitLabel);
       const result = unit ? builder.buildCandidate(entry, resolveDate(date), unit) : 'otherPerson';

@@ -6,7 +6,7 @@ import { normalizeCell, parseNumber } from './numberText';
 
 export interface WrittenTime extends TimeOfDay {
   second: number;
-  /** True for "7:30", and false for "07:30", "19:30" and "7:30 AM". */
+  /** True for "7:30", and false for "07:30", "7h30", "19:30" and "7:30 AM". */
   lacksMeridiem: boolean;
   offsetMinutes?: number;
 }
@@ -21,7 +21,7 @@ const MERIDIEM_PATTERN = new RegExp(`^ ?${MERIDIEM}`);
 const CLOCK_PATTERN = /(^|[^\d:+])(\d\d?)(?::| ?h ?|u)(\d\d)(?::(\d\d)(?:[.,]\d+)?)?(?![\d:])/;
 /** 7 am, 730pm, 7.30 pm, 7.30 Uhr, 7h */
 const SUFFIXED_CLOCK_PATTERN = new RegExp(
-  `(^|[ (@])(\\d\\d?)(?:\\.?(\\d\\d))?(?:\\.(\\d\\d))?(?: ?(?:uhr|uur|h)\\b|(?= ?${MERIDIEM}))`,
+  `(^|[ (@])(\\d\\d?)(?:\\.?(\\d\\d))?(?:\\.(\\d\\d))?(?: ?(?:uhr|uur|hr?s?)\\b|(?= ?${MERIDIEM}))`,
 );
 const OFFSET_PATTERN =
   /^ ?(?:(?:utc|gmt)? ?([+-])(\d\d|\d(?!\d))(?::?(\d\d))?|z|utc|gmt)(?![a-z\d])/;
@@ -62,7 +62,8 @@ export function extractTime(text: string): { time: WrittenTime; rest: string } |
   // "07:30-08:00" is a span of time, not an offset.
   const isTimeSpan = before === '' && secondText === undefined && /^ ?-/.test(after);
   const offset = isTimeSpan ? undefined : matchOffset(after);
-  const lacksMeridiem = !meridiemMatch && !offset && clock.hour <= 12 && hourText[0] !== '0';
+  const is24HourNotation = hourText[0] === '0' || /\d ?[hu]/.test(matchedText);
+  const lacksMeridiem = !meridiemMatch && !offset && clock.hour <= 12 && !is24HourNotation;
   return {
     time: {
       hour: clock.hour,
@@ -86,7 +87,11 @@ export function toTimeFromSeconds(secondOfDay: number): WrittenTime {
 
 /** Parses a cell that cannot be mistaken for a number. Words around the time are ignored. */
 export function parseClockTime(text: string): WrittenTime | undefined {
-  const extracted = extractTime(normalizeCell(text).replace(MEAL_INTERVAL_PATTERN, ''));
+  // The Portuguese "8h30min" is no meal interval, and the Italian "ore 8" has its suffix in front.
+  const cell = normalizeCell(text)
+    .replace(/(\dh ?\d\d) ?min$/, '$1')
+    .replace(/^ore (\d\d?)$/, '$1:00');
+  const extracted = extractTime(cell.replace(MEAL_INTERVAL_PATTERN, ''));
   return extracted && !/\d/.test(extracted.rest) ? extracted.time : undefined;
 }
 

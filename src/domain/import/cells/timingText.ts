@@ -14,6 +14,8 @@ export interface TimingHints {
   hour?: number;
   meridiem?: Meridiem;
   isNotFasting?: true;
+  /** The order of the day's rows puts this time after noon. */
+  followsNoon?: true;
 }
 
 const USUAL_HOURS: [Concept, number][] = [
@@ -21,10 +23,12 @@ const USUAL_HOURS: [Concept, number][] = [
   ['lunch', 12],
   ['dinner', 18],
   ['morning', 8],
+  ['midMorning', 11],
   ['noon', 12],
   ['afternoon', 15],
   ['evening', 18],
   ['night', 22],
+  ['beforeDawn', 3],
 ];
 const MERIDIEM_HOURS: Record<Meridiem, number> = { AM: 8, PM: 18 };
 const FASTING_HOUR = 7;
@@ -34,7 +38,11 @@ const HOURS_AFTER_MEAL = 2;
 const MAX_TAG_COUNT = 20;
 
 function findTiming(words: TextAnalysis): Timing | undefined {
-  if (hasAnyConcept(words, 'fasting')) return 'Fasting';
+  if (hasAnyConcept(words, 'fasting')) {
+    // "Did not fast" is a negation, and the heading "Fasting (yes/no)" is none.
+    const mayBeNegated = hasAnyConcept(words, 'no') && !hasAnyConcept(words, 'yes');
+    return mayBeNegated ? undefined : 'Fasting';
+  }
   if (hasAnyConcept(words, 'bedtime')) return 'Bedtime';
   const isBefore = hasAnyConcept(words, 'before');
   if (isBefore === hasAnyConcept(words, 'after')) return undefined;
@@ -45,7 +53,7 @@ function findTiming(words: TextAnalysis): Timing | undefined {
 }
 
 export function getTimingHints(words: TextAnalysis): TimingHints {
-  if (hasAnyConcept(words, 'no') && hasAnyConcept(words, 'fasting')) return { isNotFasting: true };
+  if (hasAnyConcept(words, 'notFasting')) return { isNotFasting: true };
   const hints: TimingHints = {};
   const timing = findTiming(words);
   if (timing) hints.timing = timing;
@@ -80,9 +88,15 @@ export function parseTimingTags(text: string): TimingHints {
   return mergeTimingHints([...sources.filter(({ timing }) => timing === 'Fasting'), ...sources]);
 }
 
-/** Uses only the parts of a note that hold nothing else: "skipped fasting today" is no timing. */
+/** False for "skipped fasting today" and "fast pulse". */
+function isPlainTag(tag: TextAnalysis): boolean {
+  if (tag.hasUnknownWords) return false;
+  return !hasAnyConcept(tag, 'other') || hasAnyConcept(tag, 'before', 'after');
+}
+
+/** Uses only the parts of a note that can mean nothing but a timing. */
 export function parseTimingInNote(text: string): TimingHints {
-  const plainTags = analyzeTags(text).filter((tag) => !tag.hasUnknownWords);
+  const plainTags = analyzeTags(text).filter(isPlainTag);
   return mergeTimingHints(plainTags.map(getTimingHints));
 }
 

@@ -41,9 +41,12 @@ export interface BlockLayout {
   hasPaddedDates: boolean;
   /** True when a time such as "19:30" shows that "7:30" is in the morning. */
   has24HourTimes: boolean;
+  /** True when a time such as "7h" shows that "3h" is a time of day, not the time since a meal. */
+  hasSuffixedHours: boolean;
 }
 
 const AFTERNOON_TIME_PATTERN = /(^|[ T])(1[3-9]|2[0-3])([:hu]\d\d|\.?\d\d$)/;
+const SUFFIXED_HOUR_PATTERN = /([4-9]|\d\d) ?(h|uur)(\b|\d)/i;
 
 export function isMidnight(time: WrittenTime | undefined): boolean {
   return time !== undefined && time.hour + time.minute + time.second === 0;
@@ -155,6 +158,9 @@ function buildBlockLayout(columns: Column[], valueColumns: Column[]): BlockLayou
       date.samples.length / 2,
     has24HourTimes: [date, ...times].some(({ samples }) =>
       samples.some((text) => AFTERNOON_TIME_PATTERN.test(text)),
+    ),
+    hasSuffixedHours: times.some(({ samples }) =>
+      samples.some((text) => SUFFIXED_HOUR_PATTERN.test(text)),
     ),
   };
 }

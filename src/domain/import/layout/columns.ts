@@ -9,11 +9,12 @@ import {
   analyzeText,
   findUnit,
   hasAnyConcept,
+  splitWords,
   type TextAnalysis,
 } from '../vocabulary/textAnalysis';
 import type { Table } from './tableSplitter';
 
-export type ColumnRole =
+type ColumnRole =
   | 'date'
   | 'day'
   | 'month'
@@ -21,6 +22,8 @@ export type ColumnRole =
   | 'time'
   | 'zone'
   | 'number'
+  /** Numbers under a heading that suits readings as well as another measurement. */
+  | 'ambiguousNumber'
   | 'sensor'
   | 'unit'
   | 'mark'
@@ -93,12 +96,21 @@ function isTimeColumn(column: ColumnContent): boolean {
   const { words, hints, samples } = column;
   if (isMostly(column, parseClockTime)) return true;
   if (!hasAnyConcept(words, 'time') || namesGlucose(column)) return false;
+  // "8 uur" heads the values taken at that time.
+  if (parseClockTime(column.heading)) return false;
   // "Lunch time" can head values, and 130 is a value as well as a time.
   if (hasTimingHints(hints)) return isMostly(column, (text) => /^\d\d?\.[0-5]\d$/.test(text));
   return (
     samples.some(parseClockTime) ||
     isMostly(column, (text) => /^[\d.,]+$/.test(text) && parseTime(text))
   );
+}
+
+/** "Sleep time" holds durations, but "Horas" or "Heures" alone holds times of day. */
+function isDurationColumn(column: ColumnContent): boolean {
+  const { words, heading } = column;
+  const isPlainTimeHeading = hasAnyConcept(words, 'time') && splitWords(heading).length === 1;
+  return hasAnyConcept(words, 'other') && !(isPlainTimeHeading && isMostly(column, parseClockTime));
 }
 
 function isMarkColumn(column: ColumnContent): boolean {
@@ -122,18 +134,28 @@ function isNumberColumn(column: ColumnContent): boolean {
   return isMostly(column, hasPlainValues);
 }
 
-function getNumberRole({ words, heading }: ColumnContent): ColumnRole {
+/** True for "After exercise" and "4 hours after lunch", and false for "Insulin before lunch". */
+function mayDescribeOccasion({ words, hints: { timing }, heading }: ColumnContent): boolean {
+  if (timing && /\d/.test(heading)) return true;
+  return hasAnyConcept(words, 'before', 'after') && (!timing || timing === 'Fasting');
+}
+
+function getNumberRole(column: ColumnContent): ColumnRole {
+  const { words, heading } = column;
   if (hasAnyConcept(words, 'sensor')) return 'sensor';
-  if (hasAnyConcept(words, 'summary') || /^(#|no\.?|n°)$|(^|[^g])%/i.test(heading))
-    return 'ignored';
+  if (hasAnyConcept(words, 'summary') || /^(#|n°)$|(^|[^g])%/i.test(heading)) return 'ignored';
+  // A row number, or the Dutch abbreviation of "after breakfast".
+  if (/^no\.?$/i.test(heading)) return 'ambiguousNumber';
   if (hasAnyConcept(words, 'glucose')) {
-    // "Sugar before insulin" is a reading, and "Sugar (g)" is not.
-    const isOther = hasAnyConcept(words, 'other') && !hasAnyConcept(words, 'before', 'after');
-    return isOther ? 'ignored' : 'number';
+    // "Sugar before insulin" is a reading. "Sugar with insulin" is one too, but "Sugar (g)" is not.
+    const isAmbiguous = hasAnyConcept(words, 'other') && !hasAnyConcept(words, 'before', 'after');
+    return isAmbiguous ? 'ambiguousNumber' : 'number';
   }
-  return hasAnyConcept(words, 'other', 'unit', 'type', 'control', 'controlSolution', 'person')
-    ? 'ignored'
-    : 'number';
+  if (hasAnyConcept(words, 'other'))
+    return mayDescribeOccasion(column) ? 'ambiguousNumber' : 'ignored';
+  // In several languages a "control" is any test.
+  if (hasAnyConcept(words, 'control')) return 'ambiguousNumber';
+  return hasAnyConcept(words, 'unit', 'type', 'controlSolution', 'person') ? 'ignored' : 'number';
 }
 
 function findRole(column: ColumnContent): ColumnRole {
@@ -143,7 +165,7 @@ function findRole(column: ColumnContent): ColumnRole {
   if (hasAnyConcept(words, 'zone')) return 'zone';
   const datePartRole = findDatePartRole(column);
   if (datePartRole) return datePartRole;
-  if (isTimeColumn(column)) return hasAnyConcept(words, 'other') ? 'ignored' : 'time';
+  if (isTimeColumn(column)) return isDurationColumn(column) ? 'ignored' : 'time';
   if (isMarkColumn(column)) return 'mark';
   if (samples.some((text) => /^[gmм]/i.test(text) && findUnit(text))) return 'unit';
   if (isNumberColumn(column)) return getNumberRole(column);

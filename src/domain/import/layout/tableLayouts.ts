@@ -1,6 +1,7 @@
 import { TECHNICAL_HEADINGS } from '../copyFormat';
 import { ImportError } from '../importError';
 import type { Answers, ColumnSummary } from '../questions';
+import { isWeekdayName } from '../vocabulary/calendarLookup';
 import { analyzeText, hasAnyConcept, splitWords } from '../vocabulary/textAnalysis';
 import { buildBlockLayouts, type BlockLayout } from './blockLayout';
 import { classifyColumns, namesGlucose, selectColumns, type Column } from './columns';
@@ -27,6 +28,7 @@ export interface TableLayout extends Pick<ClassifiedTable, 'table' | 'technicalI
 
 // Timing and Category stay unnamed, because their cells are in the unknown language too.
 const COPY_VISIBLE_HEADINGS = ['Date', 'Time', 'Value', 'Unit', '', '', 'Note'];
+const WORKDAY_COUNT = 5;
 
 function findTechnicalIndexes({ headings }: Table): number[] | undefined {
   // A row of group names above the header adds words in front.
@@ -67,6 +69,22 @@ function namesReadings({ table, columns }: ClassifiedTable): boolean {
   );
 }
 
+/** "Morning" and "Evening" under the title "Blood pressure" are not blood sugar. */
+function isVitalSignLog({ table, columns }: ClassifiedTable): boolean {
+  const titles = table.titles.map(analyzeText);
+  return (
+    titles.some((words) => hasAnyConcept(words, 'vitalSign')) &&
+    !titles.some((words) => hasAnyConcept(words, 'glucose')) &&
+    !columns.some((column) => namesGlucose(column) || column.hints.timing === 'Fasting')
+  );
+}
+
+/** The date in such a row is that of a week, not of its readings. */
+function hasWeekdayColumns({ columns }: ClassifiedTable): boolean {
+  const headings = selectColumns(columns, 'number').map(({ heading }) => heading);
+  return headings.filter(isWeekdayName).length >= WORKDAY_COUNT;
+}
+
 function buildTableLayout(classified: ClassifiedTable, answers: Answers): TableLayout {
   const { table, columns, sideColumns, technicalIndexes } = classified;
   const { chosen, unused } = chooseValueColumns(columns, table.rows, answers);
@@ -87,9 +105,12 @@ export function buildTableLayouts(tables: ClassifiedTable[], answers: Answers): 
     ({ table, columns }) =>
       table.rows.length > 0 && selectColumns(columns, 'number', 'sensor').length > 0,
   );
-  if (numberTables.length === 0) throw new ImportError('noValues');
+  if (numberTables.every(isVitalSignLog)) throw new ImportError('noValues');
   const datedTables = numberTables.filter(
-    ({ columns }) => selectColumns(columns, 'date', 'day').length > 0,
+    (classified) =>
+      selectColumns(classified.columns, 'date', 'day').length > 0 &&
+      !hasWeekdayColumns(classified) &&
+      !isVitalSignLog(classified),
   );
   if (datedTables.length === 0) throw new ImportError('noDates');
   const namedTables = datedTables.filter(namesReadings);

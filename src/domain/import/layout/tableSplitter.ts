@@ -7,6 +7,8 @@ export interface TableRow extends SourceRow {
 }
 
 export interface Table {
+  /** The sheet's name, and its first row if that is a single cell. */
+  titles: string[];
   /** Empty when the table has no header. */
   headings: string[];
   rows: TableRow[];
@@ -18,7 +20,7 @@ const MAX_PREAMBLE_ROW_COUNT = 20;
 /** Splits one sheet into tables, one for each header. Call `visitRow` for every index in order. */
 export class TableSplitter {
   readonly tables: Table[];
-  private table: Table = { headings: [], rows: [] };
+  private table: Table;
   private period: TitlePeriod;
   private maxFilledCount = 1;
   private dataColumnIndex = -1;
@@ -28,6 +30,9 @@ export class TableSplitter {
     private readonly rows: readonly SourceRow[],
     sheetName: string,
   ) {
+    const firstCells = rows.slice(0, 1).flatMap(listFilledCells);
+    const titles = firstCells.length === 1 ? [sheetName, ...firstCells] : [sheetName];
+    this.table = { titles, headings: [], rows: [] };
     this.tables = [this.table];
     this.period = parseTitlePeriod(sheetName) ?? {};
   }
@@ -74,7 +79,7 @@ export class TableSplitter {
   private startTable(headerRow: SourceRow, rowIndex: number): void {
     const headings = this.readHeadings(headerRow, rowIndex);
     if (this.isInPreamble()) this.tables.pop();
-    this.table = { headings, rows: [] };
+    this.table = { ...this.table, headings, rows: [] };
     this.tables.push(this.table);
     this.maxFilledCount = headings.filter((heading) => heading !== '').length;
   }

@@ -1,4 +1,4 @@
-import { max } from 'd3-array';
+import { max, sort } from 'd3-array';
 import { isInValidRange, toMgdl, UNITS } from '../../units';
 import { parseNumber } from '../cells/numberText';
 import { parseClockTime } from '../cells/timeText';
@@ -83,27 +83,34 @@ function listCandidates(columns: readonly Column[], allRows: readonly SourceRow[
   });
 }
 
+function hasSimilarValues(column: Column, knownColumns: Column[]): boolean {
+  const ratio = getMedianValue(column) / (max(knownColumns, getMedianValue) ?? 0);
+  return ratio > 1 / MAX_MEDIAN_RATIO && ratio < MAX_MEDIAN_RATIO;
+}
+
+function askIfColumnHoldsReadings(column: Column, answers: Answers): boolean {
+  return requireAnswer(answers, {
+    id: `extraColumn:${column.index}:${column.heading}`,
+    kind: 'extraColumn',
+    column: summarizeColumn(column),
+    options: [true, false],
+  });
+}
+
 /** A grid has a column for each timing. Other columns with similar numbers need a question. */
 function chooseGridColumns(candidates: Column[], answers: Answers): Column[] {
   const knownColumns = candidates.filter(
     (column) => namesGlucose(column) || isTimingColumn(column),
   );
-  const typicalValue = max(knownColumns, getMedianValue) ?? 0;
   // Beside a plain "Glucose" column, "Breakfast" may hold carbohydrates or a dose.
   const hasPlainGlucoseColumn = knownColumns.some((column) => !isTimingColumn(column));
   return candidates.filter((column) => {
     if (namesGlucose(column)) return true;
-    const ratio = getMedianValue(column) / typicalValue;
-    const isSimilar = ratio > 1 / MAX_MEDIAN_RATIO && ratio < MAX_MEDIAN_RATIO;
+    const isSimilar = hasSimilarValues(column, knownColumns);
     if (isTimingColumn(column)) {
       if (!hasPlainGlucoseColumn && (isSimilar || column.hints.timing)) return true;
     } else if (!isSimilar) return false;
-    return requireAnswer(answers, {
-      id: `extraColumn:${column.index}:${column.heading}`,
-      kind: 'extraColumn',
-      column: summarizeColumn(column),
-      options: [true, false],
-    });
+    return askIfColumnHoldsReadings(column, answers);
   });
 }
 
@@ -138,8 +145,15 @@ export function chooseValueColumns(
 ): { chosen: Column[]; unused: Column[] } {
   const candidates = listCandidates(columns, rows);
   const filledCandidates = candidates.filter(isFilled);
-  const chosen = filledCandidates.some(isTimingColumn)
+  const mainColumns = filledCandidates.some(isTimingColumn)
     ? chooseGridColumns(filledCandidates, answers)
     : chooseListColumns(candidates, answers);
+  const extraColumns = selectColumns(columns, 'ambiguousNumber').filter(
+    (column) =>
+      hasSimilarValues(column, mainColumns) &&
+      !isRowCounter(column, rows) &&
+      askIfColumnHoldsReadings(column, answers),
+  );
+  const chosen = sort([...mainColumns, ...extraColumns], ({ index }) => index);
   return { chosen, unused: filledCandidates.filter((column) => !chosen.includes(column)) };
 }

@@ -15,8 +15,9 @@ const PREFIXES_BY_MONTH = MONTH_NAMES.map((names, index) => ({
   month: index + 1,
   prefixes: new Set(listPrefixes(names, MIN_MONTH_PREFIX_LENGTH)),
 }));
+const WEEKDAY_WORDS = new Set(listPrefixes(WEEKDAY_NAMES.join(' '), 1));
 const DATE_FILLER_WORDS = new Set([
-  ...listPrefixes(WEEKDAY_NAMES.join(' '), 1),
+  ...WEEKDAY_WORDS,
   ...splitWords(HEADING_WORDS.filler.join(' ')),
 ]);
 
@@ -24,6 +25,11 @@ const DATE_FILLER_WORDS = new Set([
 export function findMonth(word: string): number | undefined {
   const matches = PREFIXES_BY_MONTH.filter(({ prefixes }) => prefixes.has(word));
   return matches.length === 1 ? matches[0]?.month : undefined;
+}
+
+export function isWeekdayName(text: string): boolean {
+  const words = splitWords(text);
+  return words.length > 0 && words.every((word) => WEEKDAY_WORDS.has(word));
 }
 
 /** True for weekdays, ordinal suffixes, and words such as "at" and "de". */
