@@ -82,15 +82,6 @@ async function commitInBatches(
   return { ...getProgress(), storedChanges, failure };
 }
 
-/** Keeps a run from exchanging a reading between the decision about it and its commit. */
-async function runWithSyncSuspended(
-  { syncEngine }: ImportDependencies,
-  commitChanges: () => Promise<CommitOutcome>,
-): Promise<CommitOutcome> {
-  await syncEngine.suspendSync();
-  return commitChanges().finally(() => void syncEngine.resumeSync());
-}
-
 /** See `overridePurge`. Sync must be suspended. */
 async function tryRecordCopyImport({ adapters, syncEngine }: ImportDependencies): Promise<void> {
   const { metadata } = syncEngine.localState;
@@ -106,6 +97,19 @@ function addsSavedReading({ kind, hasSavedId }: Change): boolean {
   return kind === 'add' && hasSavedId;
 }
 
+/** Keeps sync from exchanging a reading between the decision about it and its commit. */
+async function commitWithSyncSuspended(
+  run: CommitRun,
+  dependencies: ImportDependencies,
+): Promise<CommitOutcome> {
+  const { operation, changes, onProgress } = run;
+  const { syncEngine } = dependencies;
+  onProgress({ operation, totalCount: changes.length, storedCount: 0 });
+  await syncEngine.suspendSync();
+  if (operation === 'import') await tryRecordCopyImport(dependencies);
+  return commitInBatches(run, dependencies).finally(() => void syncEngine.resumeSync());
+}
+
 /** Skips a reading that sync has changed since the preview. It never rejects. */
 export function commitImport(
   changes: readonly Change[],
@@ -115,11 +119,9 @@ export function commitImport(
   const buildRecord: CommitRun['buildRecord'] = ({ reading, previous }, current) =>
     isSameVersion(previous, current) ? reading : undefined;
   const run: CommitRun = { operation: 'import', changes, buildRecord, onProgress };
-  if (!changes.some(addsSavedReading)) return commitInBatches(run, dependencies);
-  return runWithSyncSuspended(dependencies, async () => {
-    await tryRecordCopyImport(dependencies);
-    return commitInBatches(run, dependencies);
-  });
+  return changes.some(addsSavedReading)
+    ? commitWithSyncSuspended(run, dependencies)
+    : commitInBatches(run, dependencies);
 }
 
 function buildUndoRecord(
@@ -154,8 +156,9 @@ export async function undoImport(
   const { adapters, logbook } = dependencies;
   const buildRecord: CommitRun['buildRecord'] = (change, current) =>
     current && isLive(current) ? buildUndoRecord(change, current, dependencies) : undefined;
-  const outcome = await runWithSyncSuspended(dependencies, () =>
-    commitInBatches({ operation: 'undo', changes, buildRecord, onProgress }, dependencies),
+  const outcome = await commitWithSyncSuspended(
+    { operation: 'undo', changes, buildRecord, onProgress },
+    dependencies,
   );
   // The timestamp of a first purge identifies it, so only the other versions are recorded.
   const undoVersions = outcome.storedChanges
