@@ -29,8 +29,10 @@ for (const [width, height, insets] of DEVICES) {
     for (const fontScale of SYSTEM_TEXT_SCALES) {
       await app.openPath(`/log?fontScale=${fontScale}`);
       await app.tap('Save');
-      await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+      await expect(app.getText('Check the number on your meter.')).toBeInViewport({ ratio: 1 });
       expect(await page.evaluate(findLayoutProblems), `error at ${fontScale}`).toEqual([]);
+      // An error that is too long for the display opens a dialog.
+      if (await app.getDialog().isVisible()) await app.tap('OK');
 
       for (const digits of ['31', '62']) {
         await app.tap(...digits, 'Save');
