@@ -4,6 +4,8 @@ import { create } from 'zustand';
 
 // One second between the taps, plus the time that the second finger press lasts.
 const GUARD_DURATION_MS = 1150;
+// A tap can be dispatched just after its touch has ended.
+const MIN_DURATION_AFTER_TOUCH_MS = 100;
 // Smaller than the gap between two controls, so the guard never covers a neighbour.
 const GUARD_MARGIN = 4;
 
@@ -14,7 +16,15 @@ interface Area {
   height: number;
 }
 
-const useGuardStore = create<{ area: Area | undefined }>(() => ({ area: undefined }));
+interface GuardState {
+  area: Area | undefined;
+  expiresAtMs: number;
+  /** A touch that began in the area has not ended, so the guard does not expire. */
+  isTouched: boolean;
+}
+
+const INACTIVE: GuardState = { area: undefined, expiresAtMs: 0, isTouched: false };
+const useGuardStore = create(() => INACTIVE);
 
 export function startDoubleTapGuard({ nativeEvent, currentTarget }: GestureResponderEvent): void {
   // A press from a keyboard or a screen reader has no position.
@@ -27,11 +37,13 @@ export function startDoubleTapGuard({ nativeEvent, currentTarget }: GestureRespo
       width: width + 2 * GUARD_MARGIN,
       height: height + 2 * GUARD_MARGIN,
     },
+    expiresAtMs: performance.now() + GUARD_DURATION_MS,
+    isTouched: false,
   });
 }
 
 export function stopDoubleTapGuard(): void {
-  useGuardStore.setState({ area: undefined });
+  useGuardStore.setState(INACTIVE, true);
 }
 
 /** True for a second tap that a busy phone dispatched before it had drawn the guard. */
@@ -48,12 +60,14 @@ export function isInsideDoubleTapGuard({ nativeEvent }: GestureResponderEvent): 
  * appeared there. The rest of the screen responds at once, and a press there ends the guard.
  */
 export function DoubleTapGuard(): ReactElement | null {
-  const area = useGuardStore((state) => state.area);
+  const { area, expiresAtMs, isTouched } = useGuardStore();
   useEffect(() => {
-    if (!area) return undefined;
-    const timer = setTimeout(stopDoubleTapGuard, GUARD_DURATION_MS);
+    if (!area || isTouched) return undefined;
+    const delayMs = Math.max(expiresAtMs - performance.now(), MIN_DURATION_AFTER_TOUCH_MS);
+    const timer = setTimeout(stopDoubleTapGuard, delayMs);
     return () => clearTimeout(timer);
-  }, [area]);
+  }, [area, expiresAtMs, isTouched]);
+  const endTouch = (): void => useGuardStore.setState({ isTouched: false });
 
   if (!area) return null;
   return (
@@ -61,6 +75,9 @@ export function DoubleTapGuard(): ReactElement | null {
       <View
         testID="double-tap-guard"
         onStartShouldSetResponder={() => true}
+        onResponderGrant={() => useGuardStore.setState({ isTouched: true })}
+        onResponderRelease={endTouch}
+        onResponderTerminate={endTouch}
         style={[styles.guard, area]}
       />
     </View>
