@@ -7,13 +7,13 @@ import { getDraftTiming } from '../../domain/draft';
 import type { Timing } from '../../domain/reading';
 import { TimeAndNoteButtons } from './TimeAndNoteButtons';
 import { TimingChoices } from './TimingChoices';
-import type { DraftForm } from './useDraftForm';
+import { useDraftContext, useDraftSelector, type FormHandle } from './useDraftForm';
 
 /** The rows that each set of fields needs. */
 export const ROW_COUNTS = { timings: 2, allFields: 3, allFieldsInOneColumn: 6 };
 
 interface EntryFieldsProps {
-  form: DraftForm;
+  form: FormHandle;
   width: number;
   rowCount: number;
 }
@@ -24,7 +24,8 @@ export function EntryFields({ form, width, rowCount }: EntryFieldsProps): ReactE
   const formatter = useFormatter();
   const { actions } = form;
   const selectTiming = useCallback((timing: Timing) => actions.updateDraft({ timing }), [actions]);
-  const selectedTiming = getDraftTiming(form.draft, form.context);
+  const context = useDraftContext();
+  const selectedTiming = useDraftSelector(form, (draft) => getDraftTiming(draft, context));
 
   if (rowCount < ROW_COUNTS.timings) {
     const timing = formatter.formatTiming(selectedTiming);

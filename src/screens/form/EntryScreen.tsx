@@ -1,34 +1,31 @@
 import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, type ReactElement, type ReactNode } from 'react';
 import { ActionButton } from '../../components/ActionButton';
-import { LevelChip, useWidestChipSizes } from '../../components/CategoryChips';
+import { useWidestChipSizes } from '../../components/CategoryChips';
 import { FooterButton } from '../../components/FooterButton';
 import { useFormatter } from '../../context/formatter';
-import { getLevel } from '../../domain/category';
-import {
-  getDraftTiming,
-  getDraftValueText,
-  getPreviewValueMgdl,
-  hasNoteOrChosenTime,
-} from '../../domain/draft';
+import { hasNoteOrChosenTime } from '../../domain/draft';
 import { TIMINGS } from '../../domain/reading';
 import { MAX_MGDL } from '../../domain/units';
 import type { KeypadKey } from '../../domain/valueInput';
-import { DisplayPanel } from './DisplayPanel';
+import { DraftDisplay } from './DraftDisplay';
 import { EntryFields, ROW_COUNTS } from './EntryFields';
 import { KeypadScreen, useKeypadLayout } from './KeypadScreen';
-import type { DraftForm } from './useDraftForm';
+import { useDraftSelector, type FormHandle } from './useDraftForm';
 
-interface EntryScreenProps {
-  form: DraftForm;
+interface HeaderProps {
   title: string;
+  /** With a stable element, a key press renders only the display. */
   leadingAction: ReactNode;
 }
 
-/** The keypad view that Log and Reading share. */
-export function EntryScreen({ form, ...frameProps }: EntryScreenProps): ReactElement {
-  const { draft, status, context, actions } = form;
+const EntryLayout = memo(function EntryLayout({
+  actions,
+  setStep,
+  ...frameProps
+}: FormHandle & HeaderProps): ReactElement {
+  const form = { actions, setStep };
   const { t } = useLingui();
   const formatter = useFormatter();
   const unit = formatter.unitSymbol;
@@ -52,8 +49,7 @@ export function EntryScreen({ form, ...frameProps }: EntryScreenProps): ReactEle
     TIMINGS.map((timing) => formatter.formatTiming(timing)),
   );
   const pressKey = useCallback((key: KeypadKey) => actions.pressKey(key), [actions]);
-  const previewMgdl = getPreviewValueMgdl(draft, context.unit);
-  const isValueMissing = status.phase === 'refused' && status.error === 'invalidValue';
+  const hasDetails = useDraftSelector(form, hasNoteOrChosenTime);
 
   return (
     <KeypadScreen
@@ -63,38 +59,31 @@ export function EntryScreen({ form, ...frameProps }: EntryScreenProps): ReactEle
         fieldRowCount < ROW_COUNTS.allFields && (
           <ActionButton
             kind="link"
-            icon={hasNoteOrChosenTime(draft) ? Check : undefined}
+            icon={hasDetails ? Check : undefined}
             label={t({ message: 'More', comment: 'Opens the time and the note' })}
-            onPress={() => form.setStep('more')}
+            onPress={() => setStep('more')}
           />
         )
       }
       display={
-        <DisplayPanel
-          testID="draft-value"
+        <DraftDisplay
+          actions={actions}
           layout={displayLayout}
-          text={formatter.localizeDecimal(getDraftValueText(draft, context.unit))}
-          suffix={unit}
-          placeholder={t`Type the number in ${unit}`}
-          error={
-            isValueMissing
-              ? { message: emptyValueMessage, onClose: () => actions.cancelSave() }
-              : undefined
-          }
-          accessory={
-            previewMgdl !== undefined && (
-              <LevelChip
-                level={getLevel(previewMgdl, getDraftTiming(draft, context))}
-                maxSize={displayLayout.accessoryBox}
-              />
-            )
-          }
+          emptyValueMessage={emptyValueMessage}
         />
       }
       fields={<EntryFields form={form} width={fieldWidth} rowCount={fieldRowCount} />}
-      hasDecimalKey={context.unit === 'mmol'}
+      hasDecimalKey={formatter.unit === 'mmol'}
       onKey={pressKey}
       footer={<FooterButton label={t`Save`} onPress={() => void actions.saveDraft()} />}
     />
   );
+});
+
+/** The keypad view that Log and Reading share. */
+export function EntryScreen({
+  form,
+  ...headerProps
+}: HeaderProps & { form: FormHandle }): ReactElement {
+  return <EntryLayout {...headerProps} actions={form.actions} setStep={form.setStep} />;
 }

@@ -9,16 +9,16 @@ import { useFormatter } from '../../context/formatter';
 import { getDraftNoteText, getDraftTakenAtMs } from '../../domain/draft';
 import { normalizeNote } from '../../domain/note';
 import { getCellWidth } from '../../presentation/metrics';
-import type { DraftForm } from './useDraftForm';
+import { useDraftSelector, type FormHandle } from './useDraftForm';
 
 /** Without `fitWidth`, a button has its own row and shows its full text. */
-type FieldButtonProps = { form: DraftForm } & Pick<ActionButtonProps, 'fitWidth'>;
+type FieldButtonProps = { form: FormHandle } & Pick<ActionButtonProps, 'fitWidth'>;
 
 function TimeButton({ form, fitWidth }: FieldButtonProps): ReactElement {
   const { t } = useLingui();
   const formatter = useFormatter();
   const isExpanded = fitWidth === undefined;
-  const takenAtMs = getDraftTakenAtMs(form.draft);
+  const takenAtMs = useDraftSelector(form, getDraftTakenAtMs);
   const formatTakenAt = (epochMs: number): string =>
     isExpanded
       ? formatter.formatDayAndTime(epochMs)
@@ -40,7 +40,7 @@ function TimeButton({ form, fitWidth }: FieldButtonProps): ReactElement {
 function NoteButton({ form, fitWidth }: FieldButtonProps): ReactElement {
   const { t } = useLingui();
   const isExpanded = fitWidth === undefined;
-  const note = normalizeNote(getDraftNoteText(form.draft));
+  const note = normalizeNote(useDraftSelector(form, getDraftNoteText));
   const action = note ? t`Edit note` : t`Add note`;
   return (
     <ActionButton
@@ -55,7 +55,7 @@ function NoteButton({ form, fitWidth }: FieldButtonProps): ReactElement {
   );
 }
 
-export function TimeAndNoteRows({ form }: { form: DraftForm }): ReactElement {
+export function TimeAndNoteRows({ form }: { form: FormHandle }): ReactElement {
   return (
     <>
       <TimeButton form={form} />
@@ -65,7 +65,7 @@ export function TimeAndNoteRows({ form }: { form: DraftForm }): ReactElement {
 }
 
 interface TimeAndNoteButtonsProps {
-  form: DraftForm;
+  form: FormHandle;
   width: number;
   columnCount: number;
 }

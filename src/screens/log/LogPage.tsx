@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { useBackDatedSaveStore } from '../../context/backDatedSaveStore';
 import { useServices } from '../../context/services';
@@ -22,16 +22,19 @@ function NewEntry({ form, title }: { form: DraftForm; title: string }): ReactEle
   useEffect(() => {
     if (isDiscarded) router.back();
   }, [isDiscarded]);
-  const cancelEntry = (): void =>
-    hasNoteOrChosenTime(form.draft) ? router.back() : setIsDiscarded(true);
+  const hasDetails = hasNoteOrChosenTime(form.draft);
+  const cancelEntry = useCallback(
+    () => (hasDetails ? router.back() : setIsDiscarded(true)),
+    [hasDetails],
+  );
+  const cancelButton = useMemo(
+    () => <ActionButton kind="link" label={t`Cancel`} onPress={cancelEntry} />,
+    [t, cancelEntry],
+  );
 
   return (
     <>
-      <EntryScreen
-        form={form}
-        title={title}
-        leadingAction={<ActionButton kind="link" label={t`Cancel`} onPress={cancelEntry} />}
-      />
+      <EntryScreen form={form} title={title} leadingAction={cancelButton} />
       {discardDialog ?? <FormOverlay form={form} onEscape={cancelEntry} />}
     </>
   );
