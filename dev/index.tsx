@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { useEffect, type ReactElement } from 'react';
 import { App } from '../App';
 import { ServicesContext } from '../src/context/services';
+import { BackButtonListener } from './browser/BackButtonListener';
 import { enableSpaceActivation } from './browser/keyboard';
 import { keepListsInVisualOrder } from './browser/listOrder';
 import { ignoreLateHistoryEvents } from './browser/lateHistoryEvents';
@@ -15,6 +16,7 @@ function DevRoot(): ReactElement {
   return (
     <>
       <App services={services} />
+      <BackButtonListener />
       <ServicesContext value={services}>
         <DevDrawer />
       </ServicesContext>
