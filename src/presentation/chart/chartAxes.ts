@@ -28,13 +28,10 @@ interface DateTick {
 function listLabelCandidates({
   timing,
   targetRange,
-  plot,
-  valueScale,
+  axisRange: { minMgdl, maxMgdl },
   formatter: { unit },
 }: ChartLayout): number[] {
   const { Normal, PreDiabetic, Diabetic } = getLevelRanges(timing, unit);
-  const minMgdl = valueScale.invert(plot.bottom);
-  const maxMgdl = valueScale.invert(plot.top);
   const roundValues = ticks(fromMgdl(minMgdl, unit), fromMgdl(maxMgdl, unit), GRID_LINE_COUNT)
     .map((value) => toMgdl(value, unit))
     .filter((valueMgdl) => valueMgdl < Normal.minMgdl || valueMgdl > Diabetic.minMgdl)

@@ -1,5 +1,4 @@
 import { descending, max, min, sort } from 'd3-array';
-import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { LOW_LIMIT_MGDL, THRESHOLDS } from '../../domain/category';
 import type { LevelRange } from '../../domain/levelRanges';
 import type { Period } from '../../domain/period';
@@ -17,6 +16,9 @@ const VALUE_PADDING_FRACTION = 0.09;
 /** A reading is an outlier if it would lengthen the value axis by more than this factor. */
 const OUTLIER_STRETCH_FACTOR = 1.6;
 const MAX_OUTLIER_FRACTION = 1 / 3;
+
+type Scale = (value: number) => number;
+type Extent = [start: number, end: number];
 
 export interface ChartOptions {
   size: DrawingSize;
@@ -36,10 +38,19 @@ export interface ChartLayout extends Omit<ChartOptions, 'targets'> {
   plot: Box;
   /** The width that any value label needs, with its gap. */
   valueLabelWidth: number;
+  /** The values at the bottom and the top of the plot. */
+  axisRange: LevelRange;
   /** Maps epoch milliseconds to x. */
-  timeScale: ScaleLinear<number, number>;
+  timeScale: Scale;
   /** Maps mg/dL to y, and clamps outliers to the top edge. */
-  valueScale: ScaleLinear<number, number>;
+  valueScale: Scale;
+}
+
+function createLinearScale([domainStart, domainEnd]: Extent, [start, end]: Extent): Scale {
+  return (value) => {
+    const fraction = Math.max(0, Math.min((value - domainStart) / (domainEnd - domainStart), 1));
+    return start * (1 - fraction) + end * fraction;
+  };
 }
 
 /** Returns the largest set of highest readings that lies far above the rest and `minimumAxis`. */
@@ -90,6 +101,7 @@ export function createChartLayout(
   const inliers = readings.filter((reading) => !outliers.includes(reading));
   const maxMgdl = Math.max(...limitsMgdl, max(inliers, ({ valueMgdl }) => valueMgdl) ?? 0);
   const paddingMgdl = (maxMgdl - minMgdl) * VALUE_PADDING_FRACTION;
+  const axisRange = { minMgdl: minMgdl - paddingMgdl, maxMgdl: maxMgdl + paddingMgdl };
 
   const top = (outliers.length > 0 ? MARGINS.topWithOutliers : MARGINS.top) * fontSize;
   const bottom = height - MARGINS.bottom * fontSize;
@@ -101,10 +113,9 @@ export function createChartLayout(
     outliers,
     plot: { left, right, top, bottom },
     valueLabelWidth,
-    timeScale: scaleLinear([range.startMs, range.endMs], [left, right]),
-    valueScale: scaleLinear([minMgdl - paddingMgdl, maxMgdl + paddingMgdl], [bottom, top]).clamp(
-      true,
-    ),
+    axisRange,
+    timeScale: createLinearScale([range.startMs, range.endMs], [left, right]),
+    valueScale: createLinearScale([axisRange.minMgdl, axisRange.maxMgdl], [bottom, top]),
   };
 }
 

@@ -1,4 +1,3 @@
-import { line } from 'd3-shape';
 import type { Level } from '../../domain/category';
 import type { Palette } from '../tokens';
 import type { DrawingPath } from './drawing';
@@ -36,15 +35,22 @@ const MARKER_SHAPES: Record<Level, (r: number) => string> = {
 
 const BAND_ALPHA_HEX = '33';
 
-const lineGenerator = line().digits(2);
-
 function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
+/** A single point is closed, so that round caps draw it as a dot. */
+function toSubpath(points: Point[]): string {
+  if (points.length === 0) return '';
+  const coordinates = points.map((point) => point.map(roundCoordinate).join());
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- L is an SVG path command
+  const d = `M${coordinates.join('L')}`;
+  return points.length === 1 ? `${d}z` : d;
+}
+
 /** Segments are straight, because a curve would overshoot to values that were never measured. */
 function toPathData(polylines: Point[][]): string {
-  return polylines.map((points) => lineGenerator(points)).join('');
+  return polylines.map(toSubpath).join('');
 }
 
 /** Repeats `shape` in one path, so that a year of readings takes few native views. */
