@@ -69,10 +69,12 @@ export function LevelChip({ level, maxSize }: { level: Level; maxSize?: Size }):
 
 /** Shows the category, preceded by the Low label where it applies. */
 export function CategoryChips({ valueMgdl, timing }: Measurement): ReactElement {
+  const categoryChip = <LevelChip level={getCategory(valueMgdl, timing)} />;
+  if (!isLow(valueMgdl)) return categoryChip;
   return (
     <View style={styles.chips}>
-      {isLow(valueMgdl) && <LevelChip level="Low" />}
-      <LevelChip level={getCategory(valueMgdl, timing)} />
+      <LevelChip level="Low" />
+      {categoryChip}
     </View>
   );
 }

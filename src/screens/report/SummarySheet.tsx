@@ -25,7 +25,7 @@ import {
 
 /** The upper part of page 1 of the report, at the app's text sizes. */
 export function SummarySheetTop({ content }: { content: ReportContent }): ReactElement {
-  const { period, figures, patientName, birthDate, missingMonths } = content;
+  const { period, patientName, birthDate, missingMonths } = content;
   // The button is not part of the report, so it stays in the app's language.
   const { t } = useLingui();
   const { palette } = useAppearance();
@@ -54,7 +54,6 @@ export function SummarySheetTop({ content }: { content: ReportContent }): ReactE
       </SheetHeader>
       <ReportLanguageScope>
         <KeyFiguresSection content={content} />
-        <TimingsSection rows={figures.timingSummary.rows} />
       </ReportLanguageScope>
     </Sheet>
   );
@@ -66,6 +65,7 @@ export function SummarySheetBottom({ report }: { report: ReportLayout }): ReactE
   const disclaimer = useFormatter().formatMessage(REPORT_LABELS.disclaimer);
   return (
     <Sheet part="bottom">
+      <TimingsSection rows={figures.timingSummary.rows} />
       <CategoriesSection content={content} />
       <ChartSections period={period} />
       {figures.lows.length > 0 && <LowsSection lows={figures.lows} />}

@@ -3,7 +3,7 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
@@ -89,11 +89,13 @@ function CollapsedChoices({ timing, onSelect }: TimingFilterChoicesProps): React
 }
 
 /** Collapses to one button where the choices would push the figures out of view. */
-export function TimingFilterChoices(props: TimingFilterChoicesProps): ReactElement {
+export const TimingFilterChoices = memo(function TimingFilterChoices(
+  props: TimingFilterChoicesProps,
+): ReactElement {
   const { isNarrow, isWide } = useAppearance();
   if (isNarrow && !isWide) return <CollapsedChoices {...props} />;
   return <InlineChoices {...props} />;
-}
+});
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', marginVertical: SPACE.xs },
