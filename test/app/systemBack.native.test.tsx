@@ -32,6 +32,7 @@ test.each([
   ['the time editor', ['Log reading', '9', /^Time taken/], 'Add note'],
   ['a value question', ['Log reading', '2', '5', 'Save'], 'Erase'],
   ['a blocked value', ['Log reading', '9', 'Save'], 'Erase'],
+  ['the date picker', ['Log reading', '9', /^Time taken/, 'Pick date'], 'Add note'],
   ['the note of a reading', ['Last reading', 'Add note'], 'Delete'],
 ])('Back on %s loses nothing', async (_name, buttonNames, expectedButtonName) => {
   await launchApp();
@@ -55,6 +56,7 @@ test.each([
   ['Leave without saving?', ['Last reading', 'Change', '9', 'Back']],
   ['Delete this reading?', ['Last reading', 'Delete']],
   ['Words in the note', ['History', 'Find']],
+  ['Go to month', ['History', 'Month']],
   ['Continue', ['Settings', 'Delete all data']],
 ])('Back closes the dialog with "%s" and changes no reading', async (text, buttonNames) => {
   const getTimeline = await launchApp();
@@ -75,6 +77,9 @@ if (Platform.OS === 'ios') {
   ])('the screen behind "%s" has gestureEnabled %s', async (buttonName, isEnabled) => {
     await launchApp();
     await pressButtons(buttonName);
-    expect(screen.UNSAFE_getAllByType('RNSScreen').at(-1).props.gestureEnabled).toBe(isEnabled);
+    const topScreen = screen
+      .UNSAFE_getAllByType('RNSScreen')
+      .findLast(({ props }) => !props['aria-hidden']);
+    expect(topScreen.props.gestureEnabled).toBe(isEnabled);
   });
 }
