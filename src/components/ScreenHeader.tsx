@@ -8,11 +8,12 @@ import {
   estimateTextWidth,
 } from '../presentation/textFit';
 import { MIN_TEXT_SIZE } from '../presentation/tokens';
+import { estimateMinButtonWidth } from './ActionButton';
 import { Heading } from './AppText';
 import { AvailableWidthContext } from './AvailableWidth';
 import { layout } from './layoutStyles';
 
-const ACTION_ICON_WIDTH = 32;
+const BACK_ICON_WIDTH = 32;
 const TRAILING_WIDTH_FRACTION = 0.48;
 
 interface ScreenHeaderProps {
@@ -47,10 +48,9 @@ export function ScreenHeader({
     );
   }
 
-  const iconWidth = ACTION_ICON_WIDTH * iconScale;
   const leadingWidth = Math.max(
     estimateTextWidth(t`Cancel`, bodyTextSize),
-    estimateTextWidth(t`Back`, bodyTextSize) + iconWidth,
+    estimateTextWidth(t`Back`, bodyTextSize) + BACK_ICON_WIDTH * iconScale,
   );
   // Equal slots on both sides centre the title. A title that needs more takes the trailing one's.
   const centeredWidth = readableWidth - 2 * leadingWidth;
@@ -58,7 +58,7 @@ export function ScreenHeader({
     estimateMinLineWidth([title]) <= centeredWidth &&
     estimateTextHeight(title, MIN_TEXT_SIZE, centeredWidth) <= controlHeight;
   const minTrailingWidth = trailingAction
-    ? estimateTextWidth(t`More`, bodyTextSize) + iconWidth
+    ? estimateMinButtonWidth([t`More`], iconScale, bodyTextSize)
     : 0;
   const trailingWidth = fitsCentered ? Math.max(leadingWidth, minTrailingWidth) : minTrailingWidth;
   const titleWidth = readableWidth - leadingWidth - trailingWidth;
@@ -75,7 +75,11 @@ export function ScreenHeader({
           {title}
         </Heading>
       </View>
-      <View style={[styles.trailing, { minWidth: trailingWidth }]}>{trailingAction}</View>
+      <View style={[styles.trailing, { minWidth: trailingWidth }]}>
+        <AvailableWidthContext value={Math.ceil(trailingWidth)}>
+          {trailingAction}
+        </AvailableWidthContext>
+      </View>
     </View>
   );
 }

@@ -59,7 +59,7 @@ function listAdjustmentFacts({ changes }: ImportPlan): CountedFact[] {
     [
       countAdjustments(changes, 'meridiem'),
       (count) =>
-        msg`${plural(count, { one: '# has no AM or PM. That is guessed from its timing.', other: '# have no AM or PM. That is guessed from their timing.' })}`,
+        msg`${plural(count, { one: '# has no AM or PM. That is guessed.', other: '# have no AM or PM. That is guessed.' })}`,
     ],
     [
       countAdjustments(changes, 'shortenedNote'),
