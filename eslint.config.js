@@ -2,7 +2,10 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const linguiPlugin = require('eslint-plugin-lingui');
 const { hermesGlobals, hermesProperties, hermesSyntax } = require('./eslint/hermesRestrictions');
-const { unlocalizedStringOptions } = require('./eslint/unlocalizedStrings');
+const {
+  unlocalizedStringOptions,
+  unlocalizedTemplateSyntax,
+} = require('./eslint/unlocalizedStrings');
 
 // A layer may import only the layers listed after it.
 const LAYERS = ['app', 'screens', 'components', 'context', 'presentation', 'services', 'domain'];
@@ -60,7 +63,12 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-globals': ['error', ...hermesGlobals],
       'no-restricted-properties': ['error', ...hermesProperties],
-      'no-restricted-syntax': ['error', ...hermesSyntax, ...droppedErrorSyntax],
+      'no-restricted-syntax': [
+        'error',
+        ...hermesSyntax,
+        ...droppedErrorSyntax,
+        unlocalizedTemplateSyntax,
+      ],
     },
   },
   {

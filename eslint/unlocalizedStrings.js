@@ -15,4 +15,10 @@ const unlocalizedStringOptions = {
   ignoreFunctions: ['Error'],
 };
 
-module.exports = { unlocalizedStringOptions };
+/** The rule trims a template's text, so it would accept `${count} readings` as an identifier. */
+const unlocalizedTemplateSyntax = {
+  selector: 'JSXExpressionContainer > TemplateLiteral > TemplateElement[value.raw=/ [a-z]|[a-z] /]',
+  message: 'Put user text in a message, with the t macro.',
+};
+
+module.exports = { unlocalizedStringOptions, unlocalizedTemplateSyntax };

@@ -1,10 +1,10 @@
 import { spawnSync } from 'node:child_process';
 
 /**
- * Lints one statement a line as `filePath`, and returns those that a rule with `rulePrefix` rejects.
- * ESLint cannot import its config inside Jest.
+ * Lints one statement a line as `filePath`, and returns those that a rule matching `rulePattern`
+ * rejects. ESLint cannot import its config inside Jest.
  */
-export function lintStatements(statements, filePath, rulePrefix) {
+export function lintStatements(statements, filePath, rulePattern) {
   const { stdout } = spawnSync(
     process.execPath,
     ['node_modules/eslint/bin/eslint.js', '--format=json', '--stdin', '--stdin-filename', filePath],
@@ -13,6 +13,6 @@ export function lintStatements(statements, filePath, rulePrefix) {
   const [{ messages, fatalErrorCount }] = JSON.parse(stdout);
   expect(fatalErrorCount).toBe(0);
   return messages
-    .filter(({ ruleId }) => ruleId.startsWith(rulePrefix))
+    .filter(({ ruleId }) => rulePattern.test(ruleId))
     .map(({ line }) => statements[line - 1]);
 }

@@ -25,7 +25,7 @@ const ALLOWED_STATEMENTS = [
 const STATEMENTS = [...MISSING_BUILT_INS, ...DROPPED_ERRORS, ...ALLOWED_STATEMENTS];
 
 function listRejectedStatements(filePath) {
-  return lintStatements(STATEMENTS, filePath, 'no-restricted-');
+  return lintStatements(STATEMENTS, filePath, /^no-restricted-/);
 }
 
 describe('in shipped code', () => {

@@ -18,7 +18,7 @@ const ALLOWED_STATEMENTS = [
 
 test('lint rejects user text outside the catalogue, and nothing else', () => {
   const statements = [...UNLOCALIZED_STATEMENTS, ...ALLOWED_STATEMENTS];
-  expect(lintStatements(statements, 'src/screens/Example.tsx', 'lingui/')).toEqual(
+  expect(lintStatements(statements, 'src/screens/Example.tsx', /lingui|no-restricted/)).toEqual(
     UNLOCALIZED_STATEMENTS,
   );
 });
