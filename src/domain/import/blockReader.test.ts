@@ -1,0 +1,147 @@
+import { listExclusions, listReadings, planOnEmptyDevice } from '../../../test/import/importDevice';
+
+test.each([
+  [
+    'a day with a suffix',
+    'Year;Month;Day;Fasting\n2025;March;14th;101',
+    ['03-14 07:00 101 Fasting'],
+  ],
+  ['a year in two columns', 'Year;Date;Fasting\n2024;2025-03-14;101', ['03-14 07:00 101 Fasting']],
+  ['dates padded with midnight', 'Date;Fasting\n2025-03-14 00:00;101', ['03-14 07:00 101 Fasting']],
+  [
+    'one reading at midnight',
+    'Date;Glucose\n2025-03-14 00:00;101\n2025-03-14 15:15;130',
+    ['03-14 15:15 130 BeforeMeal', '03-14 00:00 101 Bedtime'],
+  ],
+  [
+    'an inherited date, but not its time',
+    'Date;Glucose;Timing\n2025-03-14 06:10;101;Fasting\n;130;Bedtime',
+    ['03-14 22:00 130 Bedtime', '03-14 06:10 101 Fasting'],
+  ],
+  [
+    'a duration beside a date with a time',
+    'Date;Glucose;Lap\n2025-03-14 06:10;101;0:45',
+    ['03-14 06:10 101 Fasting'],
+  ],
+  [
+    'a time beside a date with a time',
+    'Date;Glucose;Time\n2025-03-14 06:10;101;08:45',
+    ['03-14 08:45 101 Fasting'],
+  ],
+  [
+    'one time column in a grid',
+    'Date;Time;Fasting;Bedtime\n2025-03-14;06:10;101;130\n2025-03-13;23:05;;140',
+    ['03-14 22:00 130 Bedtime', '03-14 06:10 101 Fasting', '03-13 23:05 140 Bedtime'],
+  ],
+  [
+    'two equal values in one cell of a grid',
+    'Date;Time;Fasting;Bedtime\n2025-03-14;06:10;101/101;130',
+    ['03-14 22:00 130 Bedtime', '03-14 06:11 101 Fasting', '03-14 06:10 101 Fasting'],
+  ],
+  ['a unit column', 'Date;Fasting;Unit\n2025-03-14;25;mmol/L', ['03-14 07:00 450 Fasting']],
+  [
+    'a remark and a note',
+    'Date;Glucose;Note\n2025-03-14 07:00;101 tired;Flu',
+    ['03-14 07:00 101 Fasting tired; Flu'],
+  ],
+  [
+    'unquoted commas in a note',
+    'Date,Fasting,Note\n2025-03-14,101,Tea, toast, ,Legend',
+    ['03-14 07:00 101 Fasting Tea, toast'],
+  ],
+  [
+    'a timing as the note',
+    'Date;Glucose;Note\n2025-03-14;101;Bedtime',
+    ['03-14 22:00 101 Bedtime Bedtime'],
+  ],
+  [
+    'a 12-hour time at bedtime',
+    'Date;Time;Bedtime\n2025-03-14;10:30;101',
+    ['03-14 22:30 101 Bedtime'],
+  ],
+  [
+    'a bedtime after midnight',
+    'Date;Time;Bedtime\n2025-03-14;1:30;101',
+    ['03-14 01:30 101 Bedtime'],
+  ],
+  [
+    'a 12-hour time without a timing',
+    'Date;Time;Glucose\n2025-03-14;4:30;101',
+    ['03-14 04:30 101 Fasting'],
+  ],
+  [
+    'a padded time and PM',
+    'Date;Time;AM/PM;Glucose\n2025-03-14;07:30;PM;101',
+    ['03-14 19:30 101 BeforeMeal'],
+  ],
+  ['12:30 and AM', 'Date;Time;AM/PM;Glucose\n2025-03-14;12:30;AM;101', ['03-14 00:30 101 Bedtime']],
+  [
+    'a short time among 24-hour times',
+    'Date;Time;Dinner\n2025-03-14;6:30;101\n2025-03-14;19:30;130',
+    ['03-14 19:30 130 BeforeMeal', '03-14 06:30 101 Fasting'],
+  ],
+  [
+    'No under Fasting',
+    'Date;Glucose;Fasting\n2025-03-14 22:00;101;no\n2025-03-14 08:00;102;no\n2025-03-14 07:00;103;',
+    ['03-14 22:00 101 Bedtime', '03-14 08:00 102 BeforeMeal', '03-14 07:00 103 Fasting'],
+  ],
+  [
+    'No under another timing',
+    'Date;Glucose;After meal\n2025-03-14 07:00;101;no',
+    ['03-14 07:00 101 Fasting'],
+  ],
+])('reads rows with %s', async (_name, text, readings) => {
+  expect(listReadings(await planOnEmptyDevice(text))).toEqual(
+    readings.map((line) => `2025-${line}`),
+  );
+});
+
+test.each([
+  ['Date;Glucose\nAverage to 2025-03-14;101', 'summary'],
+  ['Date;Glucose;Label\n2025-03-14;101;Average', 'summary'],
+  ['Date;Glucose;Label\n2025-03-14;101;Control', 'controlTest'],
+  ['Date;Glucose;Note\n2025-03-14;101;Control solution', 'controlTest'],
+  ['Date;Glucose;Type\n2025-03-14;101;Weekly control', 'controlTest'],
+  ['Date;Value;Unit\n2025-03-14;101;kg', 'otherMeasurement'],
+  ['Date;Value;Type\n2025-03-14;60;ZQ\n2025-03-15;101;BG\n2025-03-16;102;', 'otherMeasurement'],
+  ['Date;Glucose;Type\n2025-03-14;101;Sensor\n2025-03-15;102;Strip', 'sensorValue'],
+  ['Date;Glucose\n1969-03-14;101\n1970-03-14;102', 'invalidDate'],
+  ['Year;Day;Glucose\n2025;14;101', 'invalidDate'],
+  ['Date;Bedtime\n2027-01-08;101', 'usualTimeAhead'],
+  ['Date;Bedtime\n2027-01-09;101', 'futureTime'],
+  ['Date;Bedtime\n2027-01-08 22:00;101', 'futureTime'],
+  ['Date,Glucose\n2025-03-14,12,15\n2025-03-15,101,12', 'splitValue'],
+])('leaves out the first row of %j as %s', async (text, reason) => {
+  expect(listExclusions(await planOnEmptyDevice(text))).toEqual([`2 ${reason}`]);
+});
+
+test.each([
+  'Date;Glucose;Label\n2025-03-14;101;Poor control lately',
+  'Date;Glucose;Label\n2025-03-14;101;15 min after lunch',
+  'Date;Glucose;Label\n2025-03-14;101;15 min before lunch',
+  'Date;Glucose;Type\n2025-03-14;101;Insulin',
+  'Date;Value;Type\n2025-03-14;101;Before insulin\n2025-03-15;102;After insulin',
+  'Date;mg/dL;Type\n2025-03-14;60;ZQ\n2025-03-15;101;BG',
+  'Date;Time;Glucose;Note\n2025-03-14;07:00;101;\n;09:00;102;walked 20min',
+])('leaves out no row of %j', async (text) => {
+  expect(listExclusions(await planOnEmptyDevice(text))).toEqual([]);
+});
+
+test('an exclusion quotes its cell only when the row has other values', async () => {
+  const { exclusions } = await planOnEmptyDevice(
+    'Date;Fasting;Bedtime\n2025-03-14;HI;130\n2025-03-15;LO;\n2025-03-16;700;131\n2025-03-17;800;',
+  );
+  expect(exclusions.map(({ cellText }) => cellText)).toEqual(['HI', undefined, '700', undefined]);
+});
+
+test.each([
+  ['After lunch', undefined],
+  ['Dizzy after lunch', 'Dizzy after lunch'],
+  ['2 hours after lunch', '2 hours after lunch'],
+  ['Lunch', 'Lunch'],
+])('the additional note "%s" is stored as %s', async (text, note) => {
+  const { changes } = await planOnEmptyDevice(
+    `Date;Glucose;Additional Notes\n2025-03-14;101;${text}`,
+  );
+  expect(changes[0].reading.note).toBe(note);
+});

@@ -1,0 +1,45 @@
+import { TableSplitter } from './tableSplitter';
+
+const DATA_LINE = '2025-03-14;101';
+
+function splitLines(lines) {
+  const rows = lines.map((line, index) => ({ rowNumber: index + 1, cells: line.split(';') }));
+  const splitter = new TableSplitter(rows, '');
+  rows.forEach((row, index) => splitter.visitRow(row, index));
+  return splitter.tables;
+}
+
+test.each([
+  ['export details', ['Serial;1234', ' Left ;Right', DATA_LINE], ['Left,Right: 1']],
+  ['a wide title', ['Ann;Bob;Cyd:', 'Left;Right', DATA_LINE], ['Left,Right: 1']],
+  ['a two-row header', ['Date;Sugar', ';mg/dL', DATA_LINE], ['Date,Sugar mg/dL: 1']],
+  [
+    'a remark between rows',
+    ['Date;Sugar', 'Trip;Rome', DATA_LINE, 'Trip;Oslo', DATA_LINE],
+    ['Date,Sugar: 4'],
+  ],
+  [
+    'a wider second header',
+    ['Left;Right;', DATA_LINE, 'Foo;Bar;Baz', DATA_LINE],
+    ['Left,Right,: 1', 'Foo,Bar,Baz: 1'],
+  ],
+  [
+    '21 rows above the first header',
+    [...Array(21).fill(DATA_LINE), 'Date;Sugar', DATA_LINE],
+    [': 21', 'Date,Sugar: 1'],
+  ],
+])('a sheet with %s has the expected headings and row counts', (_name, lines, expectedTables) => {
+  const tables = splitLines(lines).map(
+    ({ headings, rows }) => `${headings.join()}: ${rows.length}`,
+  );
+  expect(tables).toEqual(expectedTables);
+});
+
+test.each([
+  ['Month:;March', { month: 3 }],
+  ['March to April 2025', { year: 2025 }],
+  ['Serial 42025', {}],
+  ['March was stressful', {}],
+])('the title "%s" gives the period %j', (title, period) => {
+  expect(splitLines([title, 'Date;Sugar', DATA_LINE])[0].rows[0].period).toEqual(period);
+});

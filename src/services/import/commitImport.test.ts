@@ -1,0 +1,52 @@
+import { buildCopy, createImportDevice } from '../../../test/import/importDevice';
+import { buildReading } from '../../../test/support/buildReading';
+import { createLegacyStorage } from '../../../test/logbook/fixtures';
+
+const METER_FILE = 'Date;Fasting\n2020-05-09;143\n2020-05-08;97';
+
+test('an import of a lost month ends its notice', async () => {
+  const phone = createImportDevice(undefined, { storage: createLegacyStorage('corrupt') });
+  await phone.importFile(METER_FILE);
+  expect(phone.logbook.store.getState().missingMonths).toEqual([]);
+});
+
+describe('Undo', () => {
+  let phone;
+
+  beforeEach(() => {
+    phone = createImportDevice();
+  });
+
+  test('removes a reading that was edited since the import', async () => {
+    const outcome = await phone.importFile(METER_FILE);
+    await phone.commands.editReading(phone.getTimeline()[0], { valueMgdl: 134 });
+    await phone.undoImport(outcome);
+    expect(phone.getValues()).toEqual([]);
+  });
+
+  test('skips a reading that was deleted since the import', async () => {
+    const outcome = await phone.importFile(METER_FILE);
+    await phone.commands.deleteReading(phone.getTimeline()[0].id);
+    expect(await phone.undoImport(outcome)).toMatchObject({
+      operation: 'undo',
+      storedCount: 1,
+      failure: undefined,
+    });
+  });
+
+  test('of a restore makes the next import ask again', async () => {
+    const reading = buildReading();
+    const copy = await buildCopy([reading]);
+    await phone.commands.purgeRecords([reading.id]);
+    await phone.undoImport(await phone.importFile(copy, { restoreDeleted: 0 }));
+    await expect(phone.planFile(copy)).rejects.toMatchObject({
+      question: { kind: 'restoreDeleted' },
+    });
+  });
+
+  test('of an edited copy lets it be imported again without a question', async () => {
+    const copy = (await buildCopy([buildReading()])).replace(',112,mg', ',95,mg');
+    await phone.undoImport(await phone.importFile(copy));
+    expect((await phone.planFile(copy)).changes).toMatchObject([{ kind: 'add' }]);
+  });
+});
