@@ -40,6 +40,11 @@ test.each([
   ['3', '13', '1946', 'invalidMonth'],
   ['3', '0', '1946', 'invalidMonth'],
   ['3', 'Ju', '1946', 'invalidMonth'],
+  ['3', 'Fe', '1946', 'invalidMonth'],
+  ['3', '3x', '1946', 'invalidMonth'],
+  ['3', 'x3', '1946', 'invalidMonth'],
+  ['1.2', '3', '1946', 'invalidDay'],
+  ['4', '3', '07', 'ambiguousYear'],
   ['4', '3', '946', 'invalidYear'],
   ['4', '3', '19466', 'invalidYear'],
   ['4', '3', '26', 'ambiguousYear'],
@@ -62,3 +67,13 @@ test.each(['Pacific/Auckland', 'America/Los_Angeles'])(
     expect(toBirthDateFields('1946-03-04')).toEqual({ day: '4', month: '3', year: '1946' });
   },
 );
+
+test('a prefix of two month names is refused', () => {
+  const frenchNames = ['janvier', 'février', 'mars', 'avril', 'mai', 'juin', 'juillet'];
+  const fields = { day: '4', month: 'jui', year: '1946' };
+  expect(parseBirthDate(fields, '2027-01-07', frenchNames)).toEqual({ error: 'invalidMonth' });
+});
+
+test('the fields are blank without a stored date', () => {
+  expect(toBirthDateFields(undefined)).toEqual({ day: '', month: '', year: '' });
+});

@@ -6,6 +6,7 @@ test.each([
   '045',
   '0045',
   '45 days',
+  '45 day',
   '45 Days.',
   '45d',
   '45.',
@@ -28,7 +29,7 @@ describe.each([
   ['notNumeric', ['ten', 'days', '3 months', '4 5', '1e2', '0x10', '30-60']],
   ['notInteger', ['4.5', '4,5', '.5', '0.045', '.100']],
   ['tooSmall', ['0', '000', '-5']],
-  ['tooLarge', ['366', '1,000', '1.000', '99999999999999999999']],
+  ['tooLarge', ['366', '1,000', '1.000', '10,000', '99999999999999999999']],
 ])('error %s', (error, texts) => {
   test.each(texts)('is returned for %j', (text) => {
     expect(parseDayCount(text)).toEqual({ error });

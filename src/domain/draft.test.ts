@@ -1,8 +1,14 @@
 import { buildReading } from '../../test/support/buildReading';
 import {
   applyDraftKey,
+  clearDraftValue,
+  findDraftQuestion,
+  getDraftNoteText,
+  getDraftTakenAtMs,
   getDraftTimeFields,
   getDraftTiming,
+  getDraftValueText,
+  getPreviewValueMgdl,
   hasUnsavedEdits,
   resolveDraft,
 } from './draft';
@@ -71,4 +77,84 @@ test.each([
   [{ takenAtMs: 0 }, true],
 ])('new draft %j has unsaved edits: %s', (draft, isExpected) => {
   expect(hasUnsavedEdits(draft, createContext('12:00'))).toBe(isExpected);
+});
+
+test('an empty draft shows no value, time or note', () => {
+  expect([getDraftValueText({}, 'mgdl'), getDraftTakenAtMs({}), getDraftNoteText({})]).toEqual([
+    '',
+    undefined,
+    '',
+  ]);
+});
+
+test('clearing the value keeps the note', () => {
+  expect(clearDraftValue({ valueText: '98', noteText: 'Dizzy' })).toEqual({
+    valueText: '',
+    noteText: 'Dizzy',
+  });
+});
+
+describe('an edit', () => {
+  const TAKEN_AT_MS = Date.parse('2027-01-07T08:00:00Z');
+  const original = buildReading({ valueMgdl: 450, takenAt: '2027-01-07T08:00:00Z', note: 'Cake' });
+
+  test.each([
+    ['erase', '45'],
+    ['9', '9'],
+  ])('with first key %s turns 450 into "%s"', (key, expectedText) => {
+    expect(pressKeys({ original }, [key], '12:00').valueText).toBe(expectedText);
+  });
+
+  test.each([
+    [undefined, TAKEN_AT_MS],
+    [5000, 5000],
+  ])('with takenAtMs %s shows the time %d', (takenAtMs, expectedMs) => {
+    expect(getDraftTakenAtMs({ original, takenAtMs })).toBe(expectedMs);
+  });
+
+  test.each([
+    [undefined, 'Cake'],
+    ['', ''],
+  ])('with noteText %j shows the note "%s"', (noteText, expectedText) => {
+    expect(getDraftNoteText({ original, noteText })).toBe(expectedText);
+  });
+
+  test.each([
+    [undefined, 450],
+    ['25', undefined],
+    ['250', 250],
+  ])('with valueText %j previews %s', (valueText, expectedMgdl) => {
+    expect(getPreviewValueMgdl({ original, valueText }, 'mgdl')).toBe(expectedMgdl);
+  });
+
+  test.each([
+    ['450', undefined],
+    ['451', 'extreme'],
+  ])('of 450 to %s has the question %s', (valueText, expectedKind) => {
+    expect(findDraftQuestion({ original, valueText }, 'mgdl', false)?.kind).toBe(expectedKind);
+  });
+
+  test.each([
+    ['6.2', 112],
+    ['6.3', 113.4],
+  ])('of 112 mg/dL to %s mmol/L stores %d', (valueText, expectedMgdl) => {
+    const draft = { original: { ...original, valueMgdl: 112 }, valueText };
+    const { fields } = resolveDraft(draft, { ...createContext('12:00'), unit: 'mmol' });
+    expect(fields.valueMgdl).toBe(expectedMgdl);
+  });
+
+  test('that retypes the same time keeps the stored timestamp', () => {
+    expect(getDraftTimeFields({ original, takenAtMs: TAKEN_AT_MS }, 0)).toEqual({
+      takenAt: '2027-01-07T08:00:00Z',
+    });
+  });
+
+  test.each([
+    [{}, false],
+    [{ valueText: '450', noteText: 'Cake ' }, false],
+    [{ timing: 'Bedtime' }, true],
+    [{ valueText: '' }, true],
+  ])('with %j has unsaved edits: %s', (changes, isExpected) => {
+    expect(hasUnsavedEdits({ original, ...changes }, createContext('12:00'))).toBe(isExpected);
+  });
 });

@@ -1,5 +1,5 @@
 import { buildPeriod, listDailyFields } from '../../test/support/periodFixtures';
-import { filterPeriod, findMostFrequentTiming, hasTrend } from './period';
+import { filterPeriod, findMostFrequentTiming, hasTrend, splitByTimingGroup } from './period';
 
 test('7 days are today and the 6 days before it', () => {
   const included = ['2027-01-07T23:59:59Z', '2027-01-01T00:00:00Z'];
@@ -21,4 +21,9 @@ test('a trend needs 3 readings', () => {
 test('finds the timing with most readings', () => {
   const fields = ['Fasting', 'Bedtime', 'Bedtime'].map((timing) => ({ timing }));
   expect(findMostFrequentTiming(buildPeriod(fields))).toBe('Bedtime');
+});
+
+test('a timing group without readings gets no period', () => {
+  const period = buildPeriod([{ timing: 'AfterMeal' }, { timing: 'Bedtime' }]);
+  expect(splitByTimingGroup(period)).toEqual([period]);
 });

@@ -1,5 +1,5 @@
 import { buildReading } from '../../test/support/buildReading';
-import { applyFilter, EMPTY_FILTER } from './readingFilter';
+import { applyFilter, EMPTY_FILTER, isFilterActive } from './readingFilter';
 
 function countMatches(note, query) {
   return applyFilter([buildReading({ note })], { ...EMPTY_FILTER, query }).length;
@@ -26,6 +26,11 @@ test.each([
   ['Yearly checkup', 'check-up'],
   ['Pills at 8 a.m.', 'am'],
   ['Œufs', 'oeufs'],
+  ['Jabłko', 'jablko'],
+  ['Grožđe', 'grozde'],
+  ['Æble', 'aeble'],
+  ['GROẞE', 'grosse'],
+  ['10,000 steps', '10000'],
   ['İlaç', 'ılac'],
   ['¿Azúcar?', '¡azucar!'],
   ['Late dinner', 'late\u00a0din\u00adner\u200b'],
@@ -41,6 +46,7 @@ test.each([
 test.each([
   ['Late dinner', 'late lunch'],
   ['Late dinner', '.*'],
+  ['Wrong strip?', '??'],
   ['Late dinner', "'"],
   ['Took 25 mg', '2.5'],
   ['Took 2.5 mg', '25'],
@@ -72,4 +78,14 @@ test('timing, level and query must all match', () => {
   expect(applyFilter(timeline, { timing: 'Bedtime', level: 'Low', query: 'shaky' })).toEqual([
     match,
   ]);
+});
+
+test.each([
+  [{}, false],
+  [{ query: ' ' }, false],
+  [{ query: 'cake' }, true],
+  [{ timing: 'Bedtime' }, true],
+  [{ level: 'Low' }, true],
+])('a filter with %j is active: %s', (fields, isExpected) => {
+  expect(isFilterActive({ ...EMPTY_FILTER, ...fields })).toBe(isExpected);
 });

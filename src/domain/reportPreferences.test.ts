@@ -30,3 +30,11 @@ test('normalizeName collapses whitespace', () => {
 test('the name limit counts code points', () => {
   expect([80, 81].map((count) => isNameWithinLimit('𠮷'.repeat(count)))).toEqual([true, false]);
 });
+
+test.each([
+  { type: 'preset', dayCount: 90 },
+  { type: 'dayCount', text: '45' },
+  { type: 'sinceLastReport' },
+])('the stored range %j is kept', (range) => {
+  expect(v.parse(reportPreferencesSchema, { range }).range).toEqual(range);
+});

@@ -4,6 +4,13 @@ const CONTEXT = { today: '2027-01-07', lastReportDate: '2026-12-01' };
 
 describe('resolveRange', () => {
   test.each([
+    [{ type: 'preset', dayCount: 90 }, 90],
+    [{ type: 'dayCount', text: '45' }, 45],
+  ])('%j gives %d days', (range, dayCount) => {
+    expect(resolveRange(range, CONTEXT)).toEqual({ dayCount });
+  });
+
+  test.each([
     ['2027-01-07', { dayCount: 1 }],
     ['2026-10-31', { dayCount: 69 }],
     ['2026-01-08', { dayCount: 365 }],
@@ -42,6 +49,7 @@ describe('restoreRange', () => {
 
 test.each([
   [[], undefined],
+  [['2028-01-07'], undefined],
   [['2027-01-07'], '2027-01-07'],
   [['2027-01-07', '2026-10-01'], '2026-10-01'],
   [['2027-01-06', '2026-10-01'], '2027-01-06'],

@@ -1,4 +1,9 @@
-import { applyTimeDraftKey, resolveTimeDraft } from './timeDraft';
+import {
+  applyTimeDraftKey,
+  getDraftDigits,
+  listPossibleTimes,
+  resolveTimeDraft,
+} from './timeDraft';
 import { getDayStartMs } from './timeline';
 
 const NOW_MS = Date.parse('2027-01-07T12:00:00Z');
@@ -40,12 +45,18 @@ test('a time in 24-hour form cannot take the opposite meridiem', () => {
 
 test('a 12-hour time without a meridiem is refused', () => {
   const draft = { ...createDraft(YESTERDAY_MS), digits: '930' };
-  expect(resolveTimeDraft(draft, undefined, NOW_MS).error).toBe('missingMeridiem');
+  expect(resolveTimeDraft(draft, undefined, NOW_MS)).toEqual({
+    status: 'invalid',
+    error: 'missingMeridiem',
+  });
 });
 
 test('the limit for future times is five minutes', () => {
   expect(resolveDigits('1205', undefined, NOW_MS).takenAtMs).toBe(NOW_MS + 300_000);
-  expect(resolveDigits('1206', undefined, NOW_MS).error).toBe('futureTime');
+  expect(resolveDigits('1206', undefined, NOW_MS)).toEqual({
+    status: 'invalid',
+    error: 'futureTime',
+  });
 });
 
 test.each([
@@ -92,7 +103,31 @@ describe('in the hour that a clock change repeats', () => {
 
 test('a time skipped at midnight is refused', () => {
   setTimeZone('America/Santiago');
-  expect(resolveDigits('0030', undefined, Date.parse('2026-09-06T15:00Z')).error).toBe(
-    'skippedTime',
-  );
+  expect(resolveDigits('0030', undefined, Date.parse('2026-09-06T15:00Z'))).toEqual({
+    status: 'invalid',
+    error: 'skippedTime',
+  });
+});
+
+test('a draft with a day but no time has no digits', () => {
+  expect(getDraftDigits({ ...createDraft(YESTERDAY_MS), initialMs: undefined })).toBe('');
+});
+
+test.each([
+  ['73', 'decimal'],
+  ['12345', '6'],
+])('digits %s ignore the key %s', (digits, key) => {
+  expect(applyTimeDraftKey({ ...createDraft(YESTERDAY_MS), digits }, key).digits).toBe(digits);
+});
+
+test.each([
+  ['760', []],
+  ['015', [{ hour: 0, minute: 15 }]],
+])('on a 12-hour clock, digits %s can mean %j', (digits, expectedTimes) => {
+  expect(listPossibleTimes({ ...createDraft(YESTERDAY_MS), digits })).toEqual(expectedTimes);
+});
+
+test('another day changes an untouched time', () => {
+  const draft = { ...createDraft(YESTERDAY_MS), dayStartMs: Date.parse('2027-01-03T00:00Z') };
+  expect(resolveTimeDraft(draft, 'PM', NOW_MS).takenAtMs).toBe(Date.parse('2027-01-03T22:35Z'));
 });

@@ -4,6 +4,7 @@ import { toTimestamp } from './reading';
 import { getAverageMgdl } from './statistics';
 import {
   findLastReading,
+  getDayStartMs,
   getRecentDaysRange,
   groupByLocalDay,
   selectRange,
@@ -74,4 +75,20 @@ test.each([
     buildReading({ valueMgdl: 55, takenAt: '2027-01-07T11:00:00Z' }),
   ];
   expect(findLastReading(timeline, Date.parse(now)).valueMgdl).toBe(expectedMgdl);
+});
+
+test.each([
+  ['later creation', { id: 'a', createdAt: '2027-01-07T13:00:00Z' }],
+  ['greater id', { id: 'c' }],
+])('of two simultaneous readings, the one with the %s is first', (_name, fields) => {
+  const expected = [buildReading(fields), buildReading({ id: 'b' })];
+  expect(sortNewestFirst(expected)).toEqual(expected);
+  expect(sortNewestFirst([...expected].reverse())).toEqual(expected);
+});
+
+test('a step of one day onto a skipped last hour stays on that day', () => {
+  setTimeZone('America/Nuuk');
+  expect(getDayStartMs(Date.parse('2026-03-27T23:30-02:00'), 1)).toBe(
+    Date.parse('2026-03-28T00:00-02:00'),
+  );
 });

@@ -1,5 +1,11 @@
 import { buildReading } from '../../test/support/buildReading';
-import { compareVersions, mergeVersions, toPurgedRecord } from './versioning';
+import {
+  compareVersions,
+  getNextTimestamp,
+  isExpiredTombstone,
+  mergeVersions,
+  toPurgedRecord,
+} from './versioning';
 
 const LATER = '2027-01-08T09:00:00.000Z';
 /** What release 1.0 keeps of `reading`. */
@@ -35,4 +41,25 @@ test('an edit of the time does not inherit the offset', () => {
 test('a purge with the same timestamp inherits nothing', () => {
   const purgedRecord = toPurgedRecord(reading.id, reading.updatedAt);
   expect(mergeVersions(reading, purgedRecord)).toBe(purgedRecord);
+});
+
+test('an edit keeps its own offset', () => {
+  const edit = { ...reading, utcOffsetMinutes: 60, updatedAt: LATER };
+  expect(mergeVersions(reading, edit).utcOffsetMinutes).toBe(60);
+});
+
+test('two edits with the same timestamp have one winner, in either merge order', () => {
+  const edit = { ...reading, note: 'Yoga' };
+  expect([mergeVersions(reading, edit), mergeVersions(edit, reading)]).toEqual([edit, edit]);
+});
+
+test('the next timestamp supersedes a version from a faster clock', () => {
+  const nowMs = Date.parse('2027-01-08T08:00Z');
+  expect(getNextTimestamp({ ...reading, updatedAt: LATER }, nowMs)).toBe(
+    '2027-01-08T09:00:00.001Z',
+  );
+});
+
+test('a live reading never expires', () => {
+  expect(isExpiredTombstone(reading, Date.parse('2037-01-01T00:00Z'))).toBe(false);
 });

@@ -73,6 +73,12 @@ test('the grid marks a reading that has a note', () => {
   expect(pageTexts[1]).toContain('7:00 AM Wed, Jan 6 112 △ 7:00 AM ✎');
 });
 
+test('the grid explains its marks', () => {
+  expect(buildReport([{}]).pageTexts[1]).toContain(
+    '△ Pre-Diabetic · ▲ Diabetic · ▲▲ 300 or more · ✎ has a note',
+  );
+});
+
 test('the grid names a folded gap', () => {
   expect(buildReport([{}]).pageTexts[1]).toContain('No readings from Dec 9 to Jan 6 (29 days)');
 });

@@ -50,6 +50,16 @@ test.each([
   expect(getSummaryText(READINGS, { dayCount })).toMatch(pattern);
 });
 
+describe('a report of one day', () => {
+  test('names one date', () => {
+    expect(getSummaryText([{}], { dayCount: 1 })).toContain('report Jan 7, 2027 (1 day)');
+  });
+
+  test('has no weekly averages', () => {
+    expect(getSummaryText([{}], { dayCount: 1 })).not.toContain('Average by week');
+  });
+});
+
 test('the header has the name and the date of birth', () => {
   const text = getSummaryText([{}], { patientName: 'Ada Okafor', birthDate: '1946-03-04' });
   expect(text).toContain('Ada Okafor Date of birth: March 4, 1946');
@@ -113,6 +123,19 @@ describe('lows', () => {
     test('are followed by the number omitted', () => {
       const text = getSummaryText(readings, { dayCount: 90 });
       expect(text).toContain(`Lowest first. ${40 - listLowValues(text).length} more lows`);
+    });
+
+    test.each([undefined, 'Shaky'])('keep the short note %s', (note) => {
+      const text = getSummaryText(
+        readings.map((fields) => ({ ...fields, note })),
+        { dayCount: 90 },
+      );
+      expect(text).not.toContain('See the list of all readings');
+    });
+
+    test('have no footnote when only a note is omitted', () => {
+      const lows = [{ valueMgdl: 50, note: 'Shaky\n'.repeat(40) }];
+      expect(getSummaryText(lows)).not.toContain('Lowest first');
     });
 
     test('keep their row when only the note is too long', () => {
