@@ -1,4 +1,5 @@
 import { createStorageAdapters } from '../../test/support/memoryStorage';
+import { TARGETS } from '../../test/support/periodFixtures';
 import { SettingsRepository } from './settings';
 
 const KEY = 'tallydrop:settings';
@@ -107,4 +108,22 @@ test('settings of a newer version are never overwritten', async () => {
     code: 'newerVersion',
   });
   expect(adapters.storage.values.get(KEY)).toBe('{"version":2}');
+});
+
+test.each([
+  ['storage', 'replicaStorage'],
+  ['replicaStorage', 'storage'],
+])('settings in %s are not overwritten after a failed read', async (unreadName, otherName) => {
+  const adapters = createStorageAdapters();
+  await updateSettings(adapters, CHOICES);
+  adapters[otherName].values.set(KEY, '{"version":1,"syncEnabled":false}');
+  jest.spyOn(adapters[unreadName], 'getItem').mockRejectedValueOnce(new Error('I/O error'));
+  await loadSettings(adapters);
+  expect(JSON.parse(adapters[unreadName].values.get(KEY))).toMatchObject(CHOICES);
+});
+
+test('removed targets are stored as null', async () => {
+  const adapters = createStorageAdapters();
+  await updateSettings(adapters, { targets: TARGETS });
+  expect((await updateSettings(adapters, { targets: null })).targets).toBeNull();
 });

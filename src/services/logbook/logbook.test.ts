@@ -184,3 +184,16 @@ test('purged records that arrive in batches are written less than twice over', a
   expect(writtenLength).toBeLessThan(2 * storedLength);
   expect((await openLogbook(storage)).logbook.getAllRecords()).toHaveLength(15_000);
 });
+
+test('an offset that a reading gains reaches the timeline', async () => {
+  const { logbook, getState } = await openLogbook(createLegacyStorage());
+  await logbook.commitRecords(() => [{ ...recentReading, utcOffsetMinutes: 330 }]);
+  expect(getState().timeline[0].utcOffsetMinutes).toBe(330);
+});
+
+test('missing months are listed oldest first', async () => {
+  const storage = createLegacyStorage('corrupt');
+  storage.values.set(RECENT_KEY, '{"version":2}');
+  const { missingMonths } = (await openLogbook(storage)).getState();
+  expect(missingMonths.map(({ reason }) => reason)).toEqual(['corrupt', 'newerVersion']);
+});

@@ -5,7 +5,7 @@ import {
   serializeRecords,
 } from '../../../test/logbook/fixtures';
 import { buildReading } from '../../../test/support/buildReading';
-import { openLogbook } from '../../../test/support/createLogbook';
+import { createLogbook, openLogbook } from '../../../test/support/createLogbook';
 import { MAX_READING_COUNT, ReadingDeletedError } from './readingCommands';
 
 const PURGED_AT = '2027-01-20T10:00:00.000Z';
@@ -67,4 +67,24 @@ test.each([
   await commands.purgeExpiredTombstones();
   const purgedRecord = { id: tombstone.id, updatedAt, syncState: 'local', purged: true };
   expect(logbook.getRecord(tombstone.id)).toEqual(isPurged ? purgedRecord : tombstone);
+});
+
+test('deleting an unknown id changes nothing', async () => {
+  const { commands } = await openLogbook(createLegacyStorage());
+  expect(await commands.deleteReading('unknown')).toBeUndefined();
+});
+
+test('a command before the first load finds a recent reading', async () => {
+  const { commands } = createLogbook(createLegacyStorage());
+  expect(await commands.deleteReading(recentReading.id)).toEqual(recentReading);
+});
+
+test.each([
+  ['a restore', (commands) => commands.restoreReading(oldReadings[1])],
+  ['a purge', (commands) => commands.purgeRecords([oldReadings[1].id])],
+])('%s supersedes a tombstone from a faster clock', async (_name, runCommand) => {
+  const tombstone = { ...oldReadings[1], deleted: true, updatedAt: '2028-01-01T00:00:00.000Z' };
+  const { logbook, commands } = await openLogbook(createLegacyStorage(serializeRecords(tombstone)));
+  await runCommand(commands);
+  expect(logbook.getRecord(tombstone.id).updatedAt).toBe('2028-01-01T00:00:00.001Z');
 });

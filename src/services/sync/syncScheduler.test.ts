@@ -3,13 +3,14 @@ import { buildReading } from '../../../test/support/buildReading';
 import { createDevice } from '../../../test/sync/testDevice';
 import { CloudError } from './syncStore';
 
+let directory;
 let phone;
 let stopEngine;
 let getAccountStatus;
 
 beforeEach(() => {
   jest.useFakeTimers();
-  const directory = new MemoryDirectory();
+  directory = new MemoryDirectory();
   getAccountStatus = jest.spyOn(directory, 'getAccountStatus');
   phone = createDevice(directory);
   stopEngine = phone.syncEngine.start();
@@ -92,4 +93,21 @@ describe('after the launch sync', () => {
     phone.foreground.emit();
     expect(await countRunsDuring(600_000)).toBe(0);
   });
+});
+
+test.each([
+  ['a corrupt cloud file', () => directory.createFile('{')],
+  ['an unreadable month', () => phone.storage.values.set('tallydrop:readings:2020-05', null)],
+])('retries five seconds after a run with %s', async (_name, applyFault) => {
+  await applyFault();
+  await jest.advanceTimersByTimeAsync(1100);
+  expect(await countRunsDuring(5000)).toBe(1);
+});
+
+test('a successful run resets the retry delay', async () => {
+  getAccountStatus.mockRejectedValueOnce(new Error('Network is unavailable'));
+  await jest.advanceTimersByTimeAsync(10_000);
+  getAccountStatus.mockRejectedValueOnce(new Error('Network is unavailable'));
+  await phone.syncEngine.syncNow();
+  expect(await countRunsDuring(5000)).toBe(1);
 });

@@ -98,3 +98,18 @@ test('resends on foreground after the link failed', async () => {
   await phone.enterForeground();
   expect(phone.getContext().lastReading.value).toBe(112);
 });
+
+test('does not report a logbook that is not loaded yet as empty', async () => {
+  await saveReading({ valueMgdl: 112 });
+  await createWatchFixture({ storage: phone.storage, watch: phone.watch }).inbox.drainMessages();
+  expect(phone.getContext().lastReading.value).toBe(112);
+});
+
+test('sends a new reading although an old month is unreadable', async () => {
+  await saveReading({ valueMgdl: 112, takenAt: '2020-03-01T08:00:00.000Z' });
+  breakMonth(phone.storage, '2020-03');
+  phone = createWatchFixture({ storage: phone.storage, watch: phone.watch });
+  await phone.launchApp();
+  await saveReading({ valueMgdl: 98 });
+  expect(phone.getContext().lastReading.value).toBe(98);
+});

@@ -63,6 +63,12 @@ describe('delivery', () => {
     expect(phone.getTimeline()).toEqual([]);
   });
 
+  test('leaves arrivals in the link while it is suspended', async () => {
+    phone.inbox.suspendDraining();
+    await logAndDrain();
+    expect(await phone.watch.listMessages()).toHaveLength(1);
+  });
+
   test('writes nothing without a watch link', async () => {
     phone = createWatchFixture({ watch: null });
     await phone.launchApp();
@@ -93,6 +99,11 @@ describe('failures', () => {
     jest.spyOn(phone.storage, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
     await logAndDrain();
     expect(phone.getOutbox()).toEqual([WATCH_ENTRY]);
+  });
+
+  test('refuses no message when the link cannot be listed', async () => {
+    jest.spyOn(phone.watch, 'listMessages').mockRejectedValueOnce(new Error('Link failure'));
+    expect(await phone.inbox.importMessages()).toEqual([]);
   });
 
   test('retries a failed write on foreground', async () => {

@@ -31,8 +31,8 @@ test.each([
   expect(parseFields({ value, unit: 'mmol' }).valueMgdl).toBe(expectedMgdl);
 });
 
-test('clamps the time of a fast watch clock to the arrival time', () => {
-  expect(parseFields({ takenAt: '2027-01-08T01:00:00.000Z' }).takenAt).toBe(RECEIVED_AT);
+test('clamps the time of a watch clock that is up to a day fast to the arrival time', () => {
+  expect(parseFields({ takenAt: '2027-01-08T22:00:00.000Z' }).takenAt).toBe(RECEIVED_AT);
 });
 
 test('keeps the time of the watch when the phone clock is a year behind', () => {
