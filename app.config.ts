@@ -5,7 +5,7 @@ import languages from './src/locales/languages.json';
 
 const APPLICATION_ID = 'com.tallydrop.app';
 /** Both stores require a higher number for every upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const CLOUD_CONTAINER_ID = `iCloud.${APPLICATION_ID}`;
 const CRIMSON = '#9E1219';
 const ADAPTIVE_ICON_PATH = './src/assets/adaptive-icon.png';

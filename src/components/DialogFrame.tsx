@@ -1,8 +1,11 @@
+import { sum } from 'd3-array';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../context/appearance';
-import { BORDER_WIDTH, RADIUS, SPACE } from '../presentation/tokens';
+import { scaleTextSize } from '../presentation/metrics';
+import { estimateTextHeight } from '../presentation/textFit';
+import { BORDER_WIDTH, RADIUS, SPACE, TEXT_VARIANTS } from '../presentation/tokens';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText, Heading } from './AppText';
 import { AvailableWidthContext } from './AvailableWidth';
@@ -31,7 +34,8 @@ interface DialogFrameProps extends DialogContentProps {
 /** A tap outside does not close it, because stray taps are common. */
 export function DialogFrame(props: DialogFrameProps): ReactElement {
   const { title, message } = props;
-  const { palette, gutter, textScale, readableWidth, controlHeight } = useAppearance();
+  const { palette, gutter, textScale, readableWidth, controlHeight, windowHeight } =
+    useAppearance();
   const insets = useSafeAreaInsets();
   useAnnouncement(`${title} ${message}`);
   const width = Math.min(readableWidth, MAX_WIDTH * textScale);
@@ -40,6 +44,18 @@ export function DialogFrame(props: DialogFrameProps): ReactElement {
     paddingBottom: insets.bottom + gutter,
     backgroundColor: palette.scrim,
   };
+  const textWidth = width - 2 * (gutter + BORDER_WIDTH);
+  const buttonHeight = controlHeight + SPACE.xs;
+  const reservedHeight = sum([
+    scrimStyle.paddingTop + scrimStyle.paddingBottom,
+    2 * (gutter + BORDER_WIDTH) + 3 * SPACE.sm,
+    estimateTextHeight(title, scaleTextSize(TEXT_VARIANTS.title.size, textScale), textWidth),
+    props.buttons.length * (buttonHeight + SPACE.sm),
+  ]);
+  // A lone message shrinks to stay in view. Longer content scrolls at full size.
+  const messageBox = props.children
+    ? undefined
+    : { width: textWidth, height: windowHeight - reservedHeight };
   return (
     <ModalLayer title={title} onClose={props.onClose}>
       <View style={[styles.scrim, scrimStyle]}>
@@ -53,7 +69,7 @@ export function DialogFrame(props: DialogFrameProps): ReactElement {
               contentContainerStyle={styles.text}
             >
               <Heading variant="title">{title}</Heading>
-              <AppText>{message}</AppText>
+              <AppText fitBox={messageBox}>{message}</AppText>
               {props.children}
             </ScrollView>
             {props.buttons.map((button, index) => (
@@ -61,8 +77,8 @@ export function DialogFrame(props: DialogFrameProps): ReactElement {
                 // Counted from the end, so that focus stays on Cancel when a button is added above it.
                 key={props.buttons.length - index}
                 {...button}
-                fitWidth={width - 2 * (gutter + BORDER_WIDTH)}
-                style={{ height: controlHeight + SPACE.xs }}
+                fitWidth={textWidth}
+                style={{ height: buttonHeight }}
               />
             ))}
           </Panel>

@@ -73,13 +73,13 @@ if (Platform.OS === 'ios') {
   test.each([
     ['Log reading', false],
     ['Last reading', false],
-    ['History', true],
-  ])('the screen behind "%s" has gestureEnabled %s', async (buttonName, isEnabled) => {
+    ['History', undefined],
+  ])('the screen behind "%s" has gestureEnabled %s', async (buttonName, expectedValue) => {
     await launchApp();
     await pressButtons(buttonName);
     const topScreen = screen
       .UNSAFE_getAllByType('RNSScreen')
       .findLast(({ props }) => !props['aria-hidden']);
-    expect(topScreen.props.gestureEnabled).toBe(isEnabled);
+    expect(topScreen.props.gestureEnabled).toBe(expectedValue);
   });
 }

@@ -108,6 +108,21 @@ const TOURS = {
       'History',
     ],
   ],
+  Report: [
+    [
+      'Report',
+      '90 days',
+      'Add name and date of birth',
+      'Cancel',
+      'Add name and date of birth',
+      'Save',
+      'Custom',
+      'Since a date',
+      'Cancel',
+      'Back',
+      'History',
+    ],
+  ],
   targets: [
     ['Settings', "My doctor's targets", 'Enter targets', '1'],
     '80',
@@ -179,5 +194,15 @@ test('repeated taps change nothing in an import', async ({ app, page }) => {
   await chooseFile(app, 'Date,Time,Glucose (mg/dL)\n2027-01-05,07:00,101\n2027-01-04,07:00,999');
   await expect(app.getButton('Add 1 reading')).toBeVisible();
   await page.clock.pauseAt('2027-01-07T12:50:00Z');
-  await tapWithRepeats(app, [/left out/, 'Back', 'Add 1 reading', 'Undo', 'Done', 'Log reading']);
+  await tapWithRepeats(app, [
+    /left out/,
+    'Back',
+    'Add 1 reading',
+    'Undo',
+    'Cancel',
+    'Undo',
+    'Undo',
+    'Done',
+    'Log reading',
+  ]);
 });

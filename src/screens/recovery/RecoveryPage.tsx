@@ -30,7 +30,7 @@ export function NotFoundPage(): ReactElement {
     <RecoveryPage
       icon={Compass}
       title={t`We could not find that page`}
-      hint={t`Your readings are safe.`}
+      hint={t`Your readings are not lost.`}
     />
   );
 }
@@ -44,7 +44,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElemen
     <RecoveryPage
       icon={TriangleAlert}
       title={t`Something went wrong`}
-      hint={t`Your saved readings are safe.`}
+      hint={t`Your saved readings are not lost.`}
       onGoHome={() => {
         returnHome();
         // Home itself may be the screen that crashed.

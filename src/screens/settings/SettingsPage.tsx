@@ -21,6 +21,11 @@ export function SettingsPage(): ReactElement {
     <ScreenFrame title={t`Settings`} leadingAction={<BackButton />}>
       <UnitsPanel />
       <DisplayOptionsPanel />
+      <TitledPanel title={t`Your data`} icon={Database}>
+        <SaveCopyButton />
+        <ImportButton />
+        <DeleteAllButton />
+      </TitledPanel>
       <TitledPanel title={t`This app`} icon={Droplet}>
         <LinkRow icon={Info} label={t`About`} onPress={() => router.navigate('/about')} />
         <LinkRow
@@ -28,11 +33,6 @@ export function SettingsPage(): ReactElement {
           label={t`Privacy`}
           onPress={() => router.navigate('/privacy')}
         />
-      </TitledPanel>
-      <TitledPanel title={t`Your data`} icon={Database}>
-        <SaveCopyButton />
-        <ImportButton />
-        <DeleteAllButton />
       </TitledPanel>
       {/* Last, because its status text changes height by itself. */}
       <SyncPanel />
