@@ -27,8 +27,8 @@ describe('the timing guess', () => {
     expect(getDraftTiming(draft, createContext('10:01'))).toBe('Fasting');
   });
 
-  test('does not change between two digits', () => {
-    const draft = pressKeys(pressKeys({}, ['9'], '20:59'), ['8'], '21:00');
+  test('does not change between two digits five minutes apart', () => {
+    const draft = pressKeys(pressKeys({}, ['9'], '20:55'), ['8'], '21:00');
     expect(getDraftTiming(draft, createContext('21:00'))).toBe('AfterMeal');
   });
 

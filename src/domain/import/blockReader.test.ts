@@ -90,6 +90,26 @@ test.each([
     'Date;Glucose;After meal\n2025-03-14 07:00;101;no',
     ['03-14 07:00 101 Fasting'],
   ],
+  [
+    'a 24-hour time and AM',
+    'Date;Time;AM/PM;Glucose\n2025-03-14;12h30;AM;101',
+    ['03-14 12:30 101 BeforeMeal'],
+  ],
+  [
+    'one value under a pair of timings',
+    'Date;Dinner (before/after);Timing\n2025-03-14;151;After meal',
+    ['03-14 20:00 151 AfterMeal'],
+  ],
+  [
+    'a note beyond a blank column',
+    'Date;Fasting;;Note\n2025-03-14;101;;Flu',
+    ['03-14 07:00 101 Fasting Flu'],
+  ],
+  [
+    'a repeated row of a grid',
+    'Date;7:00 AM;6:00 PM\n2025-03-14;101;130\n2025-03-14;101;130',
+    ['03-14 18:00 130 BeforeMeal', '03-14 07:00 101 Fasting'],
+  ],
 ])('reads rows with %s', async (_name, text, readings) => {
   expect(listReadings(await planOnEmptyDevice(text))).toEqual(
     readings.map((line) => `2025-${line}`),
@@ -111,6 +131,7 @@ test.each([
   ['Date;Bedtime\n2027-01-09;101', 'futureTime'],
   ['Date;Bedtime\n2027-01-08 22:00;101', 'futureTime'],
   ['Date,Glucose\n2025-03-14,12,15\n2025-03-15,101,12', 'splitValue'],
+  ['Date;Glucose;Note\n;101;Average\n2025-03-14;102;', 'summary'],
 ])('leaves out the first row of %j as %s', async (text, reason) => {
   expect(listExclusions(await planOnEmptyDevice(text))).toEqual([`2 ${reason}`]);
 });
@@ -123,6 +144,7 @@ test.each([
   'Date;Value;Type\n2025-03-14;101;Before insulin\n2025-03-15;102;After insulin',
   'Date;mg/dL;Type\n2025-03-14;60;ZQ\n2025-03-15;101;BG',
   'Date;Time;Glucose;Note\n2025-03-14;07:00;101;\n;09:00;102;walked 20min',
+  'Date;Glucose;Label\n2025-03-14;101;Max before lunch\n2025-03-15;102;Max after lunch',
 ])('leaves out no row of %j', async (text) => {
   expect(listExclusions(await planOnEmptyDevice(text))).toEqual([]);
 });

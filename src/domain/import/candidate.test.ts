@@ -41,3 +41,10 @@ describe('in a file with two guessed timings', () => {
     expect(timings).toEqual(['AfterMeal', 'BeforeMeal', 'Fasting']);
   });
 });
+
+test('a note of 281 letters keeps its first 280', async () => {
+  const { changes } = await planOnEmptyDevice(
+    `Date;Fasting;Note\n2025-03-14;101;${'z'.repeat(281)}`,
+  );
+  expect(changes[0].reading.note).toHaveLength(280);
+});

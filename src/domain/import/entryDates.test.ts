@@ -37,7 +37,15 @@ describe('the order of day and month', () => {
   });
 });
 
+test('dates do not start with the year when one of them would not exist', async () => {
+  expect(await importDates(['25-04-24', '25-04-31'])).toEqual(['2024-04-25']);
+});
+
 describe('missing years', () => {
+  test('put a date earlier this month in this year', async () => {
+    expect(await importDates(['5 Jan'], { year: 0 })).toEqual(['2027-01-05']);
+  });
+
   test.each([
     [
       ['1 Feb', '1 Aug'],

@@ -1,6 +1,8 @@
+import { MemoryDirectory } from '../../../dev/cloud/memoryDirectory';
 import { buildCopy, createImportDevice } from '../../../test/import/importDevice';
 import { buildReading } from '../../../test/support/buildReading';
-import { createLegacyStorage } from '../../../test/logbook/fixtures';
+import { createLegacyStorage, serializeRecords } from '../../../test/logbook/fixtures';
+import { toPurgedRecord } from '../../domain/versioning';
 
 const METER_FILE = 'Date;Fasting\n2020-05-09;143\n2020-05-08;97';
 
@@ -49,4 +51,21 @@ describe('Undo', () => {
     await phone.undoImport(await phone.importFile(copy));
     expect((await phone.planFile(copy)).changes).toMatchObject([{ kind: 'add' }]);
   });
+});
+
+test('Undo removes a saved reading that was already purged in the cloud', async () => {
+  const cloud = new MemoryDirectory();
+  const reading = buildReading();
+  const copy = await buildCopy([reading]);
+  await cloud.createFile(serializeRecords(reading, toPurgedRecord(reading.id, reading.updatedAt)));
+  const phone = createImportDevice(cloud);
+  await phone.undoImport(await phone.importFile(copy));
+  expect(phone.getValues()).toEqual([]);
+});
+
+test('a failed write stops the later batches', async () => {
+  const phone = createImportDevice();
+  const changes = Array.from({ length: 1001 }, () => ({ kind: 'add', reading: buildReading() }));
+  jest.spyOn(phone.logbook, 'commitRecords').mockRejectedValueOnce(new Error('ENOSPC'));
+  expect((await phone.commitPlan({ changes })).storedCount).toBe(0);
 });

@@ -62,3 +62,10 @@ test('a stray quotation mark in the last row loses no reading', async () => {
   const plan = await planOnEmptyDevice('Date,Fasting,Note\n2025-03-14,101,"big lunch');
   expect(listReadings(plan)).toEqual(['2025-03-14 07:00 101 Fasting big lunch']);
 });
+
+test('an unusable strip value among sensor values is listed', async () => {
+  const plan = await planOnEmptyDevice(
+    'Date;Sensor glucose;Strip glucose\n2025-03-14;101;\n2025-03-15;;HI',
+  );
+  expect(listExclusions(plan)).toEqual(['3 outOfRange', '2 sensorValue']);
+});

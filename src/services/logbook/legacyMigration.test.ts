@@ -1,5 +1,6 @@
 import {
   createLegacyStorage,
+  OLD_KEY,
   OLD_MONTH,
   oldReadings,
   rejectCall,
@@ -29,4 +30,14 @@ test('the marker of a lost month stays until its loss is stored', async () => {
   const storage = createMemoryStorage(new Map([['tallydrop:exists:2020-05', '{"version":1}']]));
   await openLogbook({ ...storage, setItem: rejectCall });
   expect((await openLogbook(storage)).getState().missingMonths).toMatchObject([OLD_MONTH]);
+});
+
+test('text that this release quarantined keeps its count of missing readings', async () => {
+  const storage = createLegacyStorage(serializeRecords(oldReadings[0], { id: 'invalid' }));
+  await openLogbook(storage);
+  await openLogbook(storage);
+  expect(JSON.parse(storage.values.get(OLD_KEY)).loss).toMatchObject({
+    missingCount: 1,
+    isNoticePending: true,
+  });
 });

@@ -1,4 +1,5 @@
 import {
+  allReadings,
   buildBackDatedReading,
   createLegacyStorage,
   createReplicatedStorage,
@@ -86,6 +87,34 @@ test('a month is not overwritten when both its listing and its read fail', async
   await expect(commands.addReading(buildBackDatedReading())).rejects.toMatchObject({
     code: 'unreadable',
   });
+});
+
+test('a removal keeps the other readings of its month', async () => {
+  const storage = createLegacyStorage();
+  await (await openLogbook(storage)).logbook.removeRecords([oldReadings[2].id]);
+  expect(await loadTimeline(storage)).toEqual(allReadings.slice(0, 3));
+});
+
+test('discarding an entry of a later release fails when its month cannot be written', async () => {
+  const storage = createLegacyStorage(serializeRecords({ ...oldReadings[0], timing: 'Snack' }));
+  const { logbook } = await openLogbook({ ...storage, setItem: rejectCall });
+  await expect(logbook.discardUnreadableData()).rejects.toThrow('I/O error');
+});
+
+test('a discarded unreadable month stores a new reading in the primary copy', async () => {
+  const storage = createLegacyStorage(null);
+  const { logbook, commands } = await openLogbook(storage);
+  await logbook.discardUnreadableData();
+  await commands.addReading(oldReadings[2]);
+  expect(storage.values.get(OLD_KEY)).toContain('Cake');
+});
+
+test('a purged entry of a later release leaves a replica that refuses writes', async () => {
+  const storage = createLegacyStorage(serializeRecords({ ...oldReadings[0], timing: 'Snack' }));
+  const { commands } = await openLogbook(storage);
+  jest.spyOn(getReplicaStorage(storage), 'setItem').mockImplementation(rejectCall);
+  await commands.purgeRecords([oldReadings[0].id]);
+  expect(joinStoredValues(storage)).not.toContain('Pasta');
 });
 
 test('records are not removed while the replica of their month is unreadable', async () => {

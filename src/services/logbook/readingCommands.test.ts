@@ -58,6 +58,13 @@ test('a repeated purge keeps its first timestamp', async () => {
   expect(logbook.getRecord(recentReading.id).updatedAt).toBe(PURGED_AT);
 });
 
+test('a later purge renews the timestamp', async () => {
+  const { logbook, commands } = await openLogbook(createLegacyStorage());
+  await commands.purgeRecords([recentReading.id], Date.parse(PURGED_AT));
+  await commands.purgeRecords([recentReading.id]);
+  expect(logbook.getRecord(recentReading.id).updatedAt).toBe('2027-01-20T12:00:00.000Z');
+});
+
 test.each([
   ['2026-12-21T12:00:00.001Z', false],
   ['2026-12-21T12:00:00.000Z', true],

@@ -68,3 +68,9 @@ test('reports a loss that an earlier launch found in the recent month', async ()
     isCorruptionNoticePending: true,
   });
 });
+
+test('does not undo a complete load', async () => {
+  const { logbook, getState } = await openLogbook(createLegacyStorage());
+  await logbook.loadRecentRecords();
+  expect(getState().loadPhase).toBe('complete');
+});

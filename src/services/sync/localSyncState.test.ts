@@ -86,6 +86,30 @@ test('a synced reading gains the offset that only its cloud copy has', async () 
   expect(phone.logbook.getRecord(reading.id).utcOffsetMinutes).toBe(330);
 });
 
+test('a removed reading is no longer counted as pending', async () => {
+  await phone.commands.editReading(reading, { note: 'edited' });
+  await phone.syncEngine.localState.removeRecords([reading.id]);
+  expect(phone.getSyncState().pendingCount).toBe(0);
+});
+
+test('a cursor of release 1.0 without files does not make an empty cloud look erased', async () => {
+  phone = createDevice(new MemoryDirectory());
+  await phone.storage.setItem('tallydrop:sync:cursor', '{"version":1,"files":[]}');
+  await syncInOrder(phone);
+  expect(phone.getSyncState().status).toBe('upToDate');
+});
+
+test('an upload of which only a part is read back is completed by the next run', async () => {
+  jest
+    .spyOn(directory, 'createFile')
+    .mockImplementationOnce((content) =>
+      directory.createFile(serializeRecords(JSON.parse(content).records[0])),
+    );
+  await phone.commitAndSync([buildReading(), buildReading()]);
+  await syncInOrder(phone);
+  expect(await downloadReadings(directory)).toHaveLength(6);
+});
+
 describe('a purge', () => {
   beforeEach(() => phone.commands.purgeRecords([reading.id]));
 

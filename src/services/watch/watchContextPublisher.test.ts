@@ -113,3 +113,12 @@ test('sends a new reading although an old month is unreadable', async () => {
   await saveReading({ valueMgdl: 98 });
   expect(phone.getContext().lastReading.value).toBe(98);
 });
+
+test('sends the first context once an empty logbook has loaded', async () => {
+  phone = createWatchFixture();
+  phone.inbox.start();
+  await flushPromises();
+  await phone.logbook.loadRecords();
+  await flushPromises();
+  expect(phone.getContext()).toMatchObject({ lastReading: null, initialValue: 100 });
+});

@@ -2,6 +2,7 @@ import { parseOffsetMinutes, parseTime } from './timeText';
 
 test.each([
   ['7', 7, 0, 0],
+  ['ore 8', 8, 0, 0],
   ['10.45', 10, 45, 0],
   ['7.45.59', 7, 45, 59],
   ['0.999999', 23, 59, 59],
@@ -22,6 +23,7 @@ test.each([
   ['12:30', true],
   ['07:30', false],
   ['13:30', false],
+  ['7h30', false],
   ['7:30 am', false],
   ['7:30 utc', false],
   ['0.3125', false],

@@ -6,6 +6,7 @@ test.each([
   ['before a big lunch', 'BeforeMeal'],
   ['before a big dinner', 'BeforeMeal'],
   ['before the meal, fasting', 'Fasting'],
+  ['did not fast', undefined],
   ['2 hours', 'AfterMeal'],
   ['2 hours before lunch', 'BeforeMeal'],
   ['BGAfterLunch', 'AfterMeal'],
@@ -35,4 +36,8 @@ test.each([
   ['no lunch', undefined],
 ])('the mark %s is %s', (text, expectedMark) => {
   expect(parseMark(text)).toBe(expectedMark);
+});
+
+test('a note can name a dose beside its timing', () => {
+  expect(parseTimingInNote('before lunch and insulin').timing).toBe('BeforeMeal');
 });

@@ -20,6 +20,14 @@ test.each([
     'Date;Fasting;;Lab date;Fasting\n2025-03-14;101;;2025-01-20;130',
     [101],
   ],
+  ['a legend without a heading', 'Date;Fasting;;;Bedtime\n2025-03-14;101;;20;130', [101]],
+  ['labels and values beyond a blank column', 'Date;;Mood;Fasting\n2025-03-14;;Calm;101', [101]],
+  [
+    'an empty column with a heading',
+    'Date;Fasting;Lunch;Mood;Bedtime\n2025-03-14;101;;Calm;130',
+    [130, 101],
+  ],
+  ['grams of sugar', 'Date;Glucose;Sugar (g)\n2025-03-14;101;25', [101]],
 ])('a sheet with %s needs no question', async (_name, text, values) => {
   expect(listValues(await planOnEmptyDevice(text))).toEqual(values);
 });
@@ -30,6 +38,20 @@ test.each([
 ])('each meal column of %j gets its own question', async (text) => {
   const { questions } = await planOnEmptyDevice(text, { extraColumn: 1 });
   expect(questions.map(({ column }) => column.heading)).toEqual(['Breakfast', 'Dinner']);
+});
+
+test.each([
+  ['two names for blood sugar', 'Date;Glucose;Lab sugar\n2025-03-14;101;130', 1],
+  ['numbers that match in one row only', 'Date;Left;Right\n2025-03-14;108;6\n2025-03-15;108;9', 1],
+  ['two tables', 'Date;Left;Right\n2025-03-14;101;130\nDate;Foo;Bar\n2025-03-15;102;131', 2],
+])('a sheet with %s asks for the value column', async (_name, text, questionCount) => {
+  expect((await planOnEmptyDevice(text, { valueColumn: 0 })).questions).toHaveLength(questionCount);
+});
+
+test('an empty glucose column does not yield to an unknown heading', async () => {
+  await expect(planOnEmptyDevice('Date;Glucose;Left\n2025-03-14;;101')).rejects.toMatchObject({
+    code: 'noValues',
+  });
 });
 
 test('the answer "all" reads every unknown column', async () => {

@@ -1,0 +1,17 @@
+import { buildReading } from '../../../test/support/buildReading';
+import { toPurgedRecord } from '../../domain/versioning';
+import { overridePurge } from './merge';
+
+const IMPORTED_AT = '2027-01-08T12:00:00.000Z';
+
+test.each([
+  [IMPORTED_AT, '2027-01-08T12:00:00.001Z'],
+  ['2027-01-01T12:00:00.000Z', undefined],
+])(
+  'a purge from %s gives an imported reading of January 7 the new timestamp %s',
+  (purgedAt, updatedAt) => {
+    const reading = buildReading();
+    const purge = toPurgedRecord(reading.id, purgedAt);
+    expect(overridePurge(purge, reading, Date.parse(IMPORTED_AT))?.updatedAt).toBe(updatedAt);
+  },
+);
