@@ -69,3 +69,13 @@ test('a failed write stops the later batches', async () => {
   jest.spyOn(phone.logbook, 'commitRecords').mockRejectedValueOnce(new Error('ENOSPC'));
   expect((await phone.commitPlan({ changes })).storedCount).toBe(0);
 });
+
+test('Undo of an import that was never uploaded supersedes the imported version', async () => {
+  const phone = createImportDevice();
+  const outcome = await phone.importFile(METER_FILE);
+  await phone.undoImport(outcome);
+  expect(phone.logbook.getRecord(outcome.storedChanges[0].reading.id)).toMatchObject({
+    purged: true,
+    updatedAt: '2027-01-08T12:00:00.000Z',
+  });
+});

@@ -69,3 +69,8 @@ test('an unusable strip value among sensor values is listed', async () => {
   );
   expect(listExclusions(plan)).toEqual(['3 outOfRange', '2 sensorValue']);
 });
+
+test('text with a byte-order mark is not checked for a wrong encoding', async () => {
+  const plan = await planOnEmptyDevice('\ufeffDate;Fasting;Note\n2025-03-14;101;jäääär');
+  expect(listReadings(plan)).toEqual(['2025-03-14 07:00 101 Fasting jäääär']);
+});

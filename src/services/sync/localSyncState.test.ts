@@ -113,6 +113,12 @@ test('an upload of which only a part is read back is completed by the next run',
 describe('a purge', () => {
   beforeEach(() => phone.commands.purgeRecords([reading.id]));
 
+  test('that is held is not counted as pending', async () => {
+    await phone.syncEngine.localState.metadata.updateTasks({ arePurgesHeld: true });
+    await syncInOrder(phone);
+    expect(phone.getSyncState()).toMatchObject({ pendingCount: 0, heldPurgeCount: 1 });
+  });
+
   test('that is not held is not discarded', async () => {
     await phone.syncEngine.discardHeldPurges();
     expect(phone.logbook.getRecord(reading.id)).toMatchObject({ purged: true });

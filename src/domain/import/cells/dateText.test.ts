@@ -30,6 +30,7 @@ test.each([
   '21700000000000',
   '17000000000001',
   'March 2025',
+  '14 jui 2025',
   '14 March 2025 3',
   'ordered 14 March',
 ])('%s is not a date', (text) => {
