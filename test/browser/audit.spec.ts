@@ -22,6 +22,8 @@ const TOURS = {
     await audit('Home');
     await audit('Log', 'Log reading');
     await audit('nothing typed', 'Save');
+    // An error that is too long for the display opens a dialog.
+    if (await app.getDialog().isVisible()) await app.tap('OK');
     await audit('longest input', ...'188888');
     await audit('blocked value', 'Save');
     await audit('value question', 'Type it again', '3', '1', 'Save');

@@ -61,6 +61,7 @@ export function TimeKeypadScreen(props: TimeKeypadScreenProps): ReactElement {
     width: arrangement === 'twoColumns' ? fieldWidth : DAY_LABEL_WIDTH,
   };
   const digits = getDraftDigits(draft);
+  const timeText = digits && splitTimeDigits(digits).join(':');
   const initialMeridiem =
     draft.digits === undefined &&
     draft.initialMs !== undefined &&
@@ -78,12 +79,13 @@ export function TimeKeypadScreen(props: TimeKeypadScreenProps): ReactElement {
           <DisplayPanel
             testID="draft-time"
             layout={displayLayout}
-            text={digits && splitTimeDigits(digits).join(':')}
+            text={timeText}
             suffix={initialMeridiem ? t(MERIDIEM_LABELS[initialMeridiem]) : ''}
             placeholder={t`Type the time`}
             error={error && { message: errorMessages[error], onClose: props.onCloseError }}
             accessory={
-              isDayInDisplay && (
+              isDayInDisplay &&
+              timeText.length <= WIDEST_TIME.length && (
                 <View style={{ maxWidth: dayLabelBox.width }}>
                   <AppText variant="label" color={palette.heading} fitBox={dayLabelBox}>
                     {formatter.formatDay(draft.dayStartMs)}

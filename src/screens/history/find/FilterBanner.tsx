@@ -24,7 +24,8 @@ function SplitRow({ children }: PropsWithChildren): ReactElement {
 /** Always pinned, so that a search is never mistaken for lost readings. */
 export function FilterBanner(props: FilterResult & { onClear: () => void }): ReactElement {
   const { t } = useLingui();
-  const { isStacked, isLandscapePhone } = useAppearance();
+  const { isNarrow, isStacked, isLandscapePhone } = useAppearance();
+  const areDetailsBelow = isLandscapePhone ? isStacked : isNarrow;
   const { title, pinnedDetails, scrollingDetails } = useFilterSummary(props);
   useAnnouncement([title, ...pinnedDetails, ...scrollingDetails].join('. '));
   const details = pinnedDetails.length > 0 && (
@@ -35,14 +36,14 @@ export function FilterBanner(props: FilterResult & { onClear: () => void }): Rea
       <SplitRow>
         <View style={[styles.text, layout.fill, isLandscapePhone && styles.oneLine]}>
           <BannerText variant="label">{title}</BannerText>
-          {!isStacked && details}
+          {!areDetailsBelow && details}
         </View>
         <BannerButton
           label={t({ message: 'Clear', comment: 'Ends the search' })}
           onPress={props.onClear}
         />
       </SplitRow>
-      {isStacked && <View style={styles.text}>{details}</View>}
+      {areDetailsBelow && <View style={styles.text}>{details}</View>}
     </Banner>
   );
 }
