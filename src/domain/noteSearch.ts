@@ -15,6 +15,8 @@ const THOUSANDS_SEPARATOR_PATTERN = /(?<=[1-9]\d{0,2})[.,](?=\d{3}(?!\d))/g;
 const DECIMAL_COMMA_PATTERN = /(?<=\d),(?=\d)/g;
 // Punctuation between two digits belongs to the number: "2.5" must not match "25".
 const SEPARATOR_PATTERN = /\+|(?<!\d)\p{P}|\p{P}(?!\d)/gu;
+// Folding only changes the case of the rest, and Hermes matches \p{P} slowly.
+const FOLDABLE_RUN_PATTERN = /[^A-Za-z ]+/g;
 // Includes inner punctuation, as in "doctor's" and "check-up".
 const WORD_PATTERN = /([^\s\p{P}]+(?:\p{P}+[^\s\p{P}]+)*)/u;
 
@@ -40,7 +42,10 @@ export function parseSearchTerms(query: string): string[] {
  * "checkup" match "check-up", and the original serves a query of punctuation alone.
  */
 export function toSearchText(text: string): string {
-  return `${foldText(text).replace(SEPARATOR_PATTERN, '')} ${text}`;
+  const foldedText = text
+    .replace(FOLDABLE_RUN_PATTERN, (run) => foldText(run).replace(SEPARATOR_PATTERN, ''))
+    .toUpperCase();
+  return `${foldedText} ${text}`;
 }
 
 /** Splits `note` into words and the text between them, and marks those that match `query`. */

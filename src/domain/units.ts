@@ -10,9 +10,13 @@ const MGDL_PER_UNIT: Record<Unit, number> = { mgdl: 1, mmol: 18 };
 // Absorbs binary floating-point error, so that an exact decimal half rounds up.
 const ROUNDING_EPSILON = 1e-7;
 
+function roundToInteger(value: number): number {
+  return Math.round(value + ROUNDING_EPSILON);
+}
+
 export function roundHalfUp(value: number, fractionDigits: number): number {
   const factor = 10 ** fractionDigits;
-  return Math.round(value * factor + ROUNDING_EPSILON) / factor;
+  return roundToInteger(value * factor) / factor;
 }
 
 export function resolveUnit(unitMode: UnitMode, regionCode: string | null): Unit {
@@ -37,7 +41,7 @@ export function toValueText(valueMgdl: number, unit: Unit): string {
 
 /** Every rule compares whole mg/dL: 1.1 mmol/L is stored as 19.8 and must be valid. */
 export function toWholeMgdl(valueMgdl: number): number {
-  return fromMgdl(valueMgdl, 'mgdl');
+  return roundToInteger(valueMgdl);
 }
 
 export function isInValidRange(valueMgdl: number): boolean {
