@@ -25,18 +25,26 @@ function TrendResults({ period, timing }: { period: Period; timing: TimingFilter
 }
 
 /** The choices come first, so that nothing they change can move them. */
-export function TrendsPage(): ReactElement {
-  const { t } = useLingui();
-  const { gap } = useAppearance();
+function TrendsContent(): ReactElement {
   const [dayCount, setDayCount] = useState(DEFAULT_TREND_DAY_COUNT);
   const [timing, setTiming] = useState<TimingFilter>('Any');
   const period = usePeriod(dayCount);
   return (
-    <ScreenFrame title={t`Trends`} leadingAction={<BackButton />} hasTwoColumns contentGap={gap}>
+    <>
       <RangeChoices dayCount={dayCount} onSelect={setDayCount} />
       <TimingFilterChoices timing={timing} onSelect={setTiming} />
       <StorageNotice range={period?.range} />
       {period ? <TrendResults period={period} timing={timing} /> : <LoadingIndicator />}
+    </>
+  );
+}
+
+export function TrendsPage(): ReactElement {
+  const { t } = useLingui();
+  const { gap } = useAppearance();
+  return (
+    <ScreenFrame title={t`Trends`} leadingAction={<BackButton />} hasTwoColumns contentGap={gap}>
+      <TrendsContent />
     </ScreenFrame>
   );
 }
