@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { useEffect, type ReactElement } from 'react';
 import { App } from '../App';
 import { ServicesContext } from '../src/context/services';
-import { BackButtonListener } from './browser/BackButtonListener';
+import { mapBackButtonToBackAction } from './browser/backButton';
 import { enableSpaceActivation } from './browser/keyboard';
 import { keepListsInVisualOrder } from './browser/listOrder';
 import { ignoreLateHistoryEvents } from './browser/lateHistoryEvents';
@@ -16,7 +16,6 @@ function DevRoot(): ReactElement {
   return (
     <>
       <App services={services} />
-      <BackButtonListener />
       <ServicesContext value={services}>
         <DevDrawer />
       </ServicesContext>
@@ -26,5 +25,6 @@ function DevRoot(): ReactElement {
 
 enableSpaceActivation();
 ignoreLateHistoryEvents();
+mapBackButtonToBackAction();
 keepListsInVisualOrder();
 registerRootComponent(DevRoot);
