@@ -75,6 +75,7 @@ test.each([
   [{ valueText: '9' }, true],
   [{ noteText: 'Dizzy' }, true],
   [{ takenAtMs: 0 }, true],
+  [{}, false],
 ])('new draft %j has unsaved edits: %s', (draft, isExpected) => {
   expect(hasUnsavedEdits(draft, createContext('12:00'))).toBe(isExpected);
 });

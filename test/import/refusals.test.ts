@@ -1,6 +1,7 @@
 import { zipSync } from 'fflate';
 import { readTables } from '../../src/services/import/readTables';
-import { createImportDevice, planOnEmptyDevice, readFixture } from './importDevice';
+import { buildReading } from '../support/buildReading';
+import { buildCopy, createImportDevice, planOnEmptyDevice, readFixture } from './importDevice';
 import { buildMeterFile, buildWorkbook } from './sampleFiles';
 
 const toBytes = (text) => Buffer.from(text, 'latin1');
@@ -80,6 +81,14 @@ describe('a logbook with 99,998 readings', () => {
 
   test('takes two more', async () => {
     expect((await createNearlyFullDevice().planFile(buildMeterFile(2))).changes).toHaveLength(2);
+  });
+
+  test('takes three corrections', async () => {
+    const device = createNearlyFullDevice();
+    const readings = [buildReading(), buildReading(), buildReading()];
+    await device.logbook.commitRecords(() => readings);
+    const copy = await buildCopy(readings.map((reading) => ({ ...reading, valueMgdl: 95 })));
+    expect((await device.planFile(copy)).changes).toHaveLength(3);
   });
 
   test('refuses three more', async () => {

@@ -58,6 +58,14 @@ describe('Undo of a copy that was imported before the first sync', () => {
     expect(oldPhone.getValues()).toEqual([141, 102]);
   });
 
+  test('removes what the cloud held only as purges', async () => {
+    await deleteAllOnOldPhone();
+    const outcome = await importWithSyncOff(copy);
+    await enableSync();
+    await newPhone.undoImport(outcome);
+    expect(newPhone.getValues()).toEqual([]);
+  });
+
   test('does not delete the cloud version of a row that was edited in the file', async () => {
     await newPhone.undoImport(await importWithSyncOff(copy.replace(',141,mg', ',95,mg')));
     await enableSync();
@@ -81,6 +89,25 @@ describe('a copy that was imported before the first sync', () => {
     await enableSync();
     expect(newPhone.getValues()).toEqual([141, 102]);
     expect(oldPhone.getValues()).toEqual([141, 102]);
+  });
+
+  test('survives an earlier Delete all when a row was added to it', async () => {
+    await deleteAllOnOldPhone();
+    await importWithSyncOff(`${copy}\r\n2027-01-05,22:15,130,mg/dL,Bedtime`);
+    await enableSync();
+    expect(newPhone.getValues()).toEqual([141, 102, 130]);
+  });
+
+  test('survives an earlier Delete all that the first download misses', async () => {
+    await deleteAllOnOldPhone();
+    await importWithSyncOff(copy);
+    const readFile = jest.spyOn(cloud, 'readFile').mockRejectedValue(new Error('Offline'));
+    const createFile = jest.spyOn(cloud, 'createFile').mockRejectedValue(new Error('Offline'));
+    await enableSync();
+    readFile.mockRestore();
+    createFile.mockRestore();
+    await syncInOrder(newPhone);
+    expect(newPhone.getValues()).toEqual([141, 102]);
   });
 
   test('yields to a later Delete all', async () => {
@@ -115,4 +142,12 @@ test('a meter file adds nothing that the first download is about to bring', asyn
     changes: [],
     existingCount: 3,
   });
+});
+
+test('Undo of a meter file does not protect a reading from an earlier Delete all', async () => {
+  await deleteAllOnOldPhone();
+  await newPhone.logbook.commitRecords(() => [NEWER]);
+  await newPhone.undoImport(await importWithSyncOff(buildMeterFile(1)));
+  await enableSync();
+  expect(newPhone.getValues()).toEqual([]);
 });

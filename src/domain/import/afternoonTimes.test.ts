@@ -1,4 +1,4 @@
-import { planOnEmptyDevice } from '../../../test/import/importDevice';
+import { listReadings, planOnEmptyDevice } from '../../../test/import/importDevice';
 
 test.each([
   ['an earlier hour', '6:15;;Ann', 15, '18:15'],
@@ -18,3 +18,11 @@ test.each([
     expect(reading.takenAt).toBe(`2025-03-14T${time}:00.000Z`);
   },
 );
+
+test.each([
+  ['first', '2025-02-30;101\n2025-03-14;102'],
+  ['last', '2025-03-14;102\n2025-04-31;101'],
+])('a %s date that does not exist costs only its own row', async (_name, rows) => {
+  const plan = await planOnEmptyDevice(`Date;Fasting\n${rows}`);
+  expect(listReadings(plan)).toEqual(['2025-03-14 07:00 102 Fasting']);
+});

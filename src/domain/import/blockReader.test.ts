@@ -132,6 +132,15 @@ test.each([
   ['Date;Bedtime\n2027-01-08 22:00;101', 'futureTime'],
   ['Date,Glucose\n2025-03-14,12,15\n2025-03-15,101,12', 'splitValue'],
   ['Date;Glucose;Note\n;101;Average\n2025-03-14;102;', 'summary'],
+  ['Date;Glucose;Note\nWeek 1;101;Average\n2025-03-14;102;', 'summary'],
+  ['Date;Glucose\nWeekly min;101\n2025-03-14;102', 'summary'],
+  ['Date,Glucose\r\n2025-03-14,6,2\r\n2025-03-15,7', 'splitValue'],
+  ['Date,Left\nAug 7, 2017,101', 'splitValue'],
+  ['Date;Glucose\n14 March 100;101', 'invalidDate'],
+  [
+    'Date;Fasting;Note;Bedtime;Note\n2025-03-14;101;Control solution;;\n2025-03-15;102;;130;',
+    'controlTest',
+  ],
 ])('leaves out the first row of %j as %s', async (text, reason) => {
   expect(listExclusions(await planOnEmptyDevice(text))).toEqual([`2 ${reason}`]);
 });
@@ -145,6 +154,12 @@ test.each([
   'Date;mg/dL;Type\n2025-03-14;60;ZQ\n2025-03-15;101;BG',
   'Date;Time;Glucose;Note\n2025-03-14;07:00;101;\n;09:00;102;walked 20min',
   'Date;Glucose;Label\n2025-03-14;101;Max before lunch\n2025-03-15;102;Max after lunch',
+  'Date;Time;Glucose;Note\n2025-03-14;07:00;101;\n;09:00;102;walked 5min',
+  'Date;Glucose\n2025-03-14 8h30min;101',
+  'Date;Fasting glucose;Bedtime;Type\n2025-03-14;101;130;Insulin',
+  'Date;Fasting glucose;Bedtime;Unit\n2025-03-14;101;130;kg',
+  'Date;Fasting mg/dL;Bedtime;Type\n2025-03-14;90;130;ZQ\n2025-03-15;101;;BG',
+  'Date;Glucose;;\n2025-03-14;101;;Average',
 ])('leaves out no row of %j', async (text) => {
   expect(listExclusions(await planOnEmptyDevice(text))).toEqual([]);
 });
@@ -166,4 +181,30 @@ test.each([
     `Date;Glucose;Additional Notes\n2025-03-14;101;${text}`,
   );
   expect(changes[0].reading.note).toBe(note);
+});
+
+test.each([
+  ['18h', '18:00 101 BeforeMeal'],
+  ['7h30', '07:30 101 Fasting'],
+  ['13:30 after', '13:30 101 AfterMeal'],
+])('the time cell "%s" gives %s', async (cell, reading) => {
+  const plan = await planOnEmptyDevice(`Date;Time;Glucose\n2025-03-14;${cell};101`);
+  expect(listReadings(plan)).toEqual([`2025-03-14 ${reading}`]);
+});
+
+test('the note "Not fasting" overrides the guess for a morning reading', async () => {
+  const plan = await planOnEmptyDevice('Date;Glucose;Note\n2025-03-14 07:00;101;Not fasting');
+  expect(listReadings(plan)).toEqual(['2025-03-14 07:00 101 BeforeMeal Not fasting']);
+});
+
+test('a whole date among day numbers keeps its own month', async () => {
+  const plan = await planOnEmptyDevice(
+    'March 2025\nDay;Fasting\n29;101\n30;102\n31;103\n2025-04-01;104',
+  );
+  expect(listReadings(plan)[0]).toBe('2025-04-01 07:00 104 Fasting');
+});
+
+test('a bare number among whole dates does not take the month of the title', async () => {
+  const plan = await planOnEmptyDevice('March 2025\nDate;Glucose\n2025-04-13;102\n14;101');
+  expect(listExclusions(plan)).toEqual(['4 invalidDate']);
 });

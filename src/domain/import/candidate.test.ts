@@ -1,4 +1,6 @@
-import { planOnEmptyDevice } from '../../../test/import/importDevice';
+import { cross, range } from 'd3-array';
+import { listExclusions, planOnEmptyDevice } from '../../../test/import/importDevice';
+import { getDuplicateKey } from './candidate';
 import { applyDaytimeTiming, countAdjustments } from './importPlan';
 
 test.each([
@@ -47,4 +49,23 @@ test('a note of 281 letters keeps its first 280', async () => {
     `Date;Fasting;Note\n2025-03-14;101;${'z'.repeat(281)}`,
   );
   expect(changes[0].reading.note).toHaveLength(280);
+});
+
+test('101 and 102 mg/dL at each minute of a day are 2,880 distinct readings', () => {
+  const keys = cross(range(1440), [101, 102], (minute, valueMgdl) =>
+    getDuplicateKey(Date.UTC(2025, 2, 14, 0, minute), valueMgdl),
+  );
+  expect(new Set(keys).size).toBe(2880);
+});
+
+test('a reading that two blocks of one row both hold is a repeat', async () => {
+  const plan = await planOnEmptyDevice(
+    'Date;Glucose;Date;Glucose\n2025-03-14 07:00;101;2025-03-14 07:00;101',
+  );
+  expect(listExclusions(plan)).toEqual(['2 repeatedRow']);
+});
+
+test('a time stays as written when AM and PM are equally far from its meal', async () => {
+  const { changes } = await planOnEmptyDevice('Date;Time;Dinner\n2025-03-14;12:00;101');
+  expect(changes[0].reading.takenAt).toBe('2025-03-14T12:00:00.000Z');
 });

@@ -41,6 +41,16 @@ test('dates do not start with the year when one of them would not exist', async 
   expect(await importDates(['25-04-24', '25-04-31'])).toEqual(['2024-04-25']);
 });
 
+test('a single date with a two-digit year needs no question', async () => {
+  expect(await importDates(['14/3/25'])).toEqual(['2025-03-14']);
+});
+
+test('an ISO date does not settle whether the other dates start with the year', async () => {
+  await expect(importDates(['25-03-14', '25-03-15', '2025-03-16'])).rejects.toMatchObject({
+    question: { kind: 'dateOrder' },
+  });
+});
+
 describe('missing years', () => {
   test('put a date earlier this month in this year', async () => {
     expect(await importDates(['5 Jan'], { year: 0 })).toEqual(['2027-01-05']);
@@ -63,6 +73,14 @@ describe('missing years', () => {
       ['1 Nov', '2 Nov', '3 Jan', '4 Nov'],
       ['2026-11-01', '2026-11-02', '2026-01-03', '2026-11-04'],
     ],
+    [
+      ['1 Nov', '2 Nov', '3 Jan', '3 Jan', '4 Nov'],
+      ['2026-11-01', '2026-11-02', '2026-01-03', '2026-01-03', '2026-11-04'],
+    ],
+    [
+      ['30 Dec', '29 Dec', '2 Jan'],
+      ['2026-12-30', '2026-12-29', '2027-01-02'],
+    ],
   ])('of %j are %j', async (dates, expectedDates) => {
     expect(await importDates(dates, { year: 0 })).toEqual(expectedDates);
   });
@@ -75,6 +93,12 @@ describe('missing years', () => {
         options: expect.arrayContaining([2027]),
       },
     });
+  });
+
+  test('are asked when only some rows are under a title', async () => {
+    await expect(
+      planOnEmptyDevice('Date;Fasting\n3 Mar;101\nLog 2025\n4 Mar;102'),
+    ).rejects.toMatchObject({ question: { kind: 'year' } });
   });
 
   test('of one date under two titles differ', async () => {

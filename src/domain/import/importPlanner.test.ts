@@ -81,3 +81,45 @@ test('a copy with headings in an unknown language is read by position', async ()
   );
   expect((await phone.planFile(foreignCopy)).changes).toMatchObject([{ reading: READING }]);
 });
+
+test('a copy does not add the second of two equal readings that was typed again', async () => {
+  await phone.logbook.commitRecords(() => [READING, { ...READING, id: 'retyped' }]);
+  const plan = await phone.planFile(await buildCopy([READING, { ...READING, id: 'second' }]));
+  expect(plan).toMatchObject({ changes: [], existingCount: 2 });
+});
+
+test('an edited time without its leading zero stays on the 24-hour clock', async () => {
+  const editedCopy = copy.replace(',07:30,', ',9:15,').replace(',Fasting,', ',Bedtime,');
+  expect(listReadings(await phone.planFile(editedCopy))).toEqual([
+    '2026-11-07 09:15 141 Bedtime toast',
+  ]);
+});
+
+test('the unit is asked when most rows of a copy contradict it', async () => {
+  const addedRows = '2026-11-08,07:15,6.5,mg/dL,Fasting\r\n2026-11-09,07:15,7.2,mg/dL,Fasting';
+  await expect(phone.planFile(`${copy}\r\n${addedRows}`)).rejects.toMatchObject({
+    question: { kind: 'unit' },
+  });
+});
+
+test.each([
+  ['source', ',phone,', ',fax,'],
+  ['shown_offset_minutes', ',0,141,', ',,141,'],
+])('a row with an invalid %s is added under a new id', async (_name, before, after) => {
+  const { changes } = await phone.planFile(copy.replace(before, after));
+  expect(changes).toMatchObject([{ hasSavedId: false, reading: { valueMgdl: 141 } }]);
+});
+
+test.each([
+  [
+    'timings in an unknown language',
+    (text) => text.replace('Timing,Category', '時期,区分').replace(',Fasting,', ',空腹時,'),
+  ],
+  ['a row of group names', (text) => text.replace('Date,', ',,,,,,,Technical details\r\nDate,')],
+  [
+    'the note moved before the date',
+    (text) => text.replace(/(Date.*),Note/, 'Note,$1').replace(/(2026-11-07,.*),toast/, 'toast,$1'),
+  ],
+])('a copy with %s restores its reading', async (_name, editCopy) => {
+  expect((await phone.planFile(editCopy(copy))).changes).toMatchObject([{ reading: READING }]);
+});

@@ -46,6 +46,48 @@ describe('Undo', () => {
     });
   });
 
+  test('of a restore removes a reading that came from the cloud', async () => {
+    const cloud = new MemoryDirectory();
+    const reading = buildReading();
+    await cloud.createFile(serializeRecords(reading));
+    phone = createImportDevice(cloud);
+    await phone.syncEngine.syncNow();
+    await phone.commands.deleteReading(reading.id);
+    await phone.undoImport(
+      await phone.importFile(await buildCopy([reading]), { restoreDeleted: 0 }),
+    );
+    expect(phone.getValues()).toEqual([]);
+  });
+
+  test('of a restore counts as a deletion for a copy that was saved in between', async () => {
+    const reading = buildReading();
+    await phone.commands.purgeRecords([reading.id]);
+    const outcome = await phone.importFile(await buildCopy([reading]), { restoreDeleted: 0 });
+    const laterCopy = await buildCopy(phone.getTimeline());
+    await phone.undoImport(outcome);
+    await expect(phone.planFile(laterCopy)).rejects.toMatchObject({
+      question: { kind: 'restoreDeleted' },
+    });
+  });
+
+  test('of an edited reading counts as a deletion for a copy that was saved in between', async () => {
+    const outcome = await phone.importFile(METER_FILE);
+    await phone.commands.editReading(phone.getTimeline()[0], { valueMgdl: 134 });
+    const laterCopy = await buildCopy(phone.getTimeline());
+    await phone.undoImport(outcome);
+    await expect(phone.planFile(laterCopy)).rejects.toMatchObject({
+      question: { kind: 'restoreDeleted', count: 1 },
+    });
+  });
+
+  test('of an edited copy that was uploaded lets it be imported again without a question', async () => {
+    const copy = (await buildCopy([buildReading()])).replace(',112,mg', ',95,mg');
+    const outcome = await phone.importFile(copy);
+    await phone.syncEngine.syncNow();
+    await phone.undoImport(outcome);
+    expect((await phone.planFile(copy)).changes).toMatchObject([{ kind: 'add' }]);
+  });
+
   test('of an edited copy lets it be imported again without a question', async () => {
     const copy = (await buildCopy([buildReading()])).replace(',112,mg', ',95,mg');
     await phone.undoImport(await phone.importFile(copy));
@@ -77,5 +119,16 @@ test('Undo of an import that was never uploaded supersedes the imported version'
   expect(phone.logbook.getRecord(outcome.storedChanges[0].reading.id)).toMatchObject({
     purged: true,
     updatedAt: '2027-01-08T12:00:00.000Z',
+  });
+});
+
+test('the first progress of a copy has its total', async () => {
+  const phone = createImportDevice();
+  const onProgress = jest.fn();
+  await phone.commitPlan(await phone.planFile(await buildCopy([buildReading()])), onProgress);
+  expect(onProgress).toHaveBeenNthCalledWith(1, {
+    operation: 'import',
+    totalCount: 1,
+    storedCount: 0,
   });
 });

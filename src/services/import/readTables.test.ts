@@ -74,3 +74,9 @@ test('text with a byte-order mark is not checked for a wrong encoding', async ()
   const plan = await planOnEmptyDevice('\ufeffDate;Fasting;Note\n2025-03-14;101;jäääär');
   expect(listReadings(plan)).toEqual(['2025-03-14 07:00 101 Fasting jäääär']);
 });
+
+test('a file of exactly 20 MB is judged by its content', async () => {
+  const bytes = Buffer.alloc(20 * 2 ** 20, '%PDF');
+  const file = { sizeBytes: bytes.length, readBytes: async () => bytes };
+  await expect(readTables(file)).rejects.toMatchObject({ code: 'pdf' });
+});

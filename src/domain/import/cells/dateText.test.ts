@@ -12,6 +12,10 @@ test.each([
   ['Fri 14/3', [undefined, 3, 14], undefined],
   ['Mar-14-25', [2025, 3, 14], undefined],
   ['14.03.2025 6.50', [2025, 3, 14], 6],
+  ['25569', [1970, 1, 1], undefined],
+  ["Mar 14'25", [2025, 3, 14], undefined],
+  ['14 (March) 2025', [2025, 3, 14], undefined],
+  ['2025 03.14 Fri', [2025, 3, 14], undefined],
 ])('in a day-first file, %s is %j at hour %s', (text, [year, month, day], hour) => {
   const date = parseDate(text);
   expect({ ...toCalendarDate(date, 'DMY'), hour: date.time?.hour }).toEqual({
@@ -33,6 +37,7 @@ test.each([
   '14 jui 2025',
   '14 March 2025 3',
   'ordered 14 March',
+  'March 7:30',
 ])('%s is not a date', (text) => {
   expect(parseDate(text)).toBeUndefined();
 });

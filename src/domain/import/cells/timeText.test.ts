@@ -11,11 +11,12 @@ test.each([
   ['about 7:30', 7, 30, 0],
   ["'730 ", 7, 30, 0],
   ['\u200e730', 7, 30, 0],
+  ['ore 8:30', 8, 30, 0],
 ])('%j is hour %d, minute %d and second %d', (text, hour, minute, second) => {
   expect(parseTime(text)).toMatchObject({ hour, minute, second });
 });
 
-test.each(['24:30', '7:30:60', '13:30 am', '7:30 or 8'])('%s is not a time', (text) => {
+test.each(['24:30', '7:30:60', '13:30 am', '7:30 or 8', 'before 8'])('%s is not a time', (text) => {
   expect(parseTime(text)).toBeUndefined();
 });
 

@@ -10,6 +10,8 @@ test.each([
   ['2 hours', 'AfterMeal'],
   ['2 hours before lunch', 'BeforeMeal'],
   ['BGAfterLunch', 'AfterMeal'],
+  ['PRe lunch', 'BeforeMeal'],
+  ['before(80-130)lunch', 'BeforeMeal'],
 ])('the tags "%s" give %s', (text, timing) => {
   expect(parseTimingTags(text).timing).toBe(timing);
 });

@@ -6,6 +6,14 @@ test.each([
   ['7 fasting', [{ number: 7, remark: 'fasting' }]],
   ['140 before insulin', [{ number: 140, remark: 'before insulin' }]],
   ['95 after insulin', [{ number: 95, remark: 'after insulin' }]],
+  ['140 2h', [{ number: 140, remark: '2h' }]],
+  [
+    '110mg/dL125mg/dL',
+    [
+      { number: 110, unit: 'mgdl' },
+      { number: 125, unit: 'mgdl' },
+    ],
+  ],
 ])('%s is %j', (text, values) => {
   expect(parseValues(text)).toEqual(values);
 });
@@ -22,4 +30,8 @@ test.each([
   ['500 mg', 'otherMeasurement'],
 ])('%s is left out as %s', (text, reason) => {
   expect(parseValues(text)).toBe(reason);
+});
+
+test('a number at the start of a paragraph is not a value', () => {
+  expect(parseValues(`140 ${'guests came to the wedding '.repeat(5)}`)).toBe('unclearValue');
 });

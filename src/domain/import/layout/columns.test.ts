@@ -53,6 +53,15 @@ test.each([
   ['Medication', ['Forgot'], 'ignored'],
   ['', ['mg/dL', 'kg'], 'unit'],
   ['Unit', ['kg'], 'unit'],
+  ['My description', ['Tired'], 'note'],
+  ['Lunch time', ['130.25'], 'number'],
+  ['Lunch time', ['6.125'], 'number'],
+  ['Time', ['875'], 'number'],
+  ['Before exercise', ['101'], 'ambiguousNumber'],
+  ['Fasting before exercise', ['101'], 'ambiguousNumber'],
+  ['Glucose #', ['101'], 'number'],
+  ['#1', ['101'], 'number'],
+  ['Noon', ['101'], 'number'],
 ])('the column "%s" with %j has the role %s', (heading, cells, role) => {
   const rows = cells.map((cell) => ({ cells: [cell] }));
   expect(classifyColumns({ headings: [heading], rows })[0].role).toBe(role);

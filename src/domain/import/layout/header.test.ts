@@ -9,6 +9,10 @@ test.each([
   [['Date;120;Sugar', '2025-03-14;101'], false],
   [['Dates of 2025;Sugar', '2025-03-14;101'], false],
   [['Date;Sugar', 'away;101'], false],
+  [['Date; 120;Sugar', '2025-03-14;101'], false],
+  [['14;Day off;Tired', '15;101'], false],
+  [['Date 1;Sugar', '2025-03-14;101'], true],
+  [['Date;Sugar', 'away', 'away', 'away', '2025-03-14;101'], true],
 ])('the first row of %j has a date heading: %s', (lines, isExpected) => {
   expect(hasDateHeading(lines.map(toRow), 0)).toBe(isExpected);
 });
@@ -39,4 +43,8 @@ test.each([
   ],
 ])('%j above %j gives %j', (upperCells, lowerCells, headings) => {
   expect(joinHeaderRows(upperCells, lowerCells)).toEqual(headings);
+});
+
+test('a remark about a day below the last reading is no date heading', () => {
+  expect(hasDateHeading(['2025-03-14;101', 'Last day;Home'].map(toRow), 1)).toBe(false);
 });

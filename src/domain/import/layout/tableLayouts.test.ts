@@ -4,6 +4,10 @@ import { buildWorkbook } from '../../../../test/import/sampleFiles';
 test.each([
   ['Averages', 1],
   ['Sugar and weight', 2],
+  ['Week 12', 2],
+  ['Week1', 2],
+  ['Daily insulin 2025', 1],
+  ['Insulin 1 of 2', 1],
 ])('with a second sheet named "%s", a workbook has %d readings', async (sheetName, count) => {
   const workbook = buildWorkbook({
     Log: [
@@ -25,3 +29,36 @@ test.each(['Glucose', 'Fasting'])(
     expect(plan.changes).toHaveLength(1);
   },
 );
+
+test.each([
+  ['a title with a blank cell beside it', 'Blood pressure; \nDate;Morning\n2025-03-14;130'],
+  [
+    'the name of the only sheet',
+    buildWorkbook({
+      Weight: [
+        ['Date', 'Value'],
+        ['2025-03-14', 182],
+      ],
+    }),
+  ],
+])('a log of another measurement is recognized by %s', async (_name, content) => {
+  await expect(planOnEmptyDevice(content)).rejects.toMatchObject({ code: 'noValues' });
+});
+
+test.each([
+  ['a weight column', 'Date;Value;Weight\n2025-03-14;101;182'],
+  ['a remark above a blank row and the header', 'Ann;Insulin\n\nDate;Value\n2025-03-14;101'],
+  ['an empty glucose table', 'Date;Glucose\nDate:;Left\n2025-03-14;101'],
+])('%s does not hide the readings', async (_name, text) => {
+  expect((await planOnEmptyDevice(text)).changes).toMatchObject([{ reading: { valueMgdl: 101 } }]);
+});
+
+test('a table of unknown numbers in a sensor export is not read', async () => {
+  const text = 'Date;Sensor glucose\n2025-03-14;101\nDate;Left\n2025-03-14;80';
+  await expect(planOnEmptyDevice(text)).rejects.toMatchObject({ code: 'onlySensorValues' });
+});
+
+test('the preview names no column of a table that is left out', async () => {
+  const plan = await planOnEmptyDevice('Date;Glucose\n2025-03-14;101\nDate;Left\n2025-03-14;80');
+  expect(plan).toMatchObject({ guessedColumns: [], unusedColumns: [] });
+});

@@ -28,6 +28,12 @@ test.each([
     [...Array(21).fill(DATA_LINE), 'Date;Sugar', DATA_LINE],
     [': 21', 'Date,Sugar: 1'],
   ],
+  [
+    'no header and a narrow remark',
+    ['2025-03-14;7:30;101', 'Trip;Rome', '2025-03-15;7:30;102'],
+    [': 3'],
+  ],
+  ['no header and a closing remark', [DATA_LINE, 'Trip;Rome'], [': 2']],
 ])('a sheet with %s has the expected headings and row counts', (_name, lines, expectedTables) => {
   const tables = splitLines(lines).map(
     ({ headings, rows }) => `${headings.join()}: ${rows.length}`,
@@ -40,6 +46,20 @@ test.each([
   ['March to April 2025', { year: 2025 }],
   ['Serial 42025', {}],
   ['March was stressful', {}],
+  ['Year:;2025', { year: 2025 }],
+  ['Month;March', { month: 3 }],
+  ['My readings in March', { month: 3 }],
+  ['Pages 20-25', {}],
 ])('the title "%s" gives the period %j', (title, period) => {
   expect(splitLines([title, 'Date;Sugar', DATA_LINE])[0].rows[0].period).toEqual(period);
+});
+
+test('a year alone in the date column is a title', () => {
+  const [{ rows }] = splitLines(['Date;Sugar', '30 Dec;101', '2025', '2 Jan;102']);
+  expect(rows.map(({ period }) => period.year)).toEqual([undefined, 2025]);
+});
+
+test('a row with only its year and month filled in stays a row', () => {
+  const [{ rows }] = splitLines(['Year;Month;Day;Sugar', '2025;March;14;101', '2025;March;;HI']);
+  expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([2, 3]);
 });

@@ -28,6 +28,21 @@ test.each([
     [130, 101],
   ],
   ['grams of sugar', 'Date;Glucose;Sugar (g)\n2025-03-14;101;25', [101]],
+  [
+    'a row counter with a blank cell',
+    'Date;Idx;Left\n2025-03-14;1;101\n2025-03-13;;102\n2025-03-12;2;103',
+    [101, 102, 103],
+  ],
+  ['a meal in an unknown heading', 'Date;Glucose;Lunch guests\n2025-03-14;101;4', [101]],
+  ['a unit in an unknown heading', 'Date;Glucose;Left mg/dL\n2025-03-14;101;130', [101]],
+  [
+    'a unit in each cell of one column',
+    'Date;Fasting;Bedtime\n2025-03-14;101;130 mg/dL',
+    [130, 101],
+  ],
+  ['a sensor column', 'Date;Sensor glucose;Glucose\n2025-03-14;130;101', [101]],
+  ['an empty glucose column', 'Date;Glucose;Reading;Left\n2025-03-14;;101;130', [101]],
+  ['an empty timing column', 'Date;Reading;Fasting glucose\n2025-03-14;101;', [101]],
 ])('a sheet with %s needs no question', async (_name, text, values) => {
   expect(listValues(await planOnEmptyDevice(text))).toEqual(values);
 });
@@ -70,4 +85,16 @@ test('the preview names the unread columns that could hold readings', async () =
     'Date;Glucose;Left;;Colour;Bedtime;Right\n2025-03-14;101;80;;Green;130;90',
   );
   expect(unusedColumns.map(({ heading }) => heading)).toEqual(['Left', 'Bedtime']);
+});
+
+test('a guessed column of a file without a header has no heading', async () => {
+  const { guessedColumns } = await planOnEmptyDevice('2025-03-14;101');
+  expect(guessedColumns).toEqual([{ index: 1, heading: '', examples: ['101'] }]);
+});
+
+test('the preview lists guessed columns in the order of the file', async () => {
+  const { guessedColumns } = await planOnEmptyDevice('Date;Control;Left\n2025-03-14;110;101', {
+    extraColumn: 0,
+  });
+  expect(guessedColumns.map(({ heading }) => heading)).toEqual(['Control', 'Left']);
 });
