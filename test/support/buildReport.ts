@@ -4,7 +4,12 @@ import { layOutReport, renderReportDocument } from '../../src/presentation/repor
 import { buildFormatter } from './buildFormatter';
 import { buildPeriod } from './periodFixtures';
 
-function extractText(html) {
+/** Returns the widths of the columns or tiles in `html`, in points. */
+export function listWidths(html) {
+  return Array.from(html.matchAll(/style="width:(.+?)pt"/g), (match) => Number(match[1]));
+}
+
+export function extractText(html) {
   return unescape(html.replace(/<[^>]*>/g, ' ')).replace(/\s+/g, ' ');
 }
 
