@@ -1,3 +1,4 @@
+import { FakeWatch } from '../../dev/watch/fakeWatch';
 import { allReadings, createLegacyStorage, recentReading } from '../../test/logbook/fixtures';
 import { buildReading } from '../../test/support/buildReading';
 import { createDevice } from '../../test/sync/testDevice';
@@ -33,4 +34,21 @@ describe('with background work started', () => {
     await services.commands.addReading(buildReading());
     expect(services.environment.store.getState().nowMs).toBe(LAUNCH_MS + 500);
   });
+});
+
+test('stopped background work leaves no timer', async () => {
+  const stopBackgroundWork = startBackgroundWork(services);
+  await jest.advanceTimersByTimeAsync(500);
+  stopBackgroundWork();
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+test('a reading from the watch link reaches the logbook', async () => {
+  const watch = new FakeWatch();
+  const { watchInbox, logbook } = createAppServices(services.adapters, null, watch);
+  watch.log(buildReading({ valueMgdl: 134 }));
+  await Promise.all([watchInbox.drainMessages(), jest.advanceTimersByTimeAsync(500)]);
+  expect(logbook.store.getState().timeline).toContainEqual(
+    expect.objectContaining({ valueMgdl: 134, source: 'watch' }),
+  );
 });

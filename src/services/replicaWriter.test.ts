@@ -26,3 +26,26 @@ test('a value that replaces a queued removal also waits for the other key', asyn
   await writer.flushWrites();
   expect(replica.setItem.mock.calls.map(([key]) => key)).not.toContain('oldMonth');
 });
+
+test('a deletion stores its value', async () => {
+  await writer.writeDeletion('month', 'the other readings');
+  expect(replica.values.get('month')).toBe('the other readings');
+});
+
+test('a deletion is stored although the write of another key fails', async () => {
+  const { setItem } = replica;
+  replica.setItem = (key, value) =>
+    key === 'otherMonth' ? Promise.reject(new Error('ENOSPC')) : setItem(key, value);
+  writer.enqueueWrite('otherMonth', 'a new reading');
+  await writer.writeDeletion('month', 'the other readings');
+  expect(replica.values.get('month')).toBe('the other readings');
+});
+
+test('a deletion also stores a queued removal whose first write failed', async () => {
+  const setItem = jest.spyOn(replica, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+  writer.enqueueWrite('oldMonth', 'without the moved reading', { removesRecords: true });
+  await writer.flushWrites();
+  setItem.mockRestore();
+  await writer.writeDeletion('newMonth', 'its tombstone');
+  expect(replica.values.get('oldMonth')).toBe('without the moved reading');
+});

@@ -16,3 +16,10 @@ test('an absent value is null although the replica is unreadable', async () => {
   jest.spyOn(adapters.replicaStorage, 'getItem').mockRejectedValue(new Error('I/O error'));
   expect(await new ReplicatedValue(adapters, 'key').readValue()).toBeNull();
 });
+
+test('a value that both copies hold is read from full storage', async () => {
+  const adapters = createStorageAdapters();
+  await new ReplicatedValue(adapters, 'key').writeValue('account-1');
+  jest.spyOn(adapters.storage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+  expect(await new ReplicatedValue(adapters, 'key').readValue()).toBe('account-1');
+});

@@ -127,3 +127,11 @@ test('removed targets are stored as null', async () => {
   await updateSettings(adapters, { targets: TARGETS });
   expect((await updateSettings(adapters, { targets: null })).targets).toBeNull();
 });
+
+test('complete settings load without waiting for a read of the replica', async () => {
+  const adapters = createStorageAdapters();
+  await updateSettings(adapters, CHOICES);
+  const getItem = jest.spyOn(adapters.replicaStorage, 'getItem');
+  await loadSettings(adapters);
+  expect(getItem).not.toHaveBeenCalled();
+});

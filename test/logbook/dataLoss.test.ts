@@ -1,6 +1,6 @@
 import { isRangeIncomplete } from '../../src/services/logbook/logbookState';
 import { buildReading } from '../support/buildReading';
-import { openLogbook } from '../support/createLogbook';
+import { createLogbook, openLogbook } from '../support/createLogbook';
 import {
   allReadings,
   buildBackDatedReading,
@@ -69,6 +69,19 @@ test('a stale replica does not hide what a truncated month lost', async () => {
   expect((await openLogbook(storage)).getState().missingMonths).toEqual(CORRUPT_OLD_MONTH);
 });
 
+test('a month that vanished without any text quarantines nothing', async () => {
+  const storage = createLegacyStorage();
+  storage.values.set('tallydrop:exists:2021-06', '{"version":1}');
+  await openLogbook(storage);
+  expect(getQuarantinedTexts(storage)).toEqual([]);
+});
+
+test('a month that is restored before its repair quarantines nothing', async () => {
+  const storage = await createTruncatedStorage();
+  await recoverRecords(createLogbook(storage).logbook, oldReadings);
+  expect(getQuarantinedTexts(storage)).toEqual([]);
+});
+
 describe('on storage too full for a quarantine', () => {
   async function openOnFullStorage() {
     const storage = createLegacyStorage('corrupt');
@@ -93,6 +106,12 @@ describe('on storage too full for a quarantine', () => {
     const { storage, logbook } = await openOnFullStorage();
     await logbook.discardUnreadableData();
     expect(JSON.parse(storage.values.get(OLD_KEY)).records).toEqual([]);
+  });
+
+  test('the data loss signal is cleared once it is handled', async () => {
+    const { logbook } = await openOnFullStorage();
+    await logbook.consumeDataLoss(async () => undefined);
+    expect(await hasDataLossSignal(logbook)).toBe(false);
   });
 
   test('the data loss signal is raised', async () => {
@@ -121,6 +140,12 @@ describe('the notice', () => {
     const { getState } = await openLogbook(storage);
     const range = { startMs: Date.parse(start), endMs: Date.parse(end) };
     expect(isRangeIncomplete(getState(), range)).toBe(isIncomplete);
+  });
+
+  test('once dismissed, names no intact month', async () => {
+    const { logbook, getState } = await openLogbook(await createTruncatedStorage());
+    await logbook.dismissCorruptionNotice();
+    expect(getState().missingMonths).toEqual(CORRUPT_OLD_MONTH);
   });
 
   test('stays while only some of the lost readings are back', async () => {

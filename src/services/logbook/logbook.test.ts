@@ -41,6 +41,13 @@ test('marking a reading as synced keeps the identity of the timeline', async () 
   expect(getState().timeline).toBe(timeline);
 });
 
+test('before any load, there are no readings and no failure', () => {
+  expect(createLogbook(createLegacyStorage()).getState()).toMatchObject({
+    timeline: [],
+    loadFailure: undefined,
+  });
+});
+
 describe('the first load', () => {
   test('skips old months', async () => {
     const { logbook, getState } = createLogbook(createLegacyStorage());
@@ -69,6 +76,21 @@ describe('the first load', () => {
     const { logbook, getState } = createLogbook(storage);
     await logbook.loadRecentRecords();
     expect(getState().timeline).toEqual(oldReadings);
+  });
+
+  test('does not take a month that it skipped for a failure', async () => {
+    const { logbook, commands, getState } = createLogbook(createLegacyStorage());
+    await logbook.loadRecentRecords();
+    await commands.addReading(buildReading());
+    expect(getState()).toMatchObject({ loadFailure: undefined, missingMonths: [] });
+  });
+
+  test('that follows a save does not hide the next save', async () => {
+    const { logbook, commands } = createLogbook(createLegacyStorage());
+    await commands.addReading(buildReading());
+    await logbook.loadRecentRecords();
+    await commands.addReading(buildReading({ id: 'next', valueMgdl: 134 }));
+    expect(logbook.getLiveReading('next')).toMatchObject({ valueMgdl: 134 });
   });
 
   test('does not make a save overwrite a month that is not loaded yet', async () => {
@@ -142,6 +164,13 @@ test('a failed key listing is reported until a retry succeeds', async () => {
   expect(getState()).toMatchObject({ loadFailure: undefined, timeline: allReadings });
 });
 
+test('a save starts a new month while the key listing fails', async () => {
+  const storage = createMemoryStorage();
+  const { commands } = await openLogbook({ ...storage, getAllKeys: rejectCall });
+  await commands.addReading(recentReading);
+  expect(storage.values.get(RECENT_KEY)).toContain(recentReading.id);
+});
+
 describe('a full month', () => {
   // 1,410 records of 1,361 bytes each make 1.92 MB.
   const readings = range(1410).map(() =>
@@ -152,6 +181,14 @@ describe('a full month', () => {
   test('refuses a new reading', async () => {
     const { commands } = await openFullMonth();
     await expect(commands.addReading(buildBackDatedReading())).rejects.toMatchObject({
+      code: 'capacityExceeded',
+    });
+  });
+
+  test('refuses an update that takes it past 2 MB', async () => {
+    const { logbook } = await openFullMonth();
+    const update = { ...readings[0], laterField: 'x'.repeat(100_000) };
+    await expect(logbook.commitRecords(() => [update])).rejects.toMatchObject({
       code: 'capacityExceeded',
     });
   });

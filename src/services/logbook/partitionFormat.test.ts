@@ -1,7 +1,12 @@
 import { OLD_KEY, oldReadings, serializeRecords } from '../../../test/logbook/fixtures';
 import { buildReading } from '../../../test/support/buildReading';
 import { toPurgedRecord } from '../../domain/versioning';
-import { EMPTY_METADATA, parsePartition, serializePartition } from './partitionFormat';
+import {
+  assertWithinCapacity,
+  EMPTY_METADATA,
+  parsePartition,
+  serializePartition,
+} from './partitionFormat';
 
 test.each([
   ['2020-04-30T23:59:59.999Z', 'corrupt'],
@@ -42,4 +47,21 @@ test.each([
     metadata: { newerEntries, unknownFields: { label: 'Trip' } },
   });
   expect(JSON.parse(json).label).toBe(expectedLabel);
+});
+
+test('a month can grow to exactly 1.9 MB', () => {
+  expect(() => assertWithinCapacity('x'.repeat(1_900_000), { insertsRecords: true })).not.toThrow();
+});
+
+test('a reading in a shard of purged records is corruption', () => {
+  const partition = parsePartition(
+    'tallydrop:readings:0000-purged-0',
+    serializeRecords(oldReadings[0]),
+  );
+  expect(partition).toMatchObject({ status: 'corrupt', records: [] });
+});
+
+test('a readingCount that is not a number does not make a month corrupt', () => {
+  const json = JSON.stringify({ version: 1, readingCount: 'three', records: oldReadings });
+  expect(parsePartition(OLD_KEY, json).status).toBe('valid');
 });

@@ -60,6 +60,36 @@ test('a later version replaces one in a month that is not loaded yet', async () 
   expect(logbook.getRecord(edit.id)).toEqual(edit);
 });
 
+test('a reading in a month that is not loaded yet can be marked as synced', async () => {
+  const { logbook } = createLogbook(createLegacyStorage());
+  await logbook.commitRecords(() => [{ ...oldReadings[0], syncState: 'synced' }]);
+  expect(logbook.getRecord(oldReadings[0].id).syncState).toBe('synced');
+});
+
+test('a purge after a restart goes into the shard that has room', async () => {
+  const storage = createMemoryStorage();
+  for (const id of ['first', 'second']) {
+    const { logbook } = await openLogbook(storage);
+    await logbook.commitRecords(() => [toPurgedRecord(id, PURGED_AT)]);
+  }
+  expect(await storage.getAllKeys()).toEqual(['tallydrop:readings:0000-purged-0']);
+});
+
+test('a failed write stores neither the edit nor the new reading of its month', async () => {
+  const storage = createLegacyStorage();
+  const { logbook } = await openLogbook(storage);
+  jest.spyOn(storage, 'setItem').mockImplementationOnce(rejectCall);
+  const edit = { ...oldReadings[0], valueMgdl: 55, updatedAt: '2027-01-20T00:00:00Z' };
+  await logbook.tryCommitRecords(() => [edit, buildBackDatedReading()]);
+  expect(await loadTimeline(storage)).toEqual(allReadings);
+});
+
+test('the removal of an unknown id writes nothing', async () => {
+  const storage = createLegacyStorage();
+  await (await openLogbook(storage)).logbook.removeRecords(['unknown']);
+  expect(storage.values).toEqual(createLegacyStorage().values);
+});
+
 test('a purge skips a shard that cannot be loaded', async () => {
   const storage = createMemoryStorage(
     new Map([['tallydrop:readings:0000-purged-0', '{"version":2}']]),

@@ -9,6 +9,11 @@ const READS = {
     json: JSON.stringify({ version: 1, loss: LOSS, records: [] }),
   },
   corrupt: { status: 'found', json: '{' },
+  truncatedWithFiveReadings: { status: 'found', json: '{"version":1,"readingCount":5,' },
+  unterminated: {
+    status: 'found',
+    json: JSON.stringify({ version: 1, readingCount: 3, records: oldReadings }).slice(0, -2),
+  },
   lost: { status: 'found', json: '' },
   newerVersion: { status: 'found', json: '{"version":2}' },
   absent: { status: 'absent' },
@@ -34,6 +39,7 @@ test.each([
   ['valid', 'markedWithLoss', undefined],
   ['valid', 'corrupt', undefined],
   ['absent', 'markedWithLoss', LOSS],
+  ['valid', 'truncatedWithFiveReadings', undefined],
 ])('primary %s and replica %s give the loss %j', (primaryName, replicaName, loss) => {
   expect(reconcileReads(primaryName, replicaName).metadata.loss).toEqual(loss);
 });
@@ -60,4 +66,17 @@ test.each([
     0,
   );
   expect(records.map(({ valueMgdl }) => valueMgdl)).toEqual(expectedValues);
+});
+
+test('an absent primary copy is repaired from a corrupt replica that has every reading', () => {
+  expect(reconcileReads('absent', 'unterminated')).toMatchObject({
+    records: oldReadings,
+    needsRepair: true,
+  });
+});
+
+test('an outdated replica is not quarantined with the corrupt primary copy', () => {
+  expect(reconcileReads('truncatedWithFiveReadings', 'valid').corruptTexts).toEqual([
+    READS.truncatedWithFiveReadings.json,
+  ]);
 });

@@ -7,6 +7,7 @@ import {
   createDevice,
   downloadReadings,
   joinValues,
+  runBeforeNextCall,
   syncInOrder,
 } from '../../../test/sync/testDevice';
 
@@ -35,6 +36,14 @@ describe('a merge', () => {
   test('has no preview while a download fails', async () => {
     jest.spyOn(directory, 'readFile').mockImplementation(rejectCall);
     await expect(phone.syncEngine.previewCloud()).rejects.toMatchObject({ code: 'unreachable' });
+  });
+
+  test('has no preview when the account changes during the download', async () => {
+    runBeforeNextCall(directory, 'listFiles', () => {
+      directory.switchAccount();
+      return directory.createFile(serializeRecords(buildReading()));
+    });
+    await expect(phone.syncEngine.previewCloud()).rejects.toMatchObject({ code: 'accountChanged' });
   });
 
   test('with the erased cloud of the same account uploads the deletions', async () => {
@@ -128,6 +137,18 @@ describe('a purge', () => {
     await phone.commitAndSync([buildReading()]);
     expect(joinValues(directory.files)).not.toContain('private');
     expect(await downloadReadings(directory)).toHaveLength(4);
+  });
+
+  test('is no failure when another device erases the content first', async () => {
+    const [contentFileId] = directory.files.keys();
+    jest.spyOn(directory, 'readFile').mockImplementation(async (id) => {
+      if (id !== contentFileId) return directory.files.get(id);
+      await directory.createFile(serializeRecords(...oldReadings));
+      await directory.removeFile(id);
+      return rejectCall();
+    });
+    await syncInOrder(phone);
+    expect(phone.getSyncState().status).toBe('upToDate');
   });
 
   test('erases content that a stale device uploads later', async () => {

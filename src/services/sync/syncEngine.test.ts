@@ -71,6 +71,16 @@ describe('when the cloud starts to hang', () => {
   });
 });
 
+test('a run that restartSync aborts in its last step leaves the status syncing', async () => {
+  jest.spyOn(phone.settings, 'updateSettings').mockImplementationOnce(async () => {
+    jest.spyOn(directory, 'listFiles').mockImplementation(createPendingPromise);
+    phone.syncEngine.restartSync();
+  });
+  await phone.syncEngine.syncNow();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(phone.getSyncState().status).toBe('syncing');
+});
+
 test('publishes the time of a successful sync', async () => {
   await phone.commitAndSync([reading]);
   expect(phone.getSyncState()).toEqual({

@@ -92,6 +92,11 @@ describe('cursor', () => {
       expect(readFile).not.toHaveBeenCalled();
     });
 
+    test('is up to date after the next run', async () => {
+      await syncInOrder(tablet);
+      expect(tablet.getSyncState().status).toBe('upToDate');
+    });
+
     test('downloads them again after a restart', async () => {
       const restartedTablet = createDevice(directory, { storage: tablet.storage });
       await syncInOrder(restartedTablet);
@@ -155,6 +160,23 @@ describe('tombstones', () => {
     await directory.createFile(JSON.stringify({ version: 1, records }));
     await syncInOrder(phone, phone);
     expect(joinValues(directory.files)).not.toContain('valueMgdl');
+  });
+
+  test('are purged when they arrive expired beside a live reading', async () => {
+    const tombstone = buildReading({ deleted: true });
+    await directory.createFile(
+      JSON.stringify({ version: 1, records: [tombstone, buildReading()] }),
+    );
+    await syncInOrder(phone, phone);
+    expect(phone.logbook.getRecord(tombstone.id)).toMatchObject({ purged: true });
+  });
+
+  test('are purged although storage refuses to write the sync state', async () => {
+    const { setItem } = phone.storage;
+    phone.storage.setItem = (key, value) =>
+      key.startsWith('tallydrop:sync:') ? Promise.reject(new Error('ENOSPC')) : setItem(key, value);
+    await syncInOrder(phone);
+    expect(phone.logbook.getRecord(reading.id)).toMatchObject({ purged: true });
   });
 
   test('are erased without rewriting unrelated files', async () => {

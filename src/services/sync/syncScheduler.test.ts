@@ -1,6 +1,6 @@
 import { MemoryDirectory } from '../../../dev/cloud/memoryDirectory';
 import { buildReading } from '../../../test/support/buildReading';
-import { createDevice } from '../../../test/sync/testDevice';
+import { createDevice, createPendingPromise } from '../../../test/sync/testDevice';
 import { CloudError } from './syncStore';
 
 let directory;
@@ -72,6 +72,28 @@ describe('after the launch sync', () => {
     expect(await countRunsDuring(30_000)).toBe(1);
   });
 
+  test('syncs after a commit in which only one record is unsent', async () => {
+    await phone.logbook.commitRecords(() => [
+      buildReading({ syncState: 'synced' }),
+      buildReading(),
+    ]);
+    expect(await countRunsDuring(1000)).toBe(1);
+  });
+
+  test('syncs again after a change that is made during a run', async () => {
+    getAccountStatus.mockImplementationOnce(createPendingPromise);
+    phone.foreground.emit();
+    await jest.advanceTimersByTimeAsync(1);
+    await phone.commands.addReading(buildReading());
+    expect(await countRunsDuring(1000)).toBe(1);
+  });
+
+  test('ignores requestSync after it is stopped', async () => {
+    stopEngine();
+    phone.syncEngine.requestSync();
+    expect(await countRunsDuring(1000)).toBe(0);
+  });
+
   test('syncs every minute in the foreground', async () => {
     expect(await countRunsDuring(300_000)).toBe(5);
   });
@@ -110,4 +132,11 @@ test('a successful run resets the retry delay', async () => {
   getAccountStatus.mockRejectedValueOnce(new Error('Network is unavailable'));
   await phone.syncEngine.syncNow();
   expect(await countRunsDuring(5000)).toBe(1);
+});
+
+test('in the background, a failing sync is retried four times', async () => {
+  phone.adapters.isInForeground = () => false;
+  getAccountStatus.mockRejectedValue(new Error('Network is unavailable'));
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(await countRunsDuring(600_000)).toBe(4);
 });

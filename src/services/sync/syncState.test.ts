@@ -94,6 +94,13 @@ test.each([
   expect(phone.getSyncState()).toMatchObject({ status, lastSyncAt: null });
 });
 
+test('a retry in which no file downloads keeps the failure throughout', async () => {
+  await directory.createFile('{"version":1,"records":[]}');
+  jest.spyOn(directory, 'readFile').mockImplementation(rejectCall);
+  await syncInOrder(phone);
+  expect(await recordStatuses(() => syncInOrder(phone))).toEqual(['cloudUnreadable']);
+});
+
 test('the status recovers once a corrupt cloud file is removed', async () => {
   directory.files.set('corrupt', '{');
   await phone.commitAndSync([buildReading()]);
