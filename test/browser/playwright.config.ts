@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromiumPath } from '../support/chromium';
 
 const port = Number(process.env.PREVIEW_PORT ?? 4817);
+const devServerPort = port + 100;
 
 export default defineConfig({
   testMatch: '*.spec.ts',
@@ -20,10 +21,21 @@ export default defineConfig({
     timezoneId: 'America/New_York',
     screenshot: 'only-on-failure',
   },
-  webServer: {
-    command: `npm run preview -- --port ${port}`,
-    port,
-    // An explicit port may name a preview that is already running.
-    reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
-  },
+  projects: [
+    { name: 'preview', testIgnore: 'devServer.spec.ts' },
+    {
+      name: 'dev',
+      testMatch: 'devServer.spec.ts',
+      use: { baseURL: `http://localhost:${devServerPort}` },
+    },
+  ],
+  webServer: [
+    {
+      command: `npm run preview -- --port ${port}`,
+      port,
+      // An explicit port may name a preview that is already running.
+      reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
+    },
+    { command: `npm run dev -- --port ${devServerPort}`, port: devServerPort },
+  ],
 });
