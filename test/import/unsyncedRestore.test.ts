@@ -102,12 +102,22 @@ describe('a copy that was imported before the first sync', () => {
     await deleteAllOnOldPhone();
     await importWithSyncOff(copy);
     const readFile = jest.spyOn(cloud, 'readFile').mockRejectedValue(new Error('Offline'));
-    const createFile = jest.spyOn(cloud, 'createFile').mockRejectedValue(new Error('Offline'));
     await enableSync();
     readFile.mockRestore();
-    createFile.mockRestore();
     await syncInOrder(newPhone);
     expect(newPhone.getValues()).toEqual([141, 102]);
+  });
+
+  test('does not delay a newer reading while a download fails', async () => {
+    await importWithSyncOff(copy);
+    const readFile = jest.spyOn(cloud, 'readFile').mockRejectedValue(new Error('Offline'));
+    await newPhone.syncEngine.setSyncEnabled(true);
+    await newPhone.commitAndSync([
+      buildReading({ valueMgdl: 77, takenAt: '2027-01-09T12:01:00Z' }),
+    ]);
+    readFile.mockRestore();
+    await syncInOrder(oldPhone);
+    expect(oldPhone.getValues()).toEqual([77, 141, 102]);
   });
 
   test('yields to a later Delete all', async () => {

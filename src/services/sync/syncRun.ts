@@ -94,7 +94,7 @@ export class SyncRun {
 
   private async pushBatches(): Promise<LogRecord[]> {
     const { syncStore, logbook, localState, options } = this.context;
-    const ids = localState.getPushableIds();
+    const ids = localState.getPushableIds().filter((id) => !this.mayPredateUnreadPurge(id));
     const sentRecords: LogRecord[] = [];
     for (const batchIds of splitIntoBatches(ids, RECORDS_PER_BATCH)) {
       const records = batchIds.flatMap((id) => logbook.getRecord(id) ?? []);
@@ -107,6 +107,15 @@ export class SyncRun {
       options.onProgress?.(sentRecords.length / ids.length);
     }
     return sentRecords;
+  }
+
+  /** `overridePurge` protects only unsent readings, so an imported copy waits for a complete pull. */
+  private mayPredateUnreadPurge(id: string): boolean {
+    const { logbook, localState } = this.context;
+    const { copyImportedAtMs } = localState.metadata.getTasks();
+    const reading = logbook.getLiveReading(id);
+    if (copyImportedAtMs === undefined || !reading) return false;
+    return Date.parse(reading.updatedAt) < copyImportedAtMs;
   }
 
   private async erasePurgedData(): Promise<void> {
