@@ -126,3 +126,21 @@ test('a Polish file in Windows-1250 keeps its letters', async () => {
     '2025-03-14 09:30 151 AfterMeal po śniadaniu, ból głowy',
   ]);
 });
+
+test.each(['Trip;Rome', 'Date;Glucose'])(
+  'a reading above the row %s is read or listed as left out',
+  async (row) => {
+    const plan = await planOnEmptyDevice(['2025-03-14;101', row, '2025-03-16;103'].join('\n'));
+    expect(plan.changes.length + plan.exclusions.length).toBe(2);
+  },
+);
+
+test('an apostrophe between digits does not split a value into two readings', async () => {
+  expect(await readDay('Fasting mmol/L;Bedtime mmol/L', ["6'2;7.0"])).toEqual([
+    '22:00 126 Bedtime',
+  ]);
+});
+
+test('a time that ends in "min" keeps its minutes', async () => {
+  expect(await readDay('Hora;Glicemia', ['8h30min jejum;101'])).toEqual(['08:30 101 Fasting']);
+});

@@ -18,7 +18,8 @@ function toAlternatives(lines: string[]): string {
 const MERIDIEM = `(?:(${toAlternatives(TIMING_WORDS.am)}|a$)|${toAlternatives(TIMING_WORDS.pm)}|p$)(?![a-z])\\.?`;
 const MERIDIEM_PATTERN = new RegExp(`^ ?${MERIDIEM}`);
 /** 7:30, 07:30:15.250, 7h30, 7u30 */
-const CLOCK_PATTERN = /(^|[^\d:+])(\d\d?)(?::| ?h ?|u)(\d\d)(?::(\d\d)(?:[.,]\d+)?)?(?![\d:])/;
+const CLOCK_PATTERN =
+  /(^|[^\d:+])(\d\d?)(?::| ?h ?|u)(\d\d)(?::(\d\d)(?:[.,]\d+)?)?(?![\d:])(?: ?min\b)?/;
 /** 7 am, 730pm, 7.30 pm, 7.30 Uhr, 7h */
 const SUFFIXED_CLOCK_PATTERN = new RegExp(
   `(^|[ (@])(\\d\\d?)(?:\\.?(\\d\\d))?(?:\\.(\\d\\d))?(?: ?(?:uhr|uur|hr?s?)\\b|(?= ?${MERIDIEM}))`,

@@ -28,7 +28,7 @@ const OUT_OF_RANGE_PATTERN = /^(hi|high|lo|low)$|^[<>≤≥−-] ?\d/;
 const COMMA_LIST_PATTERN = /^(\d{2,3},\d{3}|\d{2,3}(,\d{2,3}){2,})$/;
 /** A span, a typing error such as "1O5" or "6..2", or "110,95", which is one value or two. */
 const UNCLEAR_PATTERN =
-  /\d ?[-–] ?\d|\d[a-z]\b|\d[a-z]+\d|[a-z]\d|[.,]\d+[.,]\d|(^|\D)\.\d|\d:\d|\b\d{3},[4-9]\d\b/;
+  /\d ?[-–] ?\d|\d[a-z]\b|\d[a-z]+\d|[a-z]\d|[.,]\d+[.,]\d|(^|\D)\.\d|\d[:'’`´]\d|\b\d{3},[4-9]\d\b/;
 /** "6 2" may be 6.2, and "1 20" may be 120. */
 const LONE_DIGIT_PATTERN = /^\d+[.,]? \d$|^\d \d+$/;
 const NUMBER_PATTERN = /\d+(?:[.,]\d+)?/g;

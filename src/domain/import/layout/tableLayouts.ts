@@ -29,6 +29,8 @@ export interface TableLayout extends Pick<ClassifiedTable, 'table' | 'technicalI
 // Timing and Category stay unnamed, because their cells are in the unknown language too.
 const COPY_VISIBLE_HEADINGS = ['Date', 'Time', 'Value', 'Unit', '', '', 'Note'];
 const WORKDAY_COUNT = 5;
+// Such as "Week 12", which says nothing about the content. "Insulin 2025" does.
+const NUMBERED_SHEET_PATTERN = /^[^\s\d]+ ?\d{1,2}$/;
 
 function findTechnicalIndexes({ headings }: Table): number[] | undefined {
   // A row of group names above the header adds words in front.
@@ -61,7 +63,9 @@ export function classifyTable(table: Table): ClassifiedTable {
 
 /** A plain "Value" on a sheet named "Weight" is not blood sugar. */
 function namesReadings({ table, columns }: ClassifiedTable): boolean {
-  const sheetWords = analyzeText(table.rows[0]?.sheetName?.replace(/^\S+ ?\d+$/, '') ?? '');
+  const sheetWords = analyzeText(
+    table.rows[0]?.sheetName?.replace(NUMBERED_SHEET_PATTERN, '') ?? '',
+  );
   const isOtherSheet =
     hasAnyConcept(sheetWords, 'other', 'summary') && !hasAnyConcept(sheetWords, 'glucose');
   return selectColumns(columns, 'number', 'sensor').some(

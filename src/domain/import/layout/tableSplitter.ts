@@ -17,6 +17,13 @@ export interface Table {
 // More rows than this above the first header are a table, not titles and export details.
 const MAX_PREAMBLE_ROW_COUNT = 20;
 
+const VALUE_PATTERN = /^\d{1,3}([.,]\d)?( ?m\S+)?$/i;
+
+function mayHoldReading({ cells }: SourceRow): boolean {
+  const dataCells = cells.filter(isDataCell);
+  return dataCells.length > 1 && dataCells.some((cell) => VALUE_PATTERN.test(cell.trim()));
+}
+
 /** Splits one sheet into tables, one for each header. Call `visitRow` for every index in order. */
 export class TableSplitter {
   readonly tables: Table[];
@@ -78,7 +85,7 @@ export class TableSplitter {
 
   private startTable(headerRow: SourceRow, rowIndex: number): void {
     const headings = this.readHeadings(headerRow, rowIndex);
-    if (this.isInPreamble()) this.tables.pop();
+    if (this.isInPreamble() && !this.table.rows.some(mayHoldReading)) this.tables.pop();
     this.table = { ...this.table, headings, rows: [] };
     this.tables.push(this.table);
     this.maxFilledCount = headings.filter((heading) => heading !== '').length;
