@@ -6,6 +6,7 @@ test.each([
   ['shrinks to one line', 'WWWW', { width: 120 }, 30],
   ['stops at the minimum size', 'WWWW', { width: 40 }, 20],
   ['shrinks until the longest word fits', 'WWWW WW', { width: 100, height: 500 }, 25],
+  ['breaks after a hyphen', 'WW-WWW', { width: 105, height: 500 }, 35],
   ['shrinks until the lines fit the height', 'WW WW WW', { width: 100, height: 105 }, 28],
 ])('fitTextSize %s', (_name, text, box, expectedSize) => {
   expect(fitTextSize(text, 40, box)).toBe(expectedSize);

@@ -71,7 +71,8 @@ export function estimateTextHeight(text: string, fontSize: number, lineWidth: nu
 /** Returns the largest size, from `preferredSize` down to the minimum, at which `text` fits. */
 export function fitTextSize(text: string, preferredSize: number, box: TextBox): number {
   const { width, height = getLineHeight(preferredSize) } = box;
-  const unbreakableParts = text.split(box.height === undefined ? '\n' : /[ \n]/);
+  const unbreakableParts =
+    box.height === undefined ? text.split('\n') : (text.match(WORD_PATTERN) ?? [text]);
   const widestInEm = Math.max(...unbreakableParts.map((part) => estimateTextWidth(part, 1)));
   let fontSize = Math.min(preferredSize, Math.floor(width / widestInEm));
   while (fontSize > MIN_TEXT_SIZE && estimateTextHeight(text, fontSize, width) > height) {

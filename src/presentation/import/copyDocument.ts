@@ -41,7 +41,7 @@ function formatLocalDateAndTime(epochMs: number): [date: string, time: string] {
 
 function formatCategory({ valueMgdl, timing }: Reading, formatter: Formatter): string {
   const category = formatter.formatLevel(getCategory(valueMgdl, timing));
-  return isLow(valueMgdl) ? `${category} (${formatter.formatLevel('Low')})` : category;
+  return isLow(valueMgdl) ? `${formatter.formatLevel('Low')} (${category})` : category;
 }
 
 function buildCells(reading: Reading, formatter: Formatter): string[] {

@@ -27,13 +27,14 @@ import { useScrollReset } from './useScrollReset';
 
 function EmptyLogbookMessage(): ReactElement {
   const { t } = useLingui();
+  const { columnWidth, gutter } = useAppearance();
   return (
     <PageMessage
       icon={Droplet}
       title={t`No readings yet`}
       hint={t`Tap the red button and type the number on your meter.`}
     >
-      <ImportButton kind="link" />
+      <ImportButton kind="link" fitWidth={columnWidth - 2 * gutter} />
     </PageMessage>
   );
 }
