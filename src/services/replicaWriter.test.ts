@@ -41,11 +41,16 @@ test('a deletion is stored although the write of another key fails', async () =>
   expect(replica.values.get('month')).toBe('the other readings');
 });
 
-test('a deletion also stores a queued removal whose first write failed', async () => {
+test('a deletion completes a move whose first writes failed', async () => {
   const setItem = jest.spyOn(replica, 'setItem').mockRejectedValue(new Error('ENOSPC'));
-  writer.enqueueWrite('oldMonth', 'without the moved reading', { removesRecords: true });
+  writer.enqueueWrite('newMonth', 'with the moved reading');
+  writer.enqueueWrite('oldMonth', 'without it', { removesRecords: true });
   await writer.flushWrites();
   setItem.mockRestore();
-  await writer.writeDeletion('newMonth', 'its tombstone');
-  expect(replica.values.get('oldMonth')).toBe('without the moved reading');
+  await writer.writeDeletion('otherMonth', 'a tombstone');
+  expect(Object.fromEntries(replica.values)).toEqual({
+    newMonth: 'with the moved reading',
+    oldMonth: 'without it',
+    otherMonth: 'a tombstone',
+  });
 });

@@ -73,6 +73,28 @@ test('a launch does not overwrite an unreadable replica that has more readings',
   expect(await loadTimeline(storage)).toEqual(allReadings);
 });
 
+test('the retry of an interrupted move does not overwrite an unreadable replica', async () => {
+  const { storage, replica } = await createReplicatedStorage();
+  const unreadValue = replica.values.get(OLD_KEY);
+  rejectCalls(replica, 'getItem', (key) => key === OLD_KEY);
+  const { commands } = await openLogbook(storage);
+  const setItem = rejectCalls(storage, 'setItem', (key) => key === OLD_KEY);
+  await commands.editReading(oldReadings[2], MOVE_TO_DECEMBER);
+  setItem.mockRestore();
+  await commands.editReading(oldReadings[2], { valueMgdl: 55 });
+  expect(replica.values.get(OLD_KEY)).toBe(unreadValue);
+});
+
+test('discarding a month that became unreadable keeps the readings that were loaded', async () => {
+  const { storage, replica } = await createReplicatedStorage();
+  rejectCalls(replica, 'getItem', (key) => key === OLD_KEY);
+  const { logbook } = await openLogbook(storage);
+  const getItem = rejectCalls(storage, 'getItem', (key) => key === OLD_KEY);
+  await logbook.discardUnreadableData();
+  getItem.mockRestore();
+  expect(await loadTimeline(storage)).toEqual(allReadings);
+});
+
 test('a month that loads late does not announce the stale version of a moved reading', async () => {
   const staleVersion = { ...oldReadings[0], id: recentReading.id };
   const storage = createLegacyStorage(serializeRecords(staleVersion, oldReadings[1]));

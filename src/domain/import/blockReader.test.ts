@@ -141,6 +141,7 @@ test.each([
     'Date;Fasting;Note;Bedtime;Note\n2025-03-14;101;Control solution;;\n2025-03-15;102;;130;',
     'controlTest',
   ],
+  ['Date;Glucose\n2025-03-14 average;101', 'summary'],
 ])('leaves out the first row of %j as %s', async (text, reason) => {
   expect(listExclusions(await planOnEmptyDevice(text))).toEqual([`2 ${reason}`]);
 });

@@ -41,6 +41,10 @@ test('dates do not start with the year when one of them would not exist', async 
   expect(await importDates(['25-04-24', '25-04-31'])).toEqual(['2024-04-25']);
 });
 
+test('one date in each order makes the file month-first', async () => {
+  expect(await importDates(['13/1/25', '1/14/25'])).toEqual(['2025-01-14']);
+});
+
 test('a single date with a two-digit year needs no question', async () => {
   expect(await importDates(['14/3/25'])).toEqual(['2025-03-14']);
 });

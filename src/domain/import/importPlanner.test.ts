@@ -123,3 +123,10 @@ test.each([
 ])('a copy with %s restores its reading', async (_name, editCopy) => {
   expect((await phone.planFile(editCopy(copy))).changes).toMatchObject([{ reading: READING }]);
 });
+
+test('an edited date that fits one order overrides the heading', async () => {
+  const editedCopy = copy.replace('Date,', 'Date (mm/dd),').replace('2026-11-07,', '13/11/2026,');
+  expect(listReadings(await phone.planFile(editedCopy))).toEqual([
+    '2026-11-13 07:30 141 Fasting toast',
+  ]);
+});

@@ -28,6 +28,13 @@ test('three tiles and their two gaps fill the width', () => {
   expect(sum(listWidths(html)) + 2 * BLOCK_GAP).toBeCloseTo(520, 0);
 });
 
+test('tiles show their titles, values and captions in order', () => {
+  const html = createTilesBlock([AVERAGE, A1C], 520).renderHtml();
+  expect(extractText(html).trim()).toBe(
+    'Average 154 mg/dL Estimated A1C 7.0% estimate, not a lab result',
+  );
+});
+
 describe('a tile without a value', () => {
   const figure = { ...A1C, value: undefined };
 

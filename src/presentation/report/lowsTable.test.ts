@@ -34,3 +34,9 @@ test('without any room, the lowest reading is still listed', () => {
 test('the number of omitted lows is in bold', () => {
   expect(createBlock(100).renderHtml()).toContain('class="strong">Lowest first.');
 });
+
+test('a table that omits only a note ends without a footnote', () => {
+  const lows = [buildReading({ valueMgdl: 50, note: 'Shaky '.repeat(46) })];
+  const block = createLowsBlock(lows, 50, { formatter: buildFormatter(), width: 520 });
+  expect(extractText(block.renderHtml())).toMatch(/Fasting 50 See the list of all readings $/);
+});

@@ -1,6 +1,15 @@
 import { unzipSync, zipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
 import { buildWorkbook } from '../../../test/import/sampleFiles';
 import { readWorkbookSheets } from './workbookSheets';
+
+jest.mock('read-excel-file/universal', () =>
+  jest.fn(jest.requireActual('read-excel-file/universal').default),
+);
+
+function buildWorkbookWithFile(path, bytes) {
+  return zipSync({ ...unzipSync(buildWorkbook({ Log: [[101]] })), [path]: bytes }, { level: 0 });
+}
 
 async function readFilledCells(workbook) {
   const [{ rows }] = await readWorkbookSheets(workbook);
@@ -28,9 +37,33 @@ test.each([
 );
 
 test('a picture of 21 MB does not count towards the unpacked size', async () => {
-  const files = {
-    ...unzipSync(buildWorkbook({ Log: [[101]] })),
-    'xl/media/image1.bmp': new Uint8Array(21 * 2 ** 20),
-  };
-  expect(await readFilledCells(zipSync(files, { level: 0 }))).toEqual(['101']);
+  const workbook = buildWorkbookWithFile('xl/media/image1.bmp', new Uint8Array(21 * 2 ** 20));
+  expect(await readFilledCells(workbook)).toEqual(['101']);
+});
+
+test.each(['xl/sheet.xml.bak', 'backup/xl/sheet.xml'])(
+  'an invalid cell in %s is ignored',
+  async (path) => {
+    const workbook = buildWorkbookWithFile(path, Uint8Array.from(Buffer.from('<c r="?">')));
+    expect(await readFilledCells(workbook)).toEqual(['101']);
+  },
+);
+
+test('a sheet of 703 columns and 1,600 rows is not too large', async () => {
+  const workbook = buildWorkbook({ Log: '<row r="1600"><c r="AAA1600"><v>101</v></c></row>' });
+  expect(await readFilledCells(workbook)).toEqual(['101']);
+});
+
+test('a cell without a position does not hide that a sheet is too large', async () => {
+  const xml =
+    '<row r="1"><c t="n"><v>1</v></c></row><row r="1300"><c r="XFD1300"><v>1</v></c></row>';
+  await expect(readWorkbookSheets(buildWorkbook({ Log: xml }))).rejects.toMatchObject({
+    code: 'fileTooLarge',
+  });
+});
+
+test('the library gets an uncompressed archive, because Hermes has no Worker', async () => {
+  await readWorkbookSheets(buildWorkbook({ Log: [[101]] }));
+  const [archive] = readXlsxFile.mock.lastCall;
+  expect(Buffer.from(archive).toString()).toContain('<c r="A1"><v>101</v></c>');
 });

@@ -131,6 +131,12 @@ test('discarding an entry of a later release fails when its month cannot be writ
   await expect(logbook.discardUnreadableData()).rejects.toThrow('I/O error');
 });
 
+test('a discarded unreadable month leaves no key', async () => {
+  const storage = createLegacyStorage(null);
+  await (await openLogbook(storage)).logbook.discardUnreadableData();
+  expect(await storage.getAllKeys()).not.toContain(OLD_KEY);
+});
+
 test('a discarded unreadable month stores a new reading in the primary copy', async () => {
   const storage = createLegacyStorage(null);
   const { logbook, commands } = await openLogbook(storage);

@@ -151,6 +151,17 @@ describe('a purge', () => {
     expect(phone.getSyncState().status).toBe('upToDate');
   });
 
+  test('that was uploaded without its erasure is completed by a new device', async () => {
+    await directory.createFile(serializeRecords(phone.logbook.getRecord(reading.id)));
+    await syncInOrder(createDevice(directory));
+    expect(joinValues(directory.files)).not.toContain('private');
+  });
+
+  test('leaves no erasure due after one run', async () => {
+    await syncInOrder(phone);
+    expect(phone.syncEngine.localState.metadata.getTasks().isErasureDue).toBe(false);
+  });
+  //BLANK
   test('erases content that a stale device uploads later', async () => {
     await syncInOrder(phone, phone);
     await directory.createFile(serializeRecords(reading, buildReading()));

@@ -15,3 +15,11 @@ test.each([
     expect(overridePurge(purge, reading, Date.parse(IMPORTED_AT))?.updatedAt).toBe(updatedAt);
   },
 );
+
+test.each([
+  ['no local version', undefined],
+  ['a local tombstone', buildReading({ id: 'purged', deleted: true })],
+])('a purge is not overridden with %s', (_name, local) => {
+  const purge = toPurgedRecord('purged', IMPORTED_AT);
+  expect(overridePurge(purge, local, Date.parse(IMPORTED_AT))).toBeUndefined();
+});

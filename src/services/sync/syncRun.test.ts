@@ -36,6 +36,15 @@ test('a large sync yields to the event loop', async () => {
   expect(onTimer).toHaveBeenCalled();
 });
 
+test('a reading that is added after an import is uploaded although downloads fail', async () => {
+  await tablet.commitAndSync([buildReading()]);
+  await phone.syncEngine.localState.metadata.updateTasks({ copyImportedAtMs: nowMs });
+  jest.spyOn(directory, 'readFile').mockRejectedValue(new Error('Offline'));
+  await phone.commands.addReading(buildReading({ note: 'after the import' }));
+  await syncInOrder(phone);
+  expect(joinValues(directory.files)).toContain('after the import');
+});
+
 describe('merging', () => {
   test('delivers a reading that is uploaded after the other device last synced', async () => {
     await phone.commands.addReading(buildReading());

@@ -12,6 +12,8 @@ test.each([
   ["'730 ", 7, 30, 0],
   ['\u200e730', 7, 30, 0],
   ['ore 8:30', 8, 30, 0],
+  ['8h30min pm', 20, 30, 0],
+  ['8h30 min pm', 20, 30, 0],
 ])('%j is hour %d, minute %d and second %d', (text, hour, minute, second) => {
   expect(parseTime(text)).toMatchObject({ hour, minute, second });
 });

@@ -63,3 +63,13 @@ test('a row with only its year and month filled in stays a row', () => {
   const [{ rows }] = splitLines(['Year;Month;Day;Sugar', '2025;March;14;101', '2025;March;;HI']);
   expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([2, 3]);
 });
+
+test.each([
+  ['2025-03-14; 101', true],
+  ['2025-03-14;6,5', true],
+  ['Age;67', false],
+  ['Printed;2025-03-14;Serial;1234', false],
+])('the row "%s" above the first header is kept: %s', (line, isKept) => {
+  const [{ rows }] = splitLines([line, 'Date;Sugar', DATA_LINE]);
+  expect(rows[0].rowNumber).toBe(isKept ? 1 : 3);
+});
