@@ -36,13 +36,24 @@ test('a large sync yields to the event loop', async () => {
   expect(onTimer).toHaveBeenCalled();
 });
 
-test('a reading that is added after an import is uploaded although downloads fail', async () => {
-  await tablet.commitAndSync([buildReading()]);
-  await phone.syncEngine.localState.metadata.updateTasks({ copyImportedAtMs: nowMs });
-  jest.spyOn(directory, 'readFile').mockRejectedValue(new Error('Offline'));
-  await phone.commands.addReading(buildReading({ note: 'after the import' }));
-  await syncInOrder(phone);
-  expect(joinValues(directory.files)).toContain('after the import');
+describe('after an import, while downloads fail', () => {
+  beforeEach(async () => {
+    await tablet.commitAndSync([buildReading()]);
+    await phone.syncEngine.localState.metadata.updateTasks({ copyImportedAtMs: nowMs });
+    jest.spyOn(directory, 'readFile').mockRejectedValue(new Error('Offline'));
+  });
+
+  test('a new reading is uploaded', async () => {
+    await phone.commands.addReading(buildReading({ note: 'after the import' }));
+    await syncInOrder(phone);
+    expect(joinValues(directory.files)).toContain('after the import');
+  });
+
+  test('a deletion is uploaded', async () => {
+    await phone.commands.deleteReading(reading.id);
+    await syncInOrder(phone);
+    expect(joinValues(directory.files)).toContain('"deleted":true');
+  });
 });
 
 describe('merging', () => {
