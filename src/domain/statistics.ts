@@ -15,8 +15,13 @@ export function getAverageMgdl(readings: readonly Reading[]): number | undefined
 
 export function countCategories(readings: readonly Reading[]): CategoryCounts {
   const byCategory = { Normal: 0, PreDiabetic: 0, Diabetic: 0 };
-  for (const { valueMgdl, timing } of readings) byCategory[getCategory(valueMgdl, timing)] += 1;
-  return { byCategory, lowCount: readings.filter(({ valueMgdl }) => isLow(valueMgdl)).length };
+  let lowCount = 0;
+  for (const { valueMgdl, timing } of readings) {
+    const category = getCategory(valueMgdl, timing);
+    byCategory[category] += 1;
+    if (category === 'Normal' && isLow(valueMgdl)) lowCount += 1;
+  }
+  return { byCategory, lowCount };
 }
 
 /** Splits the lows out of Normal, and omits levels without readings. The lowest level is first. */
