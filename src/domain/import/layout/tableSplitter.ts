@@ -16,12 +16,11 @@ export interface Table {
 
 // More rows than this above the first header are a table, not titles and export details.
 const MAX_PREAMBLE_ROW_COUNT = 20;
-
-const VALUE_PATTERN = /^\d{1,3}([.,]\d)?( ?m\S+)?$/i;
+const VALUE_PATTERN = /^(\d{1,3}([.,]\d+)?( ?m\S+)?|hi|lo)$/i;
 
 function mayHoldReading({ cells }: SourceRow): boolean {
-  const dataCells = cells.filter(isDataCell);
-  return dataCells.length > 1 && dataCells.some((cell) => VALUE_PATTERN.test(cell.trim()));
+  const valueIndex = cells.findLastIndex((cell) => VALUE_PATTERN.test(cell.trim()));
+  return valueIndex >= 0 && cells.some((cell, index) => index !== valueIndex && isDataCell(cell));
 }
 
 /** Splits one sheet into tables, one for each header. Call `visitRow` for every index in order. */
