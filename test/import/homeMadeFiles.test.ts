@@ -145,7 +145,7 @@ test('a time that ends in "min" keeps its minutes', async () => {
   expect(await readDay('Hora;Glicemia', ['8h30min jejum;101'])).toEqual(['08:30 101 Fasting']);
 });
 
-test.each(['101 mg/dL', '6.25', 'HI'])(
+test.each(['101 mg/dL', '6.25'])(
   'the value %s above the header is read or listed as left out',
   async (value) => {
     const plan = await planOnEmptyDevice(`2025-03-14;${value}\nDate;Glucose\n2025-03-16;103`);

@@ -16,7 +16,7 @@ export interface Table {
 
 // More rows than this above the first header are a table, not titles and export details.
 const MAX_PREAMBLE_ROW_COUNT = 20;
-const VALUE_PATTERN = /^(\d{1,3}([.,]\d+)?( ?m\S+)?|hi|lo)$/i;
+const VALUE_PATTERN = /^\d{1,3}([.,]\d+)?( ?m\S+)?$/i;
 
 function mayHoldReading({ cells }: SourceRow): boolean {
   const valueIndex = cells.findLastIndex((cell) => VALUE_PATTERN.test(cell.trim()));
