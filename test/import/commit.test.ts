@@ -112,6 +112,23 @@ test('after a kill, the next launch knows how many were stored', async () => {
   });
 });
 
+test.each([
+  ['live', false],
+  ['deleted', true],
+])('a journal of format version 1 counts a stored %s reading', async (tag, deleted) => {
+  const device = createImportDevice();
+  await device.logbook.commitRecords(() => [{ ...OWN_READING, deleted }]);
+  const journal = {
+    version: 1,
+    operation: 'undo',
+    totalCount: 9,
+    storedCount: 4,
+    pendingVersions: [[OWN_READING.id, `${OWN_READING.updatedAt} ${tag}`]],
+  };
+  await device.adapters.storage.setItem('tallydrop:import:progress', JSON.stringify(journal));
+  expect((await loadInterruptedProgress(device.adapters, device.logbook)).storedCount).toBe(5);
+});
+
 test('a finished import leaves no interruption to report', async () => {
   const { adapters, logbook, importFile } = createImportDevice();
   await importFile(buildMeterFile(3));

@@ -169,6 +169,17 @@ describe('a deletion', () => {
     expect(await loadTimeline(storage)).toEqual(oldReadings);
   });
 
+  test('also removes a corrupt replica of the month that the reading moved from', async () => {
+    const { storage, replica } = await createReplicatedStorage();
+    const { commands } = await openLogbook(storage);
+    replica.setItem = rejectCall;
+    await commands.editReading(oldReadings[2], { takenAt: '2026-12-15T08:00:00Z' });
+    editValue(replica, OLD_KEY, (json) => json.replace(':188,', ':,'));
+    const restartedApp = await openLogbook(storage);
+    await restartedApp.commands.deleteReading(oldReadings[2].id);
+    expect(Array.from(replica.values.values()).join()).not.toContain('Cake');
+  });
+
   test('is refused when the replica can be neither written nor removed', async () => {
     const { storage, replica } = await createReplicatedStorage();
     const { commands } = await openLogbook(storage);

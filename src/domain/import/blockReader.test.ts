@@ -209,3 +209,17 @@ test('a bare number among whole dates does not take the month of the title', asy
   const plan = await planOnEmptyDevice('March 2025\nDate;Glucose\n2025-04-13;102\n14;101');
   expect(listExclusions(plan)).toEqual(['4 invalidDate']);
 });
+
+test('a month name can contain a soft hyphen', async () => {
+  const plan = await planOnEmptyDevice(
+    'Year;Month;Day;Fasting\n2025;March;14;101\n2025;Feb\u00adruary;20;102',
+  );
+  expect(listReadings(plan)).toContain('2025-02-20 07:00 102 Fasting');
+});
+
+test('an average with a day count in the day column is a summary', async () => {
+  const plan = await planOnEmptyDevice(
+    'Year;Month;Day;Fasting\n2025;March;14;101\n2025;Average;30;115',
+  );
+  expect(listExclusions(plan)).toEqual(['3 summary']);
+});

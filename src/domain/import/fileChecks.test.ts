@@ -3,6 +3,7 @@ import { buildMeterFile } from '../../../test/import/sampleFiles';
 
 test.each([
   ['Ann,ANN,', 0],
+  ['Weiß,Weiss', 1],
   ['Ann,Bob,Cyd,Dee,Eli,Flo', 1],
   ['Ann,Bob,Cyd,Dee,Eli,Flo,Gus', 0],
 ])('the names %s cause %d questions', async (names, questionCount) => {

@@ -80,3 +80,17 @@ test('a file of exactly 20 MB is judged by its content', async () => {
   const file = { sizeBytes: bytes.length, readBytes: async () => bytes };
   await expect(readTables(file)).rejects.toMatchObject({ code: 'pdf' });
 });
+
+describe('a note at the end of a long file', () => {
+  const text = `Date;Fasting;Note${'\n2025-03-14;101;'.repeat(1000)}`;
+  const listNotes = ({ changes }) => changes.map(({ reading }) => reading.note).filter(Boolean);
+
+  test('does not make the file binary with its control characters', async () => {
+    expect(listNotes(await planOnEmptyDevice(`${text}Tired\x01\x01`))).toEqual(['Tired']);
+  });
+
+  test('does not change the encoding with a Polish word', async () => {
+    const bytes = Uint8Array.from(Buffer.from(`${text}Crème at the cukiernia`, 'latin1'));
+    expect(listNotes(await planOnEmptyDevice(bytes))).toEqual(['Crème at the cukiernia']);
+  });
+});

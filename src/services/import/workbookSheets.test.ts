@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { buildWorkbook } from '../../../test/import/sampleFiles';
@@ -35,6 +36,17 @@ test.each([
     expect(await readFilledCells(buildWorkbook({ Log: xml }))).toEqual(['101']);
   },
 );
+
+test('a cell keeps its surrounding spaces, which a note in a saved copy may have', async () => {
+  const workbook = buildWorkbook({ Log: [['  after a walk ']] });
+  expect(await readFilledCells(workbook)).toEqual(['  after a walk ']);
+});
+
+test('a workbook that unpacks to exactly 20 MB is not too large', async () => {
+  const files = Object.values(unzipSync(buildWorkbook({ Log: [[101]] })));
+  const padding = new Uint8Array(20 * 2 ** 20 - sum(files, (bytes) => bytes.length));
+  expect(await readFilledCells(buildWorkbookWithFile('xl/padding.xml', padding))).toEqual(['101']);
+});
 
 test('a picture of 21 MB does not count towards the unpacked size', async () => {
   const workbook = buildWorkbookWithFile('xl/media/image1.bmp', new Uint8Array(21 * 2 ** 20));

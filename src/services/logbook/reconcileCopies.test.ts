@@ -67,6 +67,17 @@ test.each([
   expect(records.map(({ valueMgdl }) => valueMgdl)).toEqual(expectedValues);
 });
 
+test('an edit that only the replica holds is kept when another reading has equal content', () => {
+  const [reading] = oldReadings;
+  const edit = { ...reading, valueMgdl: 55, updatedAt: '2021-01-01T00:00:00Z' };
+  const primary = { status: 'found', json: serializeRecords(reading, { ...edit, id: 'second' }) };
+  const replica = { status: 'found', json: serializeRecords(edit) };
+  expect(reconcileCopies(OLD_KEY, { primary, replica }, 0).records).toMatchObject([
+    { id: reading.id, valueMgdl: 55 },
+    { id: 'second' },
+  ]);
+});
+
 test('an absent primary copy is repaired from a corrupt replica that has every reading', () => {
   expect(reconcileReads('absent', 'unterminated')).toMatchObject({
     records: oldReadings,

@@ -143,6 +143,15 @@ describe('full pull', () => {
     expect(joinValues(directory.files)).toContain(reading.id);
   });
 
+  test('keeps the conflict state of a reading that an erased cloud lacks', async () => {
+    await phone.logbook.commitRecords(() => [{ ...reading, syncState: 'conflict' }]);
+    directory.eraseFiles();
+    await createDevice(directory).commitAndSync([buildReading()]);
+    directory.isFull = true;
+    await syncInOrder(phone);
+    expect(phone.logbook.getRecord(reading.id).syncState).toBe('conflict');
+  });
+
   test('uploads nothing when later pages hold the remaining records', async () => {
     await phone.commitAndSync(buildReadings(4400));
     await removeKeys(phone.storage, 'tallydrop:sync:');

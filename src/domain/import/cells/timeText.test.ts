@@ -1,4 +1,4 @@
-import { parseOffsetMinutes, parseTime } from './timeText';
+import { extractTime, parseOffsetMinutes, parseTime } from './timeText';
 
 test.each([
   ['7', 7, 0, 0],
@@ -14,13 +14,17 @@ test.each([
   ['ore 8:30', 8, 30, 0],
   ['8h30min pm', 20, 30, 0],
   ['8h30 min pm', 20, 30, 0],
+  ['7:30p 2h', 19, 30, 0],
 ])('%j is hour %d, minute %d and second %d', (text, hour, minute, second) => {
   expect(parseTime(text)).toMatchObject({ hour, minute, second });
 });
 
-test.each(['24:30', '7:30:60', '13:30 am', '7:30 or 8', 'before 8'])('%s is not a time', (text) => {
-  expect(parseTime(text)).toBeUndefined();
-});
+test.each(['24:30', '7:30:60', '13:30 am', '7:30 or 8', 'before 8', '2h30min after lunch'])(
+  '%s is not a time',
+  (text) => {
+    expect(parseTime(text)).toBeUndefined();
+  },
+);
 
 test.each([
   ['12:30', true],
@@ -50,4 +54,8 @@ test.each([
   ['Europe/Berlin', undefined],
 ])('the zone %s has the offset %s', (text, expectedMinutes) => {
   expect(parseOffsetMinutes(text)).toBe(expectedMinutes);
+});
+
+test('extracting the time leaves the date without surrounding spaces', () => {
+  expect(extractTime('14 march 7:30 pm utc').rest).toBe('14 march');
 });

@@ -98,3 +98,9 @@ test('the preview lists guessed columns in the order of the file', async () => {
   });
   expect(guessedColumns.map(({ heading }) => heading)).toEqual(['Control', 'Left']);
 });
+
+test('glucose columns whose headings differ in more than a number cause a question', async () => {
+  await expect(
+    planOnEmptyDevice('Date;Blood sugar;Bloodsugar\n2025-03-14;101;130'),
+  ).rejects.toMatchObject({ question: { kind: 'valueColumn' } });
+});
