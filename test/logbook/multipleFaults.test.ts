@@ -64,6 +64,16 @@ test('a launch keeps a moved reading in the replica while its new month cannot b
   expect(await loadTimeline(storage)).toEqual(allReadings);
 });
 
+test('a launch keeps a moved reading in the replica while its existing month cannot be written', async () => {
+  const { storage, replica } = await createReplicatedStorage();
+  rejectCalls(replica, 'setItem', (key) => key === RECENT_KEY);
+  const { commands } = await openLogbook(storage);
+  await commands.editReading(oldReadings[2], { takenAt: recentReading.takenAt });
+  await (await openLogbook(storage)).logbook.flushReplica();
+  storage.values.clear();
+  expect(await loadTimeline(storage)).toEqual(allReadings);
+});
+
 test('a launch does not overwrite an unreadable replica that has more readings', async () => {
   const { storage, replica } = await createReplicatedStorage();
   storage.values.set(OLD_KEY, serializeRecords(oldReadings[0]));

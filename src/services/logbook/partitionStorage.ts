@@ -2,6 +2,7 @@ import type { StorageAdapters } from '../adapters';
 import { ReplicaWriter } from '../replicaWriter';
 import { STORAGE_KEYS } from '../storage';
 import { CopyReader, type CopyRead } from './copyReader';
+import { parsePartition } from './partitionFormat';
 import { appendChecksumsOnWrite, splitChecksum } from './replicaChecksum';
 
 const { partitionPrefix, legacyMarkerPrefix } = STORAGE_KEYS;
@@ -11,6 +12,12 @@ interface WriteOptions {
   isDeletion: boolean;
   /** The value omits records that now belong to another partition. */
   removesRecords: boolean;
+}
+
+function mayRemoveRecords(key: string, storedJson: string, newJson: string): boolean {
+  const stored = parsePartition(key, storedJson);
+  const newIds = new Set(parsePartition(key, newJson).records.map(({ id }) => id));
+  return stored.status !== 'valid' || stored.records.some(({ id }) => !newIds.has(id));
 }
 
 /** Reads and writes the text of both copies of each partition. The caller serializes all calls. */
@@ -68,9 +75,11 @@ export class PartitionStorage {
   /** Queues a rewrite of the replica if it differs from `primary`, which must be complete. */
   repairReplica(key: string, { primary, replica }: { primary: CopyRead; replica: CopyRead }): void {
     if (primary.status !== 'found') return;
-    const isStale = replica.status === 'found' && replica.json !== primary.json;
-    if (isStale || replica.status === 'absent') {
-      this.replicaWriter.enqueueWrite(key, primary.json, { removesRecords: isStale });
+    if (replica.status === 'absent') {
+      this.replicaWriter.enqueueWrite(key, primary.json);
+    } else if (replica.status === 'found' && replica.json !== primary.json) {
+      const removesRecords = mayRemoveRecords(key, replica.json, primary.json);
+      this.replicaWriter.enqueueWrite(key, primary.json, { removesRecords });
     }
   }
 
