@@ -22,6 +22,7 @@ test.each([
   ['Due ore dopo cena', '20:00 131 AfterMeal'],
   ['ore 16', '16:00 131 BeforeMeal'],
   ['17 uur', '17:00 131 BeforeMeal'],
+  ['Dinner2h', '20:00 131 AfterMeal'],
   ['Abendwert', '18:00 131 BeforeMeal'],
   ['45 min after dinner', '20:00 131 AfterMeal'],
 ])('the grid column %s gives %s', async (heading, reading) => {

@@ -21,7 +21,7 @@ export const UNIT_PATTERN =
   /(mg\s?[/_-]?\s?dl|mg\s?%|мг\/дл)|(\bg\s?\/\s?l\b)|mmol(?!\s?\/\s?mol)(?:\s?[/_-]?\s?l\b)?|ммоль\/л/i;
 /** Such as "2 h" or "90 min": the time since a meal. */
 export const MEAL_INTERVAL_PATTERN =
-  /(?:^|[^\d.,:])(?:(?:[1-3](?:[.,]5)?|\b(?:one|two|dos|zwei|deux|duas|due|twee|dwie))[\s_-]?(?:hours?|hrs?|horas?|heures?|or[ae]|uur|std|stunden?|godz[a-z]*|h)|(?<!(?:[4-9]|\d\d) ?h ?)\d{2,3}\s?min[a-z]*)(?![a-z\d])/i;
+  /(^|[^\d.,:])(?:(?:[1-3](?:[.,]5)?|\b(?:one|two|dos|zwei|deux|duas|due|twee|dwie))[\s_-]?(?:hours?|hrs?|horas?|heures?|or[ae]|uur|std|stunden?|godz[a-z]*|h)|(?<!(?:[4-9]|\d\d) ?h ?)\d{2,3}\s?min[a-z]*)(?![a-z\d])/i;
 /** Such as "(goal 80-130)". */
 const TARGET_REMARK_PATTERN = /\([^()]*(?:\d ?[-–] ?\d|[<>≤] ?\d)[^()]*\)/;
 
@@ -83,7 +83,7 @@ export function analyzeText(text: string): TextAnalysis {
     shortText
       .replace(UNIT_PATTERN, ' ')
       .replace(TARGET_REMARK_PATTERN, ' ')
-      .replace(MEAL_INTERVAL_PATTERN, ' ')
+      .replace(MEAL_INTERVAL_PATTERN, '$1 ')
       .replace(/(hb)?a1c/i, ' hba ')
       .replace(/([a-z])([A-Z])|([A-Z])([A-Z][a-z]{2})/g, '$1$3 $2$4'),
   );
