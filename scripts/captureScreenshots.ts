@@ -10,7 +10,7 @@ const TAPS_BY_SCREEN = {
   home: [],
   log: ['Log reading', '1', '1', '2'],
   history: ['History'],
-  trends: ['Trends', '7 days'],
+  trends: ['Trends'],
 };
 
 async function captureScreenshots(browser: Browser, baseURL: string): Promise<void> {
