@@ -89,6 +89,17 @@ test('a new day does not move a list that shows an older month', async ({ app, p
   await expectDayAtTop(app, 'Nov 30, 2020');
 });
 
+test('a new day that arrives during a month jump does not move its target', async ({
+  app,
+  page,
+}) => {
+  await launchHistory(app);
+  await goToMonth(app, 'November 2020');
+  await app.seedReadings([{ takenAt: DEFAULT_NOW }]);
+  await page.clock.runFor(1000);
+  await expectDayAtTop(app, 'Nov 30, 2020');
+});
+
 test('the pinned header names the day of the rows under it', async ({ app, page }) => {
   await launchHistory(app);
   await goToMonth(app, 'November 2020');

@@ -21,6 +21,10 @@ export class ItemScroller {
     return this.activeScroll !== undefined;
   }
 
+  get targetIndex(): number | undefined {
+    return this.activeScroll?.index;
+  }
+
   async scrollToItem(
     list: ScrollableList,
     geometry: SectionGeometry,

@@ -63,8 +63,12 @@ export function useListPosition<Item>(options: ListPositionOptions<Item>): ListP
       const isStarted = startScroll(scrollRequest);
       if (isStarted) handledRequests.add(scrollRequest);
     }
-    if (anchorRef.current && anchorRef.current.layoutKey !== layoutKey) {
-      startScroll({ key: anchorRef.current.key, alignment: 'top' });
+    const anchor = anchorRef.current;
+    // FlashList does not compensate for items that a sync inserts during a scroll.
+    const targetItem = scroller.targetIndex === undefined ? undefined : items[scroller.targetIndex];
+    const hasTargetMoved = targetItem !== undefined && getKey(targetItem) !== anchor?.key;
+    if (anchor && (anchor.layoutKey !== layoutKey || hasTargetMoved)) {
+      startScroll({ key: anchor.key, alignment: 'top' });
     }
 
     scroller.correctOffset(list, geometry);
